@@ -1,0 +1,7 @@
+import type { components } from './schema.gen';
+
+/** Every named schema of the API, as in `Schemas['Alert']`. */
+export type Schemas = components['schemas'];
+
+export type User = Schemas['User'];
+export type Site = Schemas['Site'];
