@@ -1,0 +1,63 @@
+import { execFileSync } from 'node:child_process';
+
+import { createDateFormatter } from '../../src/utils/dateFormat';
+import { countDaysBetween, parseIsoDate, toIsoDate } from '../../src/utils/dates';
+
+const english = createDateFormatter('en');
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 17, 0) }));
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['en', '8 Feb 2027'],
+  ['fr', '8 févr. 2027'],
+  ['es', '8 feb 2027'],
+  ['pt', '8 fev 2027'],
+])('formats a date in %s', (language, expectedText) => {
+  expect(createDateFormatter(language).formatDate('2027-02-08')).toBe(expectedText);
+});
+
+// Jest cannot change the time zone of its own process.
+test.each(['Europe/Paris', 'Atlantic/Canary', 'America/Martinique'])(
+  'shows the same day in %s',
+  (timeZone) => {
+    const script = `require('./src/utils/dateFormat.ts').createDateFormatter('en').formatDate('2027-02-08')`;
+
+    const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
+      env: { ...process.env, TZ: timeZone },
+      encoding: 'utf8',
+    });
+
+    expect(output.trim()).toBe('8 Feb 2027');
+  },
+);
+
+test('omits the year of a short date in the current year', () => {
+  expect(english.formatShortDate('2027-02-08')).toBe('8 Feb');
+});
+
+test('keeps the year of a short date in another year', () => {
+  expect(english.formatShortDate('2026-05-14')).toBe('14 May 2026');
+});
+
+test('shows only the time of a timestamp from today', () => {
+  expect(english.formatShortDateTime(new Date(2027, 0, 8, 16, 42))).toBe('16:42');
+});
+
+test('shows the date of a timestamp from another day', () => {
+  expect(english.formatShortDateTime(new Date(2027, 0, 7, 16, 42))).toBe('7 Jan, 16:42');
+});
+
+test('words a relative time in the language', () => {
+  const text = createDateFormatter('fr').formatRelativeTime(new Date(2027, 0, 8, 16, 46));
+
+  expect(text).toBe('il y a 14 minutes');
+});
+
+test('counts calendar days across a daylight saving change', () => {
+  expect(countDaysBetween('2027-03-20', '2027-04-01')).toBe(12);
+});
+
+test('converts a date to a Date and back unchanged', () => {
+  expect(toIsoDate(parseIsoDate('2027-02-08'))).toBe('2027-02-08');
+});
