@@ -26,3 +26,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function isToday(timestamp: Timestamp): boolean {
   return toIsoDate(timestamp) === getToday();
 }
+
+export function toEpochMs(timestamp: Timestamp): number {
+  return dayjs(timestamp).valueOf();
+}

@@ -60,6 +60,12 @@ export function optionalDate(): z.ZodType<string | undefined, string> {
     .pipe(z.iso.date().optional());
 }
 
+export function optionalChoice<const Value extends string | number>(
+  values: readonly Value[],
+): z.ZodType<Value | undefined, Value | ''> {
+  return z.literal([...values, '']).transform((value) => (value === '' ? undefined : value));
+}
+
 function createDecimalParser(rules: NumberRules): z.ZodType<number | undefined, string> {
   const lowerBound = rules.min ?? rules.greaterThan ?? -Infinity;
   const maxMagnitude = Math.max(Math.abs(lowerBound), Math.abs(rules.max ?? Infinity));

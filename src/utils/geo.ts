@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinate } from '../services/mapView';
 
 /** A box in degrees. */
 export interface Bounds {
@@ -30,7 +27,7 @@ export function wrapLongitude(lng: number): number {
 }
 
 /** Moves `origin` by `offset`. The planar approximation holds over a few kilometers. */
-export function applyOffset(origin: Coordinates, offset: Offset): Coordinates {
+export function applyOffset(origin: Coordinate, offset: Offset): Coordinate {
   return {
     lat: origin.lat + offset.northM / METERS_PER_DEGREE,
     lng: wrapLongitude(origin.lng + offset.eastM / computeMetersPerLongitudeDegree(origin.lat)),
@@ -38,7 +35,7 @@ export function applyOffset(origin: Coordinates, offset: Offset): Coordinates {
 }
 
 /** The inverse of `applyOffset`. */
-export function computeOffset(origin: Coordinates, point: Coordinates): Offset {
+export function computeOffset(origin: Coordinate, point: Coordinate): Offset {
   return {
     eastM: wrapLongitude(point.lng - origin.lng) * computeMetersPerLongitudeDegree(origin.lat),
     northM: (point.lat - origin.lat) * METERS_PER_DEGREE,
@@ -46,11 +43,11 @@ export function computeOffset(origin: Coordinates, point: Coordinates): Offset {
 }
 
 /** Returns the position of a record whose `lat` and `lng` are optional. */
-export function getCoordinates({ lat, lng }: Partial<Coordinates>): Coordinates | undefined {
+export function getCoordinate({ lat, lng }: Partial<Coordinate>): Coordinate | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
 /** Rounds to 6 decimal places, about 0.1 m. */
-export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+export function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
   return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
 }

@@ -1,4 +1,4 @@
-import { applyOffset, computeOffset, getCoordinates } from '../../src/utils/geo';
+import { applyOffset, computeOffset, getCoordinate } from '../../src/utils/geo';
 
 test('measures a degree of longitude at 60° north as half a degree of latitude', () => {
   const offset = computeOffset({ lat: 60, lng: 10 }, { lat: 60.001, lng: 10.001 });
@@ -15,9 +15,9 @@ test('recovers an offset that crosses the antimeridian', () => {
 });
 
 test('keeps a position on the prime meridian', () => {
-  expect(getCoordinates({ lat: 49.3, lng: 0 })).toEqual({ lat: 49.3, lng: 0 });
+  expect(getCoordinate({ lat: 49.3, lng: 0 })).toEqual({ lat: 49.3, lng: 0 });
 });
 
 test('returns no position when a coordinate is missing', () => {
-  expect(getCoordinates({ lat: 49.3 })).toBeUndefined();
+  expect(getCoordinate({ lat: 49.3 })).toBeUndefined();
 });
