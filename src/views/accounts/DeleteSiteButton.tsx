@@ -1,0 +1,3 @@
+export function DeleteSiteButton(_props: { siteId: string }): null {
+  return null;
+}

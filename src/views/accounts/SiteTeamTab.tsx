@@ -1,0 +1,3 @@
+export function SiteTeamTab(_props: { siteId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SiteEventsTab(_props: { siteId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SiteStrikeSummary(_props: { siteId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnreadAlertsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SiteInstallationsSection(_props: { siteId: string }): null {
+  return null;
+}

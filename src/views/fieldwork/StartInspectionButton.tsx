@@ -1,0 +1,3 @@
+export function StartInspectionButton(_props: { siteId: string }): null {
+  return null;
+}

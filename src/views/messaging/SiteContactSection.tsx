@@ -1,0 +1,3 @@
+export function SiteContactSection(_props: { siteId: string }): null {
+  return null;
+}

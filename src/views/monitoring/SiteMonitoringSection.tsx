@@ -1,0 +1,3 @@
+export function SiteMonitoringSection(_props: { siteId: string }): null {
+  return null;
+}

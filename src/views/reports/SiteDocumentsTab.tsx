@@ -1,0 +1,3 @@
+export function SiteDocumentsTab(_props: { siteId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SiteStudiesSection(_props: { siteId: string }): null {
+  return null;
+}
