@@ -28,6 +28,7 @@ export { IconButton } from './IconButton';
 export { Columns, Divider, Row, Stack } from './Layout';
 export { GroupedItem, ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { MapPin } from './MapPin';
 export { Metric } from './Metric';
 export { Notice } from './Notice';
 export { OfflineNotice } from './OfflineNotice';

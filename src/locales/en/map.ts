@@ -1,1 +1,40 @@
-export const map = {} as const;
+export const map = {
+  title: 'Map',
+  mapLabel: 'Map of your sites and recent strikes',
+  cluster_one: '{{count, number}} site',
+  cluster_other: '{{count, number}} sites',
+  myLocation: 'Go to my position',
+  userMarker: 'Your position',
+  location: {
+    refused: 'Fulmara is not allowed to use your position.',
+    unavailable: 'Your position could not be found.',
+    openSettings: 'Open phone settings',
+  },
+  strikes: {
+    count_one: '{{count, number}} strike in this area in 24 h',
+    count_other: '{{count, number}} strikes in this area in 24 h',
+    none: 'No strike reported in this area in 24 h',
+    unknown: 'Strikes may be missing from this map',
+    loading: 'Loading strikes…',
+    failed: 'Strikes could not be loaded',
+  },
+  simulated: 'Includes simulated events',
+  unlocated_one: '{{count, number}} site has no location and is not shown.',
+  unlocated_other: '{{count, number}} sites have no location and are not shown.',
+  forecast: {
+    storm: 'Thunderstorm forecast',
+    wind: 'Strong gusts forecast',
+    hail: 'Hail forecast',
+  },
+  legend: {
+    title: 'Legend',
+    alert: 'Unread strike alert',
+    defect: 'Open defect',
+    due: 'Inspection overdue',
+    ok: 'No alert, defect or overdue inspection',
+    cluster: 'Several sites, with the most urgent status',
+    strikeAge: 'Strike less than {{hours}} h ago',
+    strikeSize: 'A larger dot stands for several strikes',
+    forecast: 'Thunderstorm, hail or strong gusts forecast',
+  },
+} as const;
