@@ -1,0 +1,218 @@
+import { v4 as createUuid } from 'uuid';
+import type { ApiClient } from '../../api/client';
+import { ApiError } from '../../api/errors';
+import type { TransferClient } from '../../api/transfers';
+import type { FileService, LocalFile } from '../../services/files';
+import { createEmitter } from '../../utils/emitter';
+import { createThrottle, waitAtMost } from '../../utils/timing';
+import { NEW_RECORD_VERSION } from '../records/definition';
+import { type InputOf, recordDefinitions, type RecordKind, type RecordOf } from '../records/kinds';
+import { findAncestorIds, type RecordStores } from '../records/recordStores';
+import {
+  getOwnerId,
+  isConflict,
+  isCreate,
+  listWithDependents,
+  type Operation,
+  type RecordOperation,
+  type SaveOperation,
+} from './operations';
+import { createOperationSender } from './operationSender';
+import type { QueueStore } from './queueStore';
+import { createQueueWorker } from './queueWorker';
+import { enqueueOperation } from './transitions';
+
+/** How long a form waits for the first attempt before it closes with the write pending. */
+export const FIRST_ATTEMPT_TIMEOUT_MS = 8_000;
+export const AUTOSAVE_SEND_DELAY_MS = 3_000;
+
+export interface RecordEdit<Kind extends RecordKind> {
+  kind: Kind;
+  recordId: string;
+  input: InputOf<Kind>;
+  /** The record as it was when the user began editing; absent for a new one. */
+  baseRecord?: RecordOf<Kind>;
+}
+
+export interface PhotoUpload {
+  id: string;
+  siteId: string;
+  /** The installation, inspection or defect that shows the photo. */
+  parentId: string;
+  /** The queue deletes it once the server has confirmed the upload. */
+  file: LocalFile;
+}
+
+export type WriteOutcome = 'synced' | 'pending';
+
+export interface WriteQueue {
+  store: QueueStore['store'];
+  /** Persists the edit, then awaits its first attempt. Rejects with the server's ApiError. */
+  save<Kind extends RecordKind>(edit: RecordEdit<Kind>): Promise<WriteOutcome>;
+  /** Persists a draft, replacing its unsent autosave, and sends it shortly afterwards. */
+  autosave<Kind extends RecordKind>(edit: RecordEdit<Kind>): void;
+  deleteRecord<Kind extends RecordKind>(kind: Kind, record: RecordOf<Kind>): Promise<WriteOutcome>;
+  addPhoto(photo: PhotoUpload): void;
+  /** Sends the rejected operations of a record and of its photos again. */
+  retry(recordId: string): Promise<void>;
+  /** Drops the operations of a record or photo; for a new record, those of its dependents too. */
+  discard(recordId: string): void;
+  /** Saves the values chosen after a conflict. `baseRecord` is the server's current record. */
+  resolveConflict<Kind extends RecordKind>(edit: RecordEdit<Kind>): Promise<WriteOutcome>;
+  /** Reports a record whose pending edit was discarded or resolved; an open form must reload it. */
+  onRecordReset(listener: (recordId: string) => void): () => void;
+  drain(): Promise<void>;
+  stop(): void;
+}
+
+interface WriteQueueOptions {
+  api: ApiClient;
+  transfers: TransferClient;
+  files: FileService;
+  queue: QueueStore;
+  records: RecordStores;
+  onSiteChanged(siteId: string): void;
+}
+
+function createOperationIdentity(): Pick<Operation, 'id' | 'queuedAt'> {
+  return { id: createUuid(), queuedAt: new Date().toISOString() };
+}
+
+export function createWriteQueue({
+  files,
+  onSiteChanged,
+  ...options
+}: WriteQueueOptions): WriteQueue {
+  const { queue, records } = options;
+  const resets = createEmitter<string>();
+  // Holds `recordId@version` for each version that this phone replaced. A form that stays open
+  // across its own acknowledged saves must not conflict with them.
+  const replacedVersions = new Set<string>();
+
+  function onAcknowledged(operation: Operation): void {
+    if (operation.type === 'save') {
+      replacedVersions.add(`${operation.recordId}@${operation.baseVersion}`);
+    }
+    if (operation.type !== 'save' || !operation.isAutosave) {
+      onSiteChanged(operation.siteId);
+    }
+  }
+
+  const hasFile = (file: LocalFile): Promise<boolean> => files.hasFile(file);
+  const worker = createQueueWorker(
+    queue,
+    createOperationSender({ ...options, hasFile, onAcknowledged }),
+  );
+  const autosaveThrottle = createThrottle(worker.drain, AUTOSAVE_SEND_DELAY_MS);
+
+  function listOperations(recordId: string): Operation[] {
+    return queue.getOperations().filter((operation) => operation.recordId === recordId);
+  }
+
+  function buildSave<Kind extends RecordKind>(edit: RecordEdit<Kind>): SaveOperation<Kind> {
+    let baseVersion = edit.baseRecord?.version ?? NEW_RECORD_VERSION;
+    while (replacedVersions.has(`${edit.recordId}@${baseVersion}`)) {
+      baseVersion++;
+    }
+    return {
+      ...createOperationIdentity(),
+      ...findAncestorIds(records, edit),
+      type: 'save',
+      kind: edit.kind,
+      recordId: edit.recordId,
+      // The copy equals what a restart would load, and the form cannot mutate it.
+      input: JSON.parse(JSON.stringify(edit.input)),
+      baseVersion,
+      baseRecord: findConfirmedBase(edit, baseVersion) ?? edit.baseRecord,
+    };
+  }
+
+  /** The form's own copy can include pending values, or predate its acknowledged saves. */
+  function findConfirmedBase<Kind extends RecordKind>(
+    { kind, recordId }: RecordEdit<Kind>,
+    baseVersion: number,
+  ): RecordOf<Kind> | undefined {
+    const confirmed = records[kind].confirmed.store.getState().records.get(recordId);
+    const queuedSave = listOperations(recordId).find(
+      (operation): operation is SaveOperation<Kind> =>
+        operation.type === 'save' && operation.baseVersion === baseVersion,
+    );
+    return confirmed?.version === baseVersion ? confirmed : queuedSave?.baseRecord;
+  }
+
+  async function submitOperation(operation: RecordOperation): Promise<WriteOutcome> {
+    queue.setOperations(enqueueOperation(queue.getOperations(), operation));
+    await waitAtMost(worker.sendWrites(), FIRST_ATTEMPT_TIMEOUT_MS);
+    const queued = queue.getOperations().find(({ id }) => id === operation.id);
+    if (!queued?.rejection) {
+      return queued ? 'pending' : 'synced';
+    }
+    // The form stays open with these values, so the queue need not keep them too.
+    if (!queued.replacesRejected && !isConflict(queued.rejection)) {
+      queue.remove([queued]);
+    }
+    throw new ApiError(queued.rejection, queued.rejection.status);
+  }
+
+  function removeRecordOperations(recordId: string): void {
+    const operations = listOperations(recordId);
+    const isNew = operations.some(isCreate);
+    queue.remove(isNew ? listWithDependents(queue.getOperations(), recordId) : operations);
+    void worker.drain();
+  }
+
+  return {
+    store: queue.store,
+    save: async (edit) => submitOperation(buildSave(edit)),
+    autosave(edit) {
+      const operation = { ...buildSave(edit), isAutosave: true };
+      queue.setOperations(enqueueOperation(queue.getOperations(), operation));
+      autosaveThrottle.schedule();
+    },
+    async deleteRecord(kind, record) {
+      const [firstOperation] = listOperations(record.id);
+      if (firstOperation && isCreate(firstOperation) && !firstOperation.wasSent) {
+        removeRecordOperations(record.id);
+        return 'synced';
+      }
+      const siteId = recordDefinitions[kind].getSiteId(record);
+      const target = { kind, recordId: record.id, siteId, baseRecord: record };
+      return submitOperation({ ...createOperationIdentity(), type: 'delete', ...target });
+    },
+    addPhoto({ id: recordId, ...photo }) {
+      const operation = {
+        ...createOperationIdentity(),
+        type: 'upload' as const,
+        recordId,
+        ...photo,
+      };
+      queue.setOperations([...queue.getOperations(), operation]);
+      void worker.drain();
+    },
+    retry(recordId) {
+      queue.setOperations(
+        queue
+          .getOperations()
+          .map((operation) =>
+            getOwnerId(operation) === recordId ? { ...operation, rejection: undefined } : operation,
+          ),
+      );
+      return worker.drain();
+    },
+    discard(recordId) {
+      removeRecordOperations(recordId);
+      resets.emit(recordId);
+    },
+    resolveConflict(edit) {
+      const outcome = submitOperation(buildSave(edit));
+      resets.emit(edit.recordId);
+      return outcome;
+    },
+    onRecordReset: resets.subscribe,
+    drain: worker.drain,
+    stop() {
+      autosaveThrottle.cancel();
+      worker.stop();
+    },
+  };
+}

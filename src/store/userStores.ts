@@ -1,0 +1,101 @@
+import type { Schemas, User } from '../api/types';
+import type { Services } from '../services';
+import type { FileLocation } from '../services/files';
+import { createEmitter } from '../utils/emitter';
+import { type AlertStore, createAlertStore } from './alerts';
+import { createCacheStorage, eraseCacheStorage } from './cache/cacheStorage';
+import { createQueryCache } from './cache/queryCache';
+import { createMessagingStore, type MessagingStore } from './messaging';
+import { createQueueStorage } from './queue/queueStorage';
+import { createQueueStore, type QueueStore } from './queue/queueStore';
+import { createWriteQueue } from './queue/writeQueue';
+import { createRecordStores } from './records/recordStores';
+import { createSiteRefresher } from './records/siteRefresher';
+import { type ConnectionOptions, createConnection } from './session/connection';
+import { createProfile } from './session/profile';
+import type { UserContext } from './userContext';
+
+export interface UserStores extends UserContext {
+  alerts: AlertStore;
+  messaging: MessagingStore;
+  dispose(): void;
+}
+
+function getDownloadDirectory(userId: string): FileLocation {
+  return { area: 'cache', path: `users/${userId}` };
+}
+
+function openQueueStore(services: Services, userId: string): QueueStore {
+  return createQueueStore(createQueueStorage(services.storage, userId), services.files);
+}
+
+/** Restores one user's cache and queue, and keeps them in sync until `dispose`. */
+export function createUserStores(
+  user: User,
+  options: Omit<ConnectionOptions, 'downloadDirectory'>,
+): UserStores {
+  const { services } = options;
+  const downloadDirectory = getDownloadDirectory(user.id);
+  const { open, ...connection } = createConnection({ ...options, downloadDirectory });
+  const { api, transfers, socket } = connection;
+  const disposal = createEmitter();
+
+  const storage = createCacheStorage(services.storage, user.id);
+  const profile = createProfile(api, user);
+  const queueStore = openQueueStore(services, user.id);
+  const records = createRecordStores({
+    api,
+    storage,
+    queue: queueStore,
+    getUser: profile.store.getState,
+  });
+  // The user's `remainingSiteCount` changes with the sites.
+  const siteRefresher = createSiteRefresher(records, profile.refresh);
+  const queue = createWriteQueue({
+    api,
+    transfers,
+    files: services.files,
+    queue: queueStore,
+    records,
+    onSiteChanged: siteRefresher.scheduleRefresh,
+  });
+
+  socket.subscribe<Schemas['RecordReference']>('site:changed', ({ id }) =>
+    siteRefresher.scheduleRefresh(id),
+  );
+  socket.subscribe('user:changed', profile.refresh);
+  [queue.drain, profile.refresh, siteRefresher.refreshAll].forEach(connection.onResync);
+
+  const context: UserContext = {
+    ...connection,
+    services,
+    profile,
+    storage,
+    queries: createQueryCache(storage),
+    records,
+    siteRefresher,
+    queue,
+    onDispose: disposal.subscribe,
+  };
+  const stores: UserStores = {
+    ...context,
+    alerts: createAlertStore(context),
+    messaging: createMessagingStore(context),
+    dispose: disposal.emit,
+  };
+
+  const closeConnection = open();
+  [closeConnection, queue.stop, siteRefresher.stop, storage.close].forEach(disposal.subscribe);
+  return stores;
+}
+
+/** Erases what the server can restore. Pending work stays. */
+export async function eraseCachedData(services: Services, userId: string): Promise<void> {
+  await eraseCacheStorage(services.storage, userId);
+  await services.files.deleteFile(getDownloadDirectory(userId));
+}
+
+export function erasePendingWork(services: Services, userId: string): void {
+  const queue = openQueueStore(services, userId);
+  queue.remove(queue.getOperations());
+}
