@@ -1,1 +1,35 @@
-export const navigation = {} as const;
+export const navigation = {
+  tabs: {
+    Home: 'Home',
+    Map: 'Map',
+    Alerts: 'Alerts',
+    Messages: 'Messages',
+    More: 'More',
+  },
+  unreadTab_one: '{{label}}, {{count, number}} unread',
+  unreadTab_other: '{{label}}, {{count, number}} unread',
+  menu: {
+    Tasks: 'Tasks',
+    Reports: 'Reports',
+    Directory: 'Directory',
+    Company: 'Company',
+    Subscription: 'Subscription',
+    AcceptInvitation: 'Accept an invitation',
+    Settings: 'Settings',
+    BackOffice: 'Back office',
+    Sync: 'Sync',
+    SiteImport: 'Import sites',
+    DataExport: 'Export data',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered on this screen has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved work is still on this phone. If this happens again, update Fulmara.',
+    restart: 'Restart Fulmara',
+  },
+} as const;

@@ -1,0 +1,9 @@
+import type { RouteDefinitions } from '../navigation/types';
+
+export type AlertsParams = {
+  AlertSettings: { siteId?: string } | undefined;
+  AlertLink: { alertId: string };
+  NotificationChannels: undefined;
+};
+
+export const alertsRoutes: Partial<RouteDefinitions<AlertsParams>> = {};

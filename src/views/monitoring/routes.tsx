@@ -1,0 +1,7 @@
+import type { RouteDefinitions } from '../navigation/types';
+
+export type MonitoringParams = {
+  SourceHealth: undefined;
+};
+
+export const monitoringRoutes: Partial<RouteDefinitions<MonitoringParams>> = {};
