@@ -1,0 +1,4 @@
+<resources>
+    <string name="alert_channel_name">Alertes</string>
+    <string name="message_channel_name">Messages</string>
+</resources>
