@@ -4,6 +4,7 @@ import 'react-native-get-random-values';
 import { Platform } from 'react-native';
 
 import type { Services } from '..';
+import type { BuildSettings } from '../configuration';
 import { AndroidPdfView } from './AndroidPdfView';
 import { deviceService } from './device';
 import { documentPickerService } from './documentPicker';
@@ -19,12 +20,6 @@ import { photoService } from './photos';
 import { createPushService } from './push';
 import { shareService } from './share';
 import { createStorageService } from './storage';
-
-/** The root component's props, which MainActivity.kt and AppDelegate.swift read from the build. */
-export interface BuildSettings {
-  serverUrl: string;
-  usesGoogleMaps: boolean;
-}
 
 export function createNativeServices({ serverUrl, usesGoogleMaps }: BuildSettings): Services {
   const mapProvider = usesGoogleMaps ? 'google' : undefined;
