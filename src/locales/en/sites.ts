@@ -35,6 +35,7 @@ export const sites = {
     partial: 'Partly monitored',
     stale: 'Monitoring interrupted',
     unavailable: 'No monitoring',
+    offline: 'Offline',
     staleTitle: 'Lightning data unavailable',
     staleSinceTitle: 'Lightning data unavailable since {{time}}',
     staleMessage_one: 'Strikes near {{count, number}} site may go unreported.',
@@ -62,6 +63,7 @@ export const sites = {
     companyName: 'Managed by',
   },
   locationFactor: {
+    coefficient: 'Cd = {{value, number}}',
     amongTaller: 'Among taller buildings or trees',
     amongSimilar: 'Among buildings or trees no taller than it',
     isolated: 'Isolated, with nothing nearby',

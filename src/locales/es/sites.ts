@@ -40,6 +40,7 @@ export const sites: Translation<'sites'> = {
     partial: 'Vigilancia parcial',
     stale: 'Vigilancia interrumpida',
     unavailable: 'Vigilancia no disponible',
+    offline: 'Sin conexión',
     staleTitle: 'Datos de rayos no disponibles',
     staleSinceTitle: 'Datos de rayos no disponibles desde: {{time}}',
     staleMessage_one: 'Puede que no se avise de impactos cerca de {{count, number}} sitio.',
@@ -68,6 +69,7 @@ export const sites: Translation<'sites'> = {
     companyName: 'Gestionado por',
   },
   locationFactor: {
+    coefficient: 'Cd = {{value, number}}',
     amongTaller: 'Entre edificios o árboles más altos',
     amongSimilar: 'Entre edificios o árboles de igual o menor altura',
     isolated: 'Aislado, sin nada cerca',

@@ -41,6 +41,7 @@ export const sites: Translation<'sites'> = {
     partial: 'Surveillance partielle',
     stale: 'Surveillance interrompue',
     unavailable: 'Aucune surveillance',
+    offline: 'Hors ligne',
     staleTitle: 'Données foudre indisponibles',
     staleSinceTitle: 'Données foudre indisponibles depuis {{time}}',
     staleMessage_one: 'Des impacts près de {{count, number}} site peuvent ne pas être signalés.',
@@ -69,6 +70,7 @@ export const sites: Translation<'sites'> = {
     companyName: 'Géré par',
   },
   locationFactor: {
+    coefficient: 'Cd = {{value, number}}',
     amongTaller: 'Entouré de bâtiments ou d’arbres plus hauts',
     amongSimilar: 'Entouré de bâtiments ou d’arbres de même hauteur ou plus bas',
     isolated: 'Isolé, sans rien à proximité',

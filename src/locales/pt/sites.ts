@@ -41,6 +41,7 @@ export const sites: Translation<'sites'> = {
     partial: 'Monitorização parcial',
     stale: 'Monitorização interrompida',
     unavailable: 'Monitorização indisponível',
+    offline: 'Sem ligação',
     staleTitle: 'Dados de descargas indisponíveis',
     staleSinceTitle: 'Dados de descargas indisponíveis desde: {{time}}',
     staleMessage_one: 'As descargas perto de {{count, number}} local podem não ser comunicadas.',
@@ -69,6 +70,7 @@ export const sites: Translation<'sites'> = {
     companyName: 'Gerido por',
   },
   locationFactor: {
+    coefficient: 'Cd = {{value, number}}',
     amongTaller: 'Entre edifícios ou árvores mais altos',
     amongSimilar: 'Entre edifícios ou árvores de altura igual ou inferior',
     isolated: 'Isolado, sem nada por perto',
