@@ -1,0 +1,3 @@
+package accesstest
+
+var accountCases = accessCases{}

@@ -1,0 +1,8 @@
+package app
+
+import "fulmara/internal/httpapi"
+
+func (a *App) wireFieldwork() error {
+	a.handlers.FieldworkHandlers = httpapi.FieldworkHandlers{}
+	return nil
+}

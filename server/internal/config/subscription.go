@@ -1,0 +1,4 @@
+package config
+
+// Subscription holds the plans' prices.
+type Subscription struct{}

@@ -1,0 +1,35 @@
+package database
+
+import (
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// Lock waits for the advisory lock named key and holds it until tx ends.
+func Lock(tx *gorm.DB, key string) error {
+	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error; err != nil {
+		return fmt.Errorf("take advisory lock %q: %w", key, err)
+	}
+	return nil
+}
+
+// Array binds values as one PostgreSQL array, as in "id = ANY(?)" or "unnest(?::uuid[])".
+// GORM expands a plain slice to one parameter per element, of which a statement allows 65,535.
+func Array[T any](values []T) clause.Expression {
+	if values == nil {
+		values = []T{}
+	}
+	return arrayParameter{values: values}
+}
+
+type arrayParameter struct {
+	values any
+}
+
+func (p arrayParameter) Build(builder clause.Builder) {
+	statement := builder.(*gorm.Statement)
+	statement.Vars = append(statement.Vars, p.values)
+	statement.BindVarTo(statement, statement, p.values)
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// AlertHandlers serves strike ingest and alerts.
+type AlertHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// FieldworkHandlers serves installations, inspections, defects and photos.
+type FieldworkHandlers struct{}

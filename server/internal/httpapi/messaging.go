@@ -1,0 +1,4 @@
+package httpapi
+
+// MessagingHandlers serves the directory, conversations and moderation.
+type MessagingHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// MonitoringHandlers serves sources, forecasts and sensors.
+type MonitoringHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ReportHandlers serves reports and documents.
+type ReportHandlers struct{}

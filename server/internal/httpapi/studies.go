@@ -1,0 +1,4 @@
+package httpapi
+
+// StudyHandlers serves studies.
+type StudyHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TransferHandlers serves spreadsheet import and export.
+type TransferHandlers struct{}

@@ -1,0 +1,82 @@
+package realtime
+
+import (
+	"context"
+	"maps"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"fulmara/internal/api"
+	"fulmara/internal/event"
+)
+
+// SetLoader registers how the payloads of an event are built. Without one, the payload is {id}.
+func (h *Hub) SetLoader(name string, loader event.Loader) {
+	h.loaders[name] = loader
+}
+
+func (h *Hub) deliverEvent(ctx context.Context, name string, targets []event.Target) {
+	targets = slices.DeleteFunc(targets, func(target event.Target) bool {
+		return len(h.listSockets(target.UserID)) == 0
+	})
+	loader, hasLoader := h.loaders[name]
+	switch {
+	case len(targets) == 0:
+	case name == event.SessionsRevoked:
+		for _, target := range targets {
+			h.disconnectRevokedSockets(target.UserID)
+		}
+	case hasLoader:
+		h.emitLoadedPayloads(ctx, name, loader, targets)
+	default:
+		for _, target := range targets {
+			h.emitToUser(target.UserID, name, api.RecordReference{ID: target.RecordID})
+		}
+	}
+}
+
+func (h *Hub) emitLoadedPayloads(ctx context.Context, name string, loader event.Loader, targets []event.Target) {
+	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
+	defer cancel()
+	emissions, err := loader(ctx, targets)
+	if err != nil {
+		h.logger.WarnContext(ctx, "event payloads not loaded", "event", name, "error", err)
+		for _, target := range targets {
+			h.requireSync(target.UserID)
+		}
+		return
+	}
+	for _, emission := range emissions {
+		h.emitToUser(emission.UserID, name, emission.Payload)
+	}
+}
+
+// resynchronizeClients makes up for the events that were published while the listener was down.
+func (h *Hub) resynchronizeClients() {
+	h.mutex.RLock()
+	userIDs := slices.Collect(maps.Keys(h.socketsByUser))
+	h.mutex.RUnlock()
+	for _, userID := range userIDs {
+		h.disconnectRevokedSockets(userID)
+		h.requireSync(userID)
+	}
+}
+
+func (h *Hub) disconnectRevokedSockets(userID uuid.UUID) {
+	for _, client := range h.listSockets(userID) {
+		h.disconnectIfRevoked(client)
+	}
+}
+
+func (h *Hub) requireSync(userID uuid.UUID) {
+	h.emitToUser(userID, event.SyncRequired, api.RecordReference{ID: userID})
+}
+
+func (h *Hub) emitToUser(userID uuid.UUID, name string, payload any) {
+	for _, client := range h.listSockets(userID) {
+		if err := client.Emit(name, payload); err != nil {
+			h.logger.Warn("event not emitted", "event", name, "userId", userID, "error", err)
+		}
+	}
+}

@@ -1,0 +1,128 @@
+// Package realtime serves Socket.IO and delivers published events to the connected users.
+package realtime
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
+
+	"fulmara/internal/apperror"
+	"fulmara/internal/auth"
+	"fulmara/internal/event"
+)
+
+const operationTimeout = 10 * time.Second
+
+// Hub tracks this instance's sockets. Register loaders and handlers before it serves.
+type Hub struct {
+	server   *socket.Server
+	sessions auth.Sessions
+	logger   *slog.Logger
+	loaders  map[string]event.Loader
+	handlers map[string]Handler
+
+	mutex         sync.RWMutex
+	socketsByUser map[uuid.UUID][]*socket.Socket
+}
+
+// NewHub returns a hub that admits the sockets whose handshake carries a valid token.
+func NewHub(sessions auth.Sessions, logger *slog.Logger) *Hub {
+	options := socket.DefaultServerOptions()
+	// The handshake carries a token and no cookie, so the Origin header protects nothing.
+	options.SetCors(&types.Cors{Origin: "*"})
+	hub := &Hub{
+		server:        socket.NewServer(nil, options),
+		sessions:      sessions,
+		logger:        logger,
+		loaders:       map[string]event.Loader{},
+		handlers:      map[string]Handler{},
+		socketsByUser: map[uuid.UUID][]*socket.Socket{},
+	}
+	hub.server.Use(hub.authenticateSocket)
+	_ = hub.server.On("connection", func(args ...any) { hub.addSocket(args[0].(*socket.Socket)) })
+	return hub
+}
+
+// CreateHTTPHandler returns the Socket.IO endpoint. Call it once.
+func (h *Hub) CreateHTTPHandler() http.Handler {
+	return h.server.ServeHandler(nil)
+}
+
+// Close disconnects every socket; clients then reconnect to another instance.
+func (h *Hub) Close() {
+	h.server.Close(nil)
+}
+
+// authenticateSocket refuses with the error's code as the message of the client's connect_error.
+func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
+	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
+	defer cancel()
+	token, _ := client.Handshake().Auth["token"].(string)
+	identity, err := h.sessions.AuthenticateToken(ctx, token)
+	if err != nil {
+		next(socket.NewExtendedError(apperror.Convert(err).Code, nil))
+		return
+	}
+	client.SetData(identity)
+	for name, handler := range h.handlers {
+		_ = client.On(name, func(args ...any) { h.handleClientEvent(client, name, handler, args) })
+	}
+	next(nil)
+}
+
+func getIdentity(client *socket.Socket) auth.Identity {
+	return client.Data().(auth.Identity)
+}
+
+func (h *Hub) addSocket(client *socket.Socket) {
+	userID := getIdentity(client).User.ID
+	h.mutex.Lock()
+	h.socketsByUser[userID] = append(h.socketsByUser[userID], client)
+	h.mutex.Unlock()
+
+	_ = client.On("disconnect", func(...any) { h.removeSocket(client) })
+	if client.Disconnected() {
+		h.removeSocket(client)
+	}
+	// The session can have ended between the handshake and the registration above.
+	go h.disconnectIfRevoked(client)
+}
+
+func (h *Hub) removeSocket(client *socket.Socket) {
+	userID := getIdentity(client).User.ID
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.socketsByUser[userID] = slices.DeleteFunc(h.socketsByUser[userID], func(other *socket.Socket) bool {
+		return other == client
+	})
+	if len(h.socketsByUser[userID]) == 0 {
+		delete(h.socketsByUser, userID)
+	}
+}
+
+func (h *Hub) listSockets(userID uuid.UUID) []*socket.Socket {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	return slices.Clone(h.socketsByUser[userID])
+}
+
+func (h *Hub) disconnectIfRevoked(client *socket.Socket) {
+	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
+	defer cancel()
+	_, err := h.sessions.LoadIdentity(ctx, getIdentity(client).SessionID)
+	switch {
+	case err == nil:
+	case apperror.Convert(err).Kind == apperror.KindUnauthenticated:
+		client.Disconnect(true)
+	default:
+		// The session is unverified. Closing only the transport makes the client reconnect.
+		client.Conn().Close(false)
+	}
+}
