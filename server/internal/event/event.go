@@ -36,6 +36,8 @@ type Notification struct {
 type Emission struct {
 	UserID  uuid.UUID
 	Payload any
+	// Room, when set, limits the emission to those of the user's sockets that joined it.
+	Room string
 }
 
 // Loader builds the socket payloads, in order, for the targets that are connected to this instance.

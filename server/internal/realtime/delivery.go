@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"fulmara/internal/api"
 	"fulmara/internal/event"
@@ -31,7 +32,7 @@ func (h *Hub) deliverEvent(ctx context.Context, name string, targets []event.Tar
 		h.emitLoadedPayloads(ctx, name, loader, targets)
 	default:
 		for _, target := range targets {
-			h.emitToUser(target.UserID, name, api.RecordReference{ID: target.RecordID})
+			h.emitToUser(name, event.Emission{UserID: target.UserID, Payload: api.RecordReference{ID: target.RecordID}})
 		}
 	}
 }
@@ -48,7 +49,7 @@ func (h *Hub) emitLoadedPayloads(ctx context.Context, name string, loader event.
 		return
 	}
 	for _, emission := range emissions {
-		h.emitToUser(emission.UserID, name, emission.Payload)
+		h.emitToUser(name, emission)
 	}
 }
 
@@ -70,13 +71,17 @@ func (h *Hub) disconnectRevokedSockets(userID uuid.UUID) {
 }
 
 func (h *Hub) requireSync(userID uuid.UUID) {
-	h.emitToUser(userID, event.SyncRequired, api.RecordReference{ID: userID})
+	h.emitToUser(event.SyncRequired, event.Emission{UserID: userID, Payload: api.RecordReference{ID: userID}})
 }
 
-func (h *Hub) emitToUser(userID uuid.UUID, name string, payload any) {
-	for _, client := range h.listSockets(userID) {
-		if err := client.Emit(name, payload); err != nil {
-			h.logger.Warn("event not emitted", "event", name, "userId", userID, "error", err)
+// emitToUser starts from the user and not from the room, where a socket stays after its access ends.
+func (h *Hub) emitToUser(name string, emission event.Emission) {
+	for _, client := range h.listSockets(emission.UserID) {
+		if emission.Room != "" && !client.Rooms().Has(socket.Room(emission.Room)) {
+			continue
+		}
+		if err := client.Emit(name, emission.Payload); err != nil {
+			h.logger.Warn("event not emitted", "event", name, "userId", emission.UserID, "error", err)
 		}
 	}
 }
