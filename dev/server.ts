@@ -34,6 +34,11 @@ export function buildServer(): void {
   });
 }
 
+/** Runs a subcommand of the binary of `buildServer`. */
+export function runServerCommand(databaseUrl: string, args: string[]): void {
+  execFileSync(binaryPath, args, { env: { ...process.env, DATABASE_URL: databaseUrl } });
+}
+
 /** Starts the binary of `buildServer` and resolves once it is healthy. */
 export async function startServer(options: ServerOptions): Promise<DevelopmentServer> {
   const { port, databaseUrl, workingDirectory: cwd, output } = options;
@@ -52,9 +57,7 @@ export async function startServer(options: ServerOptions): Promise<DevelopmentSe
   return {
     url,
     childProcess,
-    grantAdmin(email) {
-      execFileSync(binaryPath, ['grant-admin', email], { cwd, env, stdio: 'pipe' });
-    },
+    grantAdmin: (email) => runServerCommand(databaseUrl, ['grant-admin', email]),
     async stop() {
       childProcess.kill();
       await exited;

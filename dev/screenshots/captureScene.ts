@@ -85,10 +85,10 @@ function collectErrors(page: Page): Set<string> {
   return errors;
 }
 
-async function signIn({ page }: SceneContext, email: string): Promise<void> {
-  const passwordField = page.locator('input[type=password]');
-  await page.locator('input[type=email]').fill(email);
-  await passwordField.fill(DEMO_PASSWORD);
-  await passwordField.press('Enter');
-  await passwordField.waitFor({ state: 'detached' });
+async function signIn(context: SceneContext, email: string): Promise<void> {
+  const { page, t, fillField, pressControl } = context;
+  await fillField(t('auth.email'), email);
+  await fillField(t('auth.password'), DEMO_PASSWORD);
+  await pressControl(t('auth.signIn.title'));
+  await page.locator('input[type=password]').waitFor({ state: 'detached' });
 }
