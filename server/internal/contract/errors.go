@@ -3,7 +3,9 @@ package contract
 import (
 	"errors"
 	"fmt"
+	"maps"
 	"net/http"
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -43,7 +45,7 @@ func (f fieldErrors) collectErrors(err error, path string) {
 		}
 		f.collectErrors(err.Err, path)
 	case *openapi3.SchemaError:
-		f.collectSchemaError(err, joinPath(path, err.JSONPointer()...))
+		f.collectSchemaError(err, path)
 	default:
 		if errors.Is(err, openapi3filter.ErrInvalidRequired) {
 			f.addError(path, "required", nil)
@@ -53,7 +55,19 @@ func (f fieldErrors) collectErrors(err error, path string) {
 	}
 }
 
-func (f fieldErrors) collectSchemaError(err *openapi3.SchemaError, path string) {
+func (f fieldErrors) collectSchemaError(err *openapi3.SchemaError, pathPrefix string) {
+	// A discriminator selects one branch of a oneOf. That branch's errors carry their whole path.
+	if branchErrors, ok := errors.AsType[openapi3.MultiError](err.Origin); ok && err.Schema.Discriminator != nil {
+		f.collectErrors(branchErrors, pathPrefix)
+		return
+	}
+	path := joinPath(pathPrefix, err.JSONPointer()...)
+	if err.SchemaField == "discriminator" {
+		discriminator := err.Schema.Discriminator
+		values := strings.Join(slices.Sorted(maps.Keys(discriminator.Mapping)), ", ")
+		f.addError(joinPath(path, discriminator.PropertyName), "enum", locale.Params{"Values": values})
+		return
+	}
 	object, isObject := err.Value.(map[string]any)
 	if !isObject || err.SchemaField != "properties" {
 		reason, params := describeViolation(err)
