@@ -179,6 +179,84 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Site'}
         default: {$ref: '#/components/responses/Error'}
+  /studies/preview:
+    post:
+      operationId: previewStudy
+      summary: Computes a study without storing it.
+      tags: [studies]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/StudyPreviewInput'}
+      responses:
+        '200':
+          description: The inputs, the results and their intermediate values.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StudyCalculation'}
+        default: {$ref: '#/components/responses/Error'}
+  /studies:
+    get:
+      operationId: listStudies
+      summary: Lists the studies of the sites that the user works on, newest first.
+      tags: [studies]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of studies.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StudyPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createStudy
+      summary: Computes a study and stores it on a site.
+      description: A stored study never changes.
+      tags: [studies]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/StudyInput'}
+      responses:
+        '200':
+          description: The request repeats an applied create.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Study'}
+        '201':
+          description: The stored study.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Study'}
+        default: {$ref: '#/components/responses/Error'}
+  /studies/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getStudy
+      summary: Returns one study.
+      tags: [studies]
+      responses:
+        '200':
+          description: The study.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Study'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteStudy
+      summary: Deletes a study.
+      description: Its published reports remain.
+      tags: [studies]
+      responses:
+        '204':
+          description: The study is deleted.
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth:
@@ -484,3 +562,623 @@ components:
           type: array
           items: {$ref: '#/components/schemas/Site'}
         nextCursor: {type: string, nullable: true}
+    ConventionalDefinition:
+      type: object
+      required: [kind, inputs]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {$ref: '#/components/schemas/ConventionalInputs'}
+    ConventionalInputs:
+      type: object
+      additionalProperties: false
+      required: [level, lengthM, widthM, heightM, rodHeightM]
+      properties:
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        lengthM: {$ref: '#/components/schemas/StructureSideM'}
+        widthM: {$ref: '#/components/schemas/StructureSideM'}
+        heightM: {$ref: '#/components/schemas/StructureHeightM'}
+        rodHeightM:
+          description: Height of the tip above the roof.
+          type: number
+          format: double
+          minimum: 0.1
+          maximum: 300
+        conductorLengthM:
+          description: Length from the point of the separation distance to the nearest bonding point. Defaults to heightM.
+          type: number
+          format: double
+          minimum: 0.1
+          maximum: 1000
+        separationMaterial: {$ref: '#/components/schemas/SeparationMaterial'}
+        hasUnevenEarthResistance:
+          description: Neighbouring electrodes differ by more than a factor of 2, so kc is 1.
+          type: boolean
+        soilResistivityOhmM:
+          description: Needed for the electrode length at levels I and II.
+          type: number
+          format: double
+          minimum: 1
+          maximum: 10000
+    SeparationMaterial:
+      description: Defaults to air. Masonry is concrete or brick.
+      type: string
+      enum: [air, masonry]
+    ConventionalCalculation:
+      type: object
+      required: [kind, method, inputs, level, sphereRadiusM, meshSizeM, isAngleMethodApplicable, roofCornerDistanceM, isRoofCovered, perimeterM, downConductorCount, downConductorSpacingM, maxDownConductorSpacingM, separation, maxEarthResistanceOhm, needsSideProtection]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        method: {$ref: '#/components/schemas/StudyMethod'}
+        inputs: {$ref: '#/components/schemas/ConventionalInputs'}
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        sphereRadiusM: {description: Rolling sphere radius., type: number, format: double}
+        meshSizeM: {type: number, format: double}
+        isAngleMethodApplicable:
+          description: False when rodHeightM exceeds sphereRadiusM. The angle and its radius are then absent.
+          type: boolean
+        protectionAngleDeg: {type: number, format: double}
+        protectionRadiusM: {description: On the roof., type: number, format: double}
+        roofCornerDistanceM: {description: From the centre of the roof., type: number, format: double}
+        isRoofCovered:
+          description: The cone of one rod at the centre reaches the roof's corners.
+          type: boolean
+        perimeterM: {type: number, format: double}
+        downConductorCount: {type: integer}
+        downConductorSpacingM: {description: When evenly spaced., type: number, format: double}
+        maxDownConductorSpacingM: {type: number, format: double}
+        separation: {$ref: '#/components/schemas/SeparationResult'}
+        electrode: {$ref: '#/components/schemas/ElectrodeResult'}
+        maxEarthResistanceOhm: {type: number, format: double}
+        needsSideProtection: {description: heightM exceeds 60 m., type: boolean}
+    SeparationResult:
+      description: distanceM = ki × kc × conductorLengthM / km.
+      type: object
+      required: [ki, kc, km, conductorLengthM, distanceM]
+      properties:
+        ki: {type: number, format: double}
+        kc: {type: number, format: double}
+        km: {type: number, format: double}
+        conductorLengthM: {type: number, format: double}
+        distanceM: {type: number, format: double}
+    ElectrodeResult:
+      description: Absent at levels I and II without soilResistivityOhmM.
+      type: object
+      required: [horizontalLengthM, verticalLengthM, ringRadiusM, ringExtensionM]
+      properties:
+        horizontalLengthM: {description: l1 of a type A electrode., type: number, format: double}
+        verticalLengthM: {type: number, format: double}
+        ringRadiusM: {description: Equivalent radius of a type B ring., type: number, format: double}
+        ringExtensionM:
+          description: Horizontal length to add to that ring at each down conductor.
+          type: number
+          format: double
+    EseDefinition:
+      type: object
+      required: [kind, inputs]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {$ref: '#/components/schemas/EseInputs'}
+    EseInputs:
+      description: Mast heights and point elevations are measured from one reference plane.
+      type: object
+      additionalProperties: false
+      required: [level, masts]
+      properties:
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        masts:
+          type: array
+          minItems: 1
+          maxItems: 20
+          items: {$ref: '#/components/schemas/EseMast'}
+        points:
+          type: array
+          maxItems: 200
+          items: {$ref: '#/components/schemas/EsePoint'}
+          x-go-type-skip-optional-pointer: true
+        isRadiusReduced:
+          description: Reduces every radius by 40 %.
+          type: boolean
+        buildingHeightM: {$ref: '#/components/schemas/StructureHeightM'}
+        origin: {$ref: '#/components/schemas/EseOrigin'}
+    EseOrigin:
+      description: The position that drawings measure offsets from. It changes no result.
+      type: object
+      additionalProperties: false
+      required: [lat, lng, isGeoreferenced]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        isGeoreferenced:
+          description: False when the site had no position, so that only the distances between coordinates have a meaning.
+          type: boolean
+    EseMast:
+      type: object
+      additionalProperties: false
+      required: [lat, lng, heightM, deltaTUs]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        heightM:
+          description: Height of the tip. Under 2 m the answer is 422 mast_too_short.
+          type: number
+          format: double
+          maximum: 300
+        deltaTUs:
+          description: Triggering advance. A value above 60 is computed as 60.
+          type: number
+          format: double
+          minimum: 10
+          maximum: 200
+    EsePoint:
+      type: object
+      additionalProperties: false
+      required: [name, lat, lng, elevationM]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        elevationM: {type: number, format: double, minimum: -300, maximum: 300}
+        isCorner:
+          description: Drawings join the corners, in order, into the building's outline.
+          type: boolean
+    EseCalculation:
+      type: object
+      required: [kind, method, inputs, level, rpM, sphereRadiusM, reductionFactor, masts, points, coveredPointCount, needsAnotherRod, downConductorCount, dedicatedDownConductorCount, maxEarthResistanceOhm, needsSideProtection]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        method: {$ref: '#/components/schemas/StudyMethod'}
+        inputs: {$ref: '#/components/schemas/EseInputs'}
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        rpM:
+          description: Protection radius of the first mast at the reference plane.
+          type: number
+          format: double
+        sphereRadiusM: {description: r of the level., type: number, format: double}
+        reductionFactor: {description: 1 or 0.6., type: number, format: double}
+        masts:
+          description: In the order of the inputs.
+          type: array
+          items: {$ref: '#/components/schemas/EseMastResult'}
+        points:
+          description: In the order of the inputs.
+          type: array
+          items: {$ref: '#/components/schemas/EsePointResult'}
+        coveredPointCount: {type: integer}
+        minimumDeltaTUs:
+          description: The smallest whole ΔT that covers every point when no rod has less. Absent when all are covered or no ΔT covers them.
+          type: number
+          format: double
+        minimumMastHeightM:
+          description: The smallest height, in steps of 0.1 m, that covers every point when no mast is lower. Absent when all are covered or no height covers them.
+          type: number
+          format: double
+        needsAnotherRod:
+          description: A point is uncovered, and neither ΔT alone nor height alone covers them all.
+          type: boolean
+        downConductorCount: {description: The minimum for a non-isolated system., type: integer}
+        dedicatedDownConductorCount: {type: integer}
+        maxEarthResistanceOhm: {type: number, format: double}
+        needsSideProtection:
+          description: buildingHeightM, or the span of the elevations, exceeds 60 m.
+          type: boolean
+    EseMastResult:
+      type: object
+      required: [deltaTUs, isDeltaTCapped, rpM]
+      properties:
+        deltaTUs: {description: The value used in the formula., type: number, format: double}
+        isDeltaTCapped: {type: boolean}
+        rpM: {description: At the reference plane., type: number, format: double}
+    EsePointResult:
+      type: object
+      required: [name, mastIndex, heightM, distanceM, rpM, marginM, isCovered, isMastTooShort]
+      properties:
+        name: {type: string}
+        mastIndex: {description: The mast that leaves the largest margin., type: integer}
+        heightM: {description: Height h of that tip above the point., type: number, format: double}
+        distanceM: {description: Horizontal distance to that mast., type: number, format: double}
+        rpM: {type: number, format: double}
+        marginM: {description: rpM − distanceM., type: number, format: double}
+        isCovered: {type: boolean}
+        isMastTooShort: {description: heightM is under 2 m., type: boolean}
+    LevelDefinition:
+      type: object
+      required: [kind, inputs]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {$ref: '#/components/schemas/LevelInputs'}
+    LevelInputs:
+      description: Takes flashDensity or thunderstormDays. An absent building answer means an ordinary building.
+      type: object
+      additionalProperties: false
+      required: [lengthM, widthM, heightM, locationFactor]
+      properties:
+        lengthM: {$ref: '#/components/schemas/StructureSideM'}
+        widthM: {$ref: '#/components/schemas/StructureSideM'}
+        heightM: {$ref: '#/components/schemas/StructureHeightM'}
+        flashDensity:
+          description: Ng in flashes per km² per year, from 0.1 to 20. The error for a higher value points to the risk assessment.
+          type: number
+          format: double
+        thunderstormDays: {$ref: '#/components/schemas/ThunderstormDays'}
+        flashDensitySource: {$ref: '#/components/schemas/FlashDensitySource'}
+        locationFactor: {$ref: '#/components/schemas/LocationFactor'}
+        structureMaterial: {$ref: '#/components/schemas/BuildingMaterial'}
+        roofMaterial: {$ref: '#/components/schemas/BuildingMaterial'}
+        contents: {$ref: '#/components/schemas/BuildingContents'}
+        occupancy: {$ref: '#/components/schemas/BuildingOccupancy'}
+        consequences: {$ref: '#/components/schemas/StrikeConsequences'}
+    BuildingMaterial:
+      type: string
+      enum: [metal, ordinary, combustible]
+    BuildingContents:
+      type: string
+      enum: [low_value, ordinary, high_value, irreplaceable]
+    BuildingOccupancy:
+      type: string
+      enum: [unoccupied, ordinary, difficult_evacuation]
+    StrikeConsequences:
+      type: string
+      enum: [ordinary, service_continuity, environmental]
+    RequiredLevel:
+      type: string
+      enum: [none, IV, III, II, I]
+    LevelCalculation:
+      type: object
+      required: [kind, method, inputs, flashDensity, flashDensityOrigin, ae, nd, nc, simplifiedLevel, level]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        method: {$ref: '#/components/schemas/StudyMethod'}
+        inputs: {$ref: '#/components/schemas/LevelInputs'}
+        flashDensity: {type: number, format: double}
+        flashDensityOrigin: {$ref: '#/components/schemas/FlashDensityOrigin'}
+        ae: {description: Collection area in m²., type: number, format: double}
+        nd: {description: Expected strikes per year., type: number, format: double}
+        nc: {description: Tolerable strikes per year., type: number, format: double}
+        efficiency:
+          description: 1 − nc/nd. Absent when nd does not exceed nc.
+          type: number
+          format: double
+        simplifiedLevel: {$ref: '#/components/schemas/RequiredLevel'}
+        coefficientMethod: {$ref: '#/components/schemas/CoefficientMethodResult'}
+        level: {$ref: '#/components/schemas/RequiredLevel'}
+    CoefficientMethodResult:
+      description: Present when c exceeds 1. The stricter of its level and simplifiedLevel is the study's level.
+      type: object
+      required: [c2, c3, c4, c5, c, nc, level, needsAdditionalMeasures]
+      properties:
+        c2: {type: number, format: double}
+        c3: {type: number, format: double}
+        c4: {type: number, format: double}
+        c5: {type: number, format: double}
+        c: {description: The product of c2 to c5., type: number, format: double}
+        nc: {type: number, format: double}
+        efficiency: {type: number, format: double}
+        level: {$ref: '#/components/schemas/RequiredLevel'}
+        needsAdditionalMeasures:
+          description: The efficiency exceeds 0.98, which level I alone does not reach.
+          type: boolean
+    RiskDefinition:
+      type: object
+      required: [kind, inputs]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {$ref: '#/components/schemas/RiskInputs'}
+    RiskInputs:
+      description: Takes flashDensity or thunderstormDays. An absent protection measure earns no credit.
+      type: object
+      additionalProperties: false
+      required: [lengthM, widthM, heightM, locationFactor, lpsClass, entranceSpdLevel, coordinatedSpdLevel, lines, zones]
+      properties:
+        lengthM: {$ref: '#/components/schemas/StructureSideM'}
+        widthM: {$ref: '#/components/schemas/StructureSideM'}
+        heightM: {$ref: '#/components/schemas/StructureHeightM'}
+        protrusionHeightM: {$ref: '#/components/schemas/StructureHeightM'}
+        flashDensity:
+          description: Ng in flashes per km² per year.
+          type: number
+          format: double
+          minimum: 0.01
+          maximum: 100
+        thunderstormDays: {$ref: '#/components/schemas/ThunderstormDays'}
+        flashDensitySource: {$ref: '#/components/schemas/FlashDensitySource'}
+        locationFactor: {$ref: '#/components/schemas/LocationFactor'}
+        lpsClass: {$ref: '#/components/schemas/LpsClass'}
+        entranceSpdLevel: {$ref: '#/components/schemas/SpdLevel'}
+        coordinatedSpdLevel: {$ref: '#/components/schemas/SpdLevel'}
+        shieldMeshWidthM: {$ref: '#/components/schemas/ShieldMeshWidthM'}
+        lines:
+          type: array
+          maxItems: 20
+          items: {$ref: '#/components/schemas/RiskLine'}
+        zones:
+          type: array
+          minItems: 1
+          maxItems: 20
+          items: {$ref: '#/components/schemas/RiskZone'}
+    LpsClass:
+      description: I_framework adds a continuous metal or reinforced framework; I_metal_roof adds a metal roof to that.
+      type: string
+      enum: [none, IV, III, II, I, I_framework, I_metal_roof]
+    SpdLevel:
+      description: I_enhanced (probability 0.005) and I_maximum (0.001) are better than level I requires.
+      type: string
+      enum: [none, III_IV, II, I, I_enhanced, I_maximum]
+    ShieldMeshWidthM:
+      description: Mesh width of a spatial shield around the structure or a zone.
+      type: number
+      format: double
+      minimum: 0.01
+      maximum: 20
+    RiskLine:
+      type: object
+      additionalProperties: false
+      required: [name, kind, lengthM, routing, environment, withstandVoltageKv]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        kind: {$ref: '#/components/schemas/LineKind'}
+        lengthM: {type: number, format: double, minimum: 1, maximum: 10000}
+        routing: {$ref: '#/components/schemas/LineRouting'}
+        environment: {$ref: '#/components/schemas/LineEnvironment'}
+        withstandVoltageKv: {$ref: '#/components/schemas/WithstandVoltageKv'}
+        hasTransformer:
+          description: A high-voltage line with a transformer at the structure.
+          type: boolean
+        shielding: {$ref: '#/components/schemas/LineShielding'}
+        internalWiring: {$ref: '#/components/schemas/InternalWiring'}
+        adjacentStructure: {$ref: '#/components/schemas/AdjacentStructure'}
+    LineKind:
+      type: string
+      enum: [power, telecom]
+    LineRouting:
+      type: string
+      enum: [overhead, buried, buried_in_mesh]
+    LineEnvironment:
+      type: string
+      enum: [rural, suburban, urban, urban_tall]
+    WithstandVoltageKv:
+      type: number
+      format: double
+      enum: [1, 1.5, 2.5, 4, 6]
+      x-go-type: float64
+    LineShielding:
+      description: A bonded shield has a high (5 to 20 Ω/km), medium (1 to 5) or low (up to 1) resistance.
+      type: string
+      enum: [unshielded, multi_grounded_neutral, unbonded, bonded_high_resistance, bonded_medium_resistance, bonded_low_resistance, isolated]
+    InternalWiring:
+      type: string
+      enum: [large_loops, medium_loops, small_loops, shielded]
+    AdjacentStructure:
+      description: The structure at the far end of a line.
+      type: object
+      additionalProperties: false
+      required: [lengthM, widthM, heightM, locationFactor]
+      properties:
+        lengthM: {$ref: '#/components/schemas/StructureSideM'}
+        widthM: {$ref: '#/components/schemas/StructureSideM'}
+        heightM: {$ref: '#/components/schemas/StructureHeightM'}
+        locationFactor: {$ref: '#/components/schemas/LocationFactor'}
+    RiskZone:
+      type: object
+      additionalProperties: false
+      required: [name, isOutdoor, personCount, hoursPerYear, surfaceType, touchProtection, fireRisk, fireProtection, panicLevel, occupancyType]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+        isOutdoor: {type: boolean}
+        personCount: {type: integer, minimum: 0, maximum: 100000}
+        hoursPerYear: {type: number, format: double, minimum: 0, maximum: 8760}
+        surfaceType: {$ref: '#/components/schemas/SurfaceType'}
+        touchProtection: {$ref: '#/components/schemas/TouchProtection'}
+        lineTouchProtection: {$ref: '#/components/schemas/LineTouchProtection'}
+        fireRisk: {$ref: '#/components/schemas/FireRisk'}
+        fireProtection: {$ref: '#/components/schemas/FireProtection'}
+        panicLevel: {$ref: '#/components/schemas/PanicLevel'}
+        occupancyType: {$ref: '#/components/schemas/OccupancyType'}
+        shieldMeshWidthM: {$ref: '#/components/schemas/ShieldMeshWidthM'}
+    SurfaceType:
+      type: string
+      enum: [concrete, ceramic, gravel, asphalt]
+    TouchProtection:
+      type: string
+      enum: [none, warning_signs, insulation, equipotential_ground, barrier]
+    LineTouchProtection:
+      type: string
+      enum: [none, warning_signs, insulation, barrier]
+    FireRisk:
+      type: string
+      enum: [none, low, ordinary, high, explosion_zone_2, explosion_zone_1, explosion_zone_0]
+    FireProtection:
+      type: string
+      enum: [none, manual, automatic]
+    PanicLevel:
+      type: string
+      enum: [none, low, average, difficult_evacuation, high]
+    OccupancyType:
+      type: string
+      enum: [residential, commercial, industrial, public, entertainment, hospital, intensive_care, other]
+    RiskCalculation:
+      description: Short names are the symbols of IEC 62305-2:2010. Areas are in m²; frequencies and risks are per year.
+      type: object
+      required: [kind, method, inputs, flashDensity, flashDensityOrigin, r1, tolerableRisk, isTolerable, components, ad, am, nd, nm, pb, peb, pspd, ks1, lines, zones, solutions]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        method: {$ref: '#/components/schemas/StudyMethod'}
+        inputs: {$ref: '#/components/schemas/RiskInputs'}
+        flashDensity: {type: number, format: double}
+        flashDensityOrigin: {$ref: '#/components/schemas/FlashDensityOrigin'}
+        r1: {type: number, format: double}
+        tolerableRisk: {type: number, format: double}
+        isTolerable: {type: boolean}
+        components: {$ref: '#/components/schemas/RiskComponents'}
+        ad: {type: number, format: double}
+        am: {type: number, format: double}
+        nd: {type: number, format: double}
+        nm: {type: number, format: double}
+        pb: {type: number, format: double}
+        peb: {type: number, format: double}
+        pspd: {type: number, format: double}
+        ks1: {type: number, format: double}
+        lines:
+          description: In the order of the inputs.
+          type: array
+          items: {$ref: '#/components/schemas/RiskLineResult'}
+        zones:
+          description: In the order of the inputs.
+          type: array
+          items: {$ref: '#/components/schemas/RiskZoneResult'}
+        solutions:
+          description: Every tolerable combination in which no measure can be made lighter. Empty when these measures are not enough.
+          type: array
+          items: {$ref: '#/components/schemas/RiskSolution'}
+    RiskComponents:
+      type: object
+      required: [ra, rb, rc, rm, ru, rv, rw, rz]
+      properties:
+        ra: {type: number, format: double}
+        rb: {type: number, format: double}
+        rc: {type: number, format: double}
+        rm: {type: number, format: double}
+        ru: {type: number, format: double}
+        rv: {type: number, format: double}
+        rw: {type: number, format: double}
+        rz: {type: number, format: double}
+    RiskLineResult:
+      type: object
+      required: [name, al, ai, ci, ce, ct, nl, ni, ndj, cld, cli, pld, pli, ks3, ks4]
+      properties:
+        name: {type: string}
+        al: {type: number, format: double}
+        ai: {type: number, format: double}
+        ci: {type: number, format: double}
+        ce: {type: number, format: double}
+        ct: {type: number, format: double}
+        nl: {type: number, format: double}
+        ni: {type: number, format: double}
+        ndj: {type: number, format: double}
+        cld: {type: number, format: double}
+        cli: {type: number, format: double}
+        pld: {type: number, format: double}
+        pli: {type: number, format: double}
+        ks3: {type: number, format: double}
+        ks4: {type: number, format: double}
+    RiskZoneResult:
+      description: presence is (nz / nt) × (tz / 8760).
+      type: object
+      required: [name, presence, rt, pta, ptu, rp, rf, hz, lf, lo, ks2, pc, pm, la, lb, lc, r1, components]
+      properties:
+        name: {type: string}
+        presence: {type: number, format: double}
+        rt: {type: number, format: double}
+        pta: {type: number, format: double}
+        ptu: {type: number, format: double}
+        rp: {type: number, format: double}
+        rf: {type: number, format: double}
+        hz: {type: number, format: double}
+        lf: {type: number, format: double}
+        lo: {type: number, format: double}
+        ks2: {type: number, format: double}
+        pc: {type: number, format: double}
+        pm: {type: number, format: double}
+        la: {type: number, format: double}
+        lb: {type: number, format: double}
+        lc: {type: number, format: double}
+        r1: {type: number, format: double}
+        components: {$ref: '#/components/schemas/RiskComponents'}
+    RiskSolution:
+      type: object
+      required: [lpsClass, entranceSpdLevel, coordinatedSpdLevel, r1]
+      properties:
+        lpsClass: {$ref: '#/components/schemas/LpsClass'}
+        entranceSpdLevel: {$ref: '#/components/schemas/SpdLevel'}
+        coordinatedSpdLevel: {$ref: '#/components/schemas/SpdLevel'}
+        r1: {type: number, format: double}
+    StudyKind:
+      type: string
+      enum: [level, ese, conventional, risk]
+    StudyMethod:
+      description: The method of a calculation, with the edition of its standard.
+      type: string
+      enum: [simplified, nf_c_17_102_2011, iec_62305_3_2010, iec_62305_2_2010]
+    StudyPreviewInput:
+      type: object
+      additionalProperties: false
+      required: [kind, inputs]
+      properties:
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {description: The inputs of the given kind.}
+      oneOf: &definitions
+        - $ref: '#/components/schemas/LevelDefinition'
+        - $ref: '#/components/schemas/EseDefinition'
+        - $ref: '#/components/schemas/ConventionalDefinition'
+        - $ref: '#/components/schemas/RiskDefinition'
+      discriminator: &definitionDiscriminator
+        propertyName: kind
+        mapping:
+          level: '#/components/schemas/LevelDefinition'
+          ese: '#/components/schemas/EseDefinition'
+          conventional: '#/components/schemas/ConventionalDefinition'
+          risk: '#/components/schemas/RiskDefinition'
+    StudyInput:
+      type: object
+      additionalProperties: false
+      required: [siteId, kind, inputs]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/Name'}
+        kind: {$ref: '#/components/schemas/StudyKind'}
+        inputs: {description: The inputs of the given kind.}
+      oneOf: *definitions
+      discriminator: *definitionDiscriminator
+    StudyCalculation:
+      oneOf: &calculations
+        - $ref: '#/components/schemas/LevelCalculation'
+        - $ref: '#/components/schemas/EseCalculation'
+        - $ref: '#/components/schemas/ConventionalCalculation'
+        - $ref: '#/components/schemas/RiskCalculation'
+      discriminator: &calculationDiscriminator
+        propertyName: kind
+        mapping:
+          level: '#/components/schemas/LevelCalculation'
+          ese: '#/components/schemas/EseCalculation'
+          conventional: '#/components/schemas/ConventionalCalculation'
+          risk: '#/components/schemas/RiskCalculation'
+    Study:
+      type: object
+      required: [id, siteId, authorName, createdAt, hasSiteChanged]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        name: {type: string}
+        authorId: {type: string, format: uuid}
+        authorName: {type: string}
+        createdAt: {type: string, format: date-time}
+        hasSiteChanged:
+          description: The site's dimensions have changed since, to values that the study did not use.
+          type: boolean
+      oneOf: *calculations
+      discriminator: *calculationDiscriminator
+    StudyPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Study'}
+        nextCursor: {type: string, nullable: true}
+    StructureSideM: {type: number, format: double, minimum: 0, exclusiveMinimum: true, maximum: 10000}
+    StructureHeightM: {type: number, format: double, minimum: 0, exclusiveMinimum: true, maximum: 300}
+    ThunderstormDays:
+      description: Thunderstorm days per year, given in place of flashDensity. Ng is a tenth of it.
+      type: number
+      format: double
+      minimum: 1
+      maximum: 365
+    FlashDensitySource:
+      description: The map, service or document that the value was read from.
+      type: string
+      pattern: '\S'
+      maxLength: 200
+    FlashDensityOrigin:
+      type: string
+      enum: [typed, thunderstorm_days]

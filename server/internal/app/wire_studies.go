@@ -1,8 +1,11 @@
 package app
 
-import "fulmara/internal/httpapi"
+import (
+	"fulmara/internal/httpapi"
+	"fulmara/internal/study"
+)
 
 func (a *App) wireStudies() error {
-	a.handlers.StudyHandlers = httpapi.StudyHandlers{}
+	a.handlers.StudyHandlers = httpapi.StudyHandlers{Studies: &study.Service{DB: a.DB}}
 	return nil
 }

@@ -1,0 +1,105 @@
+package protection
+
+import (
+	"slices"
+
+	"fulmara/internal/api"
+)
+
+// The range of Ng that the simplified method accepts.
+const (
+	MinSimplifiedFlashDensity = 0.1
+	MaxSimplifiedFlashDensity = 20.0
+)
+
+// The efficiency of a level I system.
+const levelIEfficiency = 0.98
+
+var levelsByStrictness = []api.RequiredLevel{
+	api.RequiredLevelNone, api.RequiredLevelIV, api.RequiredLevelIII, api.RequiredLevelII, api.RequiredLevelI,
+}
+
+// efficiencyThresholds holds the efficiencies above which each level is required.
+type efficiencyThresholds struct{ levelI, levelII, levelIII float64 }
+
+var (
+	simplifiedThresholds  = efficiencyThresholds{levelI: 0.98, levelII: 0.95, levelIII: 0.90}
+	coefficientThresholds = efficiencyThresholds{levelI: 0.95, levelII: 0.90, levelIII: 0.80}
+)
+
+// ComputeLevel selects a protection level by the simplified method. For a building that is more
+// sensitive than an ordinary one it also applies the coefficient method, and the stricter governs.
+func ComputeLevel(inputs api.LevelInputs) api.LevelCalculation {
+	ng, origin := ResolveFlashDensity(inputs.FlashDensity, inputs.ThunderstormDays)
+	ae := computeCollectionArea(inputs.LengthM, inputs.WidthM, inputs.HeightM)
+	nd := computeStrikeFrequency(ng, ae, float64(inputs.LocationFactor))
+	nc := 5.8e-3 / ng
+	efficiency := computeEfficiency(nd, nc)
+	simplifiedLevel := simplifiedThresholds.selectLevel(efficiency)
+
+	calculation := api.LevelCalculation{
+		Kind:               api.StudyKindLevel,
+		Method:             api.StudyMethodSimplified,
+		Inputs:             inputs,
+		FlashDensity:       ng,
+		FlashDensityOrigin: origin,
+		Ae:                 ae,
+		Nd:                 nd,
+		Nc:                 nc,
+		Efficiency:         efficiency,
+		SimplifiedLevel:    simplifiedLevel,
+		Level:              simplifiedLevel,
+	}
+	if result := applyCoefficientMethod(inputs, nd); result.C > 1 {
+		calculation.CoefficientMethod = &result
+		calculation.Level = selectStricterLevel(simplifiedLevel, result.Level)
+	}
+	return calculation
+}
+
+func applyCoefficientMethod(inputs api.LevelInputs, nd float64) api.CoefficientMethodResult {
+	structure := getValueOr(inputs.StructureMaterial, api.BuildingMaterialOrdinary)
+	roof := getValueOr(inputs.RoofMaterial, api.BuildingMaterialOrdinary)
+	result := api.CoefficientMethodResult{
+		C2: c2ByStructureAndRoof[structure][roof],
+		C3: c3ByContents[getValueOr(inputs.Contents, api.BuildingContentsOrdinary)],
+		C4: c4ByOccupancy[getValueOr(inputs.Occupancy, api.BuildingOccupancyOrdinary)],
+		C5: c5ByConsequences[getValueOr(inputs.Consequences, api.StrikeConsequencesOrdinary)],
+	}
+	result.C = result.C2 * result.C3 * result.C4 * result.C5
+	result.Nc = 5.5e-3 / result.C
+	result.Efficiency = computeEfficiency(nd, result.Nc)
+	result.Level = coefficientThresholds.selectLevel(result.Efficiency)
+	result.NeedsAdditionalMeasures = getValueOr(result.Efficiency, 0) > levelIEfficiency
+	return result
+}
+
+// computeEfficiency returns the share of strikes to intercept, or nil when nd is tolerable.
+func computeEfficiency(nd, nc float64) *float64 {
+	if nd <= nc {
+		return nil
+	}
+	return new(1 - nc/nd)
+}
+
+func (thresholds efficiencyThresholds) selectLevel(efficiency *float64) api.RequiredLevel {
+	switch {
+	case efficiency == nil:
+		return api.RequiredLevelNone
+	case *efficiency > thresholds.levelI:
+		return api.RequiredLevelI
+	case *efficiency > thresholds.levelII:
+		return api.RequiredLevelII
+	case *efficiency > thresholds.levelIII:
+		return api.RequiredLevelIII
+	default:
+		return api.RequiredLevelIV
+	}
+}
+
+func selectStricterLevel(first, second api.RequiredLevel) api.RequiredLevel {
+	if slices.Index(levelsByStrictness, second) > slices.Index(levelsByStrictness, first) {
+		return second
+	}
+	return first
+}
