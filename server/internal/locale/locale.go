@@ -40,9 +40,14 @@ func Translate(language api.Language, id string, params Params) string {
 		}
 		data[name] = value
 	}
-	return i18n.NewLocalizer(getBundle(), string(language)).MustLocalize(&i18n.LocalizeConfig{
+	text, err := i18n.NewLocalizer(getBundle(), string(language)).Localize(&i18n.LocalizeConfig{
 		MessageID:    id,
 		TemplateData: data,
 		PluralCount:  params["Count"],
 	})
+	// A message without plural forms gives its text together with an error when there is a count.
+	if err != nil && text == "" {
+		panic(fmt.Errorf("translate %q to %s: %w", id, language, err))
+	}
+	return text
 }
