@@ -1,0 +1,126 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, openSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+
+import { createDemoClient } from '../../dev/demo/users';
+import { databaseUrl, ingestKey, projectDirectory } from '../../dev/environment';
+import { probePort } from '../../dev/ports';
+import { type DevelopmentServer, startServer } from '../../dev/server';
+import type { ApiClient } from '../../src/api/client';
+import type { Transport } from '../../src/api/transport';
+import type { Schemas } from '../../src/api/types';
+import { createTestServices } from './fakes';
+import { TestPhone } from './testPhone';
+
+export const TEST_PASSWORD = 'test-password-1';
+
+export interface TestAccount extends Readonly<Schemas['Session']> {
+  api: ApiClient;
+}
+
+type AccountOptions = Partial<Schemas['SignUpInput']> & { planId?: Schemas['PlanId'] };
+
+const cacheDirectory = join(projectDirectory, '.cache');
+
+/** The development server with an empty database. Its log is `.cache/<test file>.log`. */
+class RealServer {
+  private process!: DevelopmentServer;
+  private workingDirectory!: string;
+  private readonly databaseUrl = new URL(databaseUrl);
+
+  get url() {
+    return this.process.url;
+  }
+
+  get ingestApi() {
+    return createDemoClient(this.url, ingestKey);
+  }
+
+  /** Holds one file for each e-mail sent. */
+  get mailDirectory() {
+    return join(this.workingDirectory, '.data', 'mail');
+  }
+
+  async start() {
+    this.databaseUrl.pathname = `fulmara_acceptance_${randomUUID().slice(0, 8)}`;
+    this.workingDirectory = mkdtempSync(join(tmpdir(), 'fulmara-acceptance-'));
+    this.process = await startServer({
+      port: await probePort(0),
+      databaseUrl: this.databaseUrl.href,
+      workingDirectory: this.workingDirectory,
+      output: openSync(join(cacheDirectory, `${basename(expect.getState().testPath!)}.log`), 'w'),
+    });
+  }
+
+  async stop() {
+    await this.process?.stop();
+    execFileSync(join(cacheDirectory, 'dev-server'), ['drop-database'], {
+      env: { ...process.env, DATABASE_URL: this.databaseUrl.href },
+    });
+    rmSync(this.workingDirectory, { recursive: true });
+  }
+
+  /** Signs up a customer on the `free` plan, unless the options say otherwise. */
+  async createCustomer({ planId = 'free', ...details }: AccountOptions = {}): Promise<TestAccount> {
+    const { token } = await createDemoClient(this.url).post('/auth/signup', {
+      body: {
+        email: `${randomUUID()}@example.com`,
+        password: TEST_PASSWORD,
+        displayName: 'Hélène Garnier',
+        language: 'en',
+        accountType: 'customer',
+        ...details,
+      },
+    });
+    const api = createDemoClient(this.url, token);
+    if (planId !== 'free') {
+      await api.post('/subscription/orders', { body: { planId } });
+    }
+    return { token, api, user: await api.get('/me') };
+  }
+
+  /** Signs up a company admin on the `free` plan, unless the options say otherwise. */
+  createProfessional(options: AccountOptions = {}) {
+    return this.createCustomer({
+      accountType: 'professional',
+      displayName: 'Claire Morel',
+      companyName: 'Rhône Foudre',
+      ...options,
+    });
+  }
+
+  async createPlatformAdmin(): Promise<TestAccount> {
+    const account = await this.createCustomer({ displayName: 'Paul Renard' });
+    this.process.grantAdmin(account.user.email);
+    return { ...account, user: await account.api.get('/me') };
+  }
+
+  createSite({ api }: TestAccount, overrides: Partial<Schemas['SiteInput']> = {}) {
+    const site = {
+      name: 'Corbas warehouse',
+      address: 'Rue du Mont-Blanc, Corbas',
+      lat: 45.668,
+      lng: 4.902,
+    };
+    return api.post('/sites', { body: { ...site, ...overrides } });
+  }
+
+  /** Builds a phone on which `account` is signed in, or nobody is. */
+  async createPhone(account?: TestAccount, network?: Transport) {
+    const phone = new TestPhone(createTestServices({ serverUrl: this.url }), network);
+    if (account) {
+      await phone.storeSession(account);
+    }
+    return phone;
+  }
+}
+
+/** Runs a server for the calling file, which must be in `tests/acceptance`. */
+export function setUpServer() {
+  const server = new RealServer();
+  beforeAll(() => server.start());
+  afterAll(() => server.stop());
+  return server;
+}
