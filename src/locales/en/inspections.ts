@@ -1,1 +1,128 @@
-export const inspections = {} as const;
+export const inspections = {
+  title: 'Inspection',
+  historyTitle: 'Inspections',
+  historyEmpty: 'No inspection has been recorded in Fulmara yet.',
+  start: 'Start inspection',
+  resume: 'Resume draft',
+  chooseInstallation: 'Which installation?',
+  saveDraft: 'Save draft',
+  draftSaved: 'Draft saved',
+  finish: 'Finish inspection',
+  createReport: 'Create report',
+  kind: {
+    complete: 'Complete',
+    visual: 'Visual',
+    post_strike: 'After a strike',
+    initial: 'Initial',
+  },
+  verdict: {
+    ok: 'OK',
+    warn: 'Warning',
+    fail: 'Fail',
+    not_checked: 'Not checked',
+  },
+  result: {
+    draft: 'Draft',
+    pending: 'Waiting to sync',
+    pass: 'Passed',
+    partial: 'Partial',
+    fail: 'Failed',
+  },
+  item: {
+    down_conductors: {
+      title: 'Down conductors',
+      hint: 'Continuity, fixings, guards, test joints, corrosion',
+    },
+    shield: {
+      title: 'Shield and bonding conductors',
+      hint: 'Panel joints, doors, cable entries, bonding to earth',
+    },
+    earth_resistance: {
+      title: 'Earth resistance',
+      hint: 'Measure each test point with its joint open',
+    },
+    counter: {
+      title: 'Strike counter',
+      hint: 'Display, housing and fixing',
+    },
+    rod_head: {
+      title: 'Rod head',
+      hint: 'Tip, mast, guy wires, nothing new standing higher',
+    },
+    roofMesh: {
+      title: 'Roof mesh',
+      hint: 'Conductors, crossings, holders, new roof equipment',
+    },
+    spd: {
+      title: 'Surge protectors',
+      hint: 'Status indicators, fuses, connections',
+    },
+  },
+  fields: {
+    kind: 'Kind of inspection',
+    date: 'Date of the visit',
+    author: 'Inspector',
+    instrument: 'Earth tester and method',
+    accompaniedBy: 'Accompanied by',
+    generalNote: 'General remarks',
+    reading: 'Reading',
+    resistance: 'Resistance',
+    note: 'Note',
+    reason: 'Reason',
+  },
+  addNote: 'Add note',
+  lastValue: 'last {{value}}',
+  lastVerdict: 'Last time: {{verdict}}',
+  notMeasured: 'Not measured',
+  earth: {
+    aboveLimit_one: '{{names}} is above the {{limit}} limit.',
+    aboveLimit_other: '{{names}} are above the {{limit}} limit.',
+    opensDefect: 'Finishing opens a defect.',
+    notNeeded: 'This kind of inspection needs no measurement',
+  },
+  counter: {
+    increased_one:
+      '{{count, number}} more strike than at the last reading. Look for damage along the whole path to earth.',
+    increased_other:
+      '{{count, number}} more strikes than at the last reading. Look for damage along the whole path to earth.',
+    decreased:
+      'This is lower than the last reading. Add a note if the counter was replaced or reset.',
+  },
+  openDefect: 'A defect has been open since {{date}}. It stays open until it is marked as fixed.',
+  defects: {
+    title: 'Other defects',
+    hint: 'Anything that the checklist does not cover, such as bonding or changes to the building.',
+    text: 'Defect {{position, number}}',
+    add: 'Add defect',
+    remove: 'Remove defect {{position, number}}',
+    removeMessage: 'Its description and photos will be removed from this inspection.',
+  },
+  errors: {
+    verdict: 'Choose a verdict.',
+    reason: 'Say why this item was not checked.',
+    overrideNote: 'Explain why a value above the limit does not fail.',
+    noMeasurement: 'Enter a measurement, or choose “Not checked”.',
+    missingMeasurement: 'Measure every test point, or say why one was left out.',
+    incomplete: 'Some answers are missing or need correcting.',
+  },
+  review: {
+    title: 'Review',
+    edit: 'Edit answers',
+    confirm: 'Confirm and finish',
+    immutable: 'A finished inspection can no longer be changed.',
+    noDefect: 'No defect found.',
+    defects_one: '{{count, number}} defect will be listed in Tasks.',
+    defects_other: '{{count, number}} defects will be listed in Tasks.',
+    pastDate: 'This is not today. Strikes on or after this date will still need a check.',
+  },
+  partialNotice: 'This inspection is partial: an item was not checked, so it moves no due date.',
+  pendingNotice:
+    'Saved on this phone. Its defects and the next due date follow once it has synced.',
+  missingPhotos_one: '{{count, number}} photo has not been uploaded yet.',
+  missingPhotos_other: '{{count, number}} photos have not been uploaded yet.',
+  deletion: {
+    action: 'Delete draft',
+    title: 'Delete this draft?',
+    message: 'Its answers, readings and photos will be deleted.',
+  },
+} as const;
