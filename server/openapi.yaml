@@ -93,6 +93,100 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Error'}
+  /defects:
+    get:
+      operationId: listDefects
+      summary: Lists defects.
+      tags: [defects]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/InstallationIdFilter'
+        - name: state
+          in: query
+          schema: {$ref: '#/components/schemas/DefectState'}
+        - name: assigneeId
+          in: query
+          schema: {type: string, format: uuid}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of defects, newest first
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DefectPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /defects/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getDefect
+      summary: Returns a defect.
+      tags: [defects]
+      responses:
+        '200':
+          description: The defect
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Defect'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateDefect
+      summary: Sets the assignee and due date of an open defect.
+      tags: [defects]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DefectInput'}
+      responses:
+        '200':
+          description: The updated defect
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Defect'}
+        default: {$ref: '#/components/responses/Error'}
+  /defects/{id}/fix:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: fixDefect
+      summary: Marks a defect as fixed.
+      description: >-
+        A repeat answers 200. Another fix of a fixed defect answers 409 `defect_fixed`, and a fix that predates an inspection in which the item failed again answers 409 `defect_failed_again`.
+      tags: [defects]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DefectFixInput'}
+      responses:
+        '200':
+          description: The fixed defect
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Defect'}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/assignees:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listAssignees
+      summary: Lists the professionals to whom a defect of the site can be assigned.
+      tags: [defects]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of professionals, by name
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssigneePage'}
+        default: {$ref: '#/components/responses/Error'}
   /geocode:
     get:
       operationId: geocodeAddress
@@ -109,6 +203,250 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/LocalityList'}
+        default: {$ref: '#/components/responses/Error'}
+  /inspection-rules:
+    get:
+      operationId: getInspectionRules
+      summary: Returns the checklist of each installation type and the earth resistance limit.
+      description: The app caches the answer, so that it can inspect an installation that was created offline.
+      tags: [inspections]
+      responses:
+        '200':
+          description: The rules
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InspectionRules'}
+        default: {$ref: '#/components/responses/Error'}
+  /inspections:
+    get:
+      operationId: listInspections
+      summary: Lists inspections.
+      description: Drafts are listed only for the professionals of their site.
+      tags: [inspections]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/InstallationIdFilter'
+        - name: state
+          in: query
+          schema: {$ref: '#/components/schemas/InspectionState'}
+        - name: isCurrent
+          in: query
+          description: True keeps only the drafts and the last final inspection of each installation.
+          schema: {type: boolean}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of inspections, latest date first
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InspectionPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createInspection
+      summary: Records a draft or final inspection.
+      tags: [inspections]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InspectionInput'}
+      responses:
+        '200':
+          description: The inspection that an identical request created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Inspection'}
+        '201':
+          description: The new inspection
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Inspection'}
+        default: {$ref: '#/components/responses/Error'}
+  /inspections/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getInspection
+      summary: Returns an inspection.
+      tags: [inspections]
+      responses:
+        '200':
+          description: The inspection
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Inspection'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateInspection
+      summary: Replaces a draft, or finishes it with the state `final`.
+      description: A final inspection answers 409 `inspection_final`.
+      tags: [inspections]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InspectionInput'}
+      responses:
+        '200':
+          description: The updated inspection
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Inspection'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteInspection
+      summary: Deletes a draft.
+      description: A final inspection answers 409 `inspection_final`.
+      tags: [inspections]
+      responses:
+        '204':
+          description: The draft is deleted
+        default: {$ref: '#/components/responses/Error'}
+  /installations:
+    get:
+      operationId: listInstallations
+      summary: Lists the installations of one site, or of every visible site.
+      tags: [installations]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of installations, ordered by id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InstallationPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createInstallation
+      summary: Records an installation.
+      tags: [installations]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InstallationInput'}
+      responses:
+        '200':
+          description: The installation that an identical request created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Installation'}
+        '201':
+          description: The new installation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Installation'}
+        default: {$ref: '#/components/responses/Error'}
+  /installations/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getInstallation
+      summary: Returns an installation.
+      tags: [installations]
+      responses:
+        '200':
+          description: The installation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Installation'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateInstallation
+      summary: Replaces the description of an installation.
+      tags: [installations]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InstallationInput'}
+      responses:
+        '200':
+          description: The updated installation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Installation'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteInstallation
+      summary: Deletes an installation with its inspections and defects.
+      description: Once it has a final inspection, only a user who can delete the site may do this.
+      tags: [installations]
+      responses:
+        '204':
+          description: The installation is deleted
+        default: {$ref: '#/components/responses/Error'}
+  /installations/{id}/history:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getInstallationHistory
+      summary: Returns the earth resistance and counter readings of an installation.
+      tags: [installations]
+      responses:
+        '200':
+          description: The readings, oldest first
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InstallationHistory'}
+        default: {$ref: '#/components/responses/Error'}
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Uploads a photo of a site.
+      description: >-
+        The server stores an upright JPEG without metadata, and a thumbnail. The upload can arrive before or after the record that refers to its `id`.
+      tags: [photos]
+      x-max-body-bytes: 10600000
+      parameters:
+        - name: siteId
+          in: query
+          required: true
+          schema: {type: string, format: uuid}
+        - name: id
+          in: query
+          schema: {type: string, format: uuid}
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/PhotoUpload'}
+      responses:
+        '200':
+          description: The photo that an identical request created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Photo'}
+        '201':
+          description: The new photo
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Photo'}
+        default: {$ref: '#/components/responses/Error'}
+  /photos/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: downloadPhoto
+      summary: Downloads a photo or its thumbnail.
+      tags: [photos]
+      parameters:
+        - name: size
+          in: query
+          schema: {$ref: '#/components/schemas/PhotoSize'}
+      responses:
+        '200':
+          description: The image, which never changes
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
   /sites:
     get:
@@ -292,6 +630,10 @@ components:
       in: header
       description: Marks a repeat of an update that was already applied.
       schema: {type: string, minLength: 1, maxLength: 100}
+    InstallationIdFilter:
+      name: installationId
+      in: query
+      schema: {type: string, format: uuid}
   responses:
     Error:
       description: The request was refused or failed.
@@ -418,6 +760,93 @@ components:
           type: boolean
           description: The user is beyond the company plan's user limit.
         createdAt: {type: string, format: date-time}
+    DefectSeverity:
+      type: string
+      description: A `high` defect is due in 1 month and a `low` one in 3.
+      enum: [low, high]
+    DefectState:
+      type: string
+      enum: [open, fixed]
+    Assignee:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+    AssigneePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Assignee'}
+        nextCursor: {type: string, nullable: true}
+    DefectInput:
+      type: object
+      additionalProperties: false
+      required: [version, dueOn]
+      properties:
+        version: {type: integer, minimum: 1}
+        assigneeId: {type: string, format: uuid}
+        dueOn: {type: string, format: date}
+    DefectFixInput:
+      type: object
+      additionalProperties: false
+      properties:
+        note: {type: string, maxLength: 2000}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+        fixedAt:
+          type: string
+          format: date-time
+          description: Never in the future; now when absent.
+    Defect:
+      type: object
+      required:
+        - id
+        - version
+        - siteId
+        - installationId
+        - inspectionId
+        - text
+        - severity
+        - state
+        - photos
+        - openedOn
+        - dueOn
+        - fixPhotos
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        siteId: {type: string, format: uuid}
+        installationId: {type: string, format: uuid}
+        inspectionId: {type: string, format: uuid, description: The inspection that opened it.}
+        itemKey: {$ref: '#/components/schemas/InspectionItemKey'}
+        text:
+          type: string
+          description: The name of the failed item in the reader's language, if there is one, then `note`.
+        note: {type: string, description: The inspector's own words.}
+        severity: {$ref: '#/components/schemas/DefectSeverity'}
+        state: {$ref: '#/components/schemas/DefectState'}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+        openedOn: {type: string, format: date}
+        dueOn: {type: string, format: date}
+        assigneeId:
+          type: string
+          format: uuid
+          description: The inspector at first. Absent once the assignee no longer works on the site.
+        assigneeName: {type: string}
+        fixedOn: {type: string, format: date}
+        fixedByName: {type: string}
+        fixNote: {type: string}
+        fixPhotos: {$ref: '#/components/schemas/PhotoReferences'}
+    DefectPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Defect'}
+        nextCursor: {type: string, nullable: true}
     Locality:
       type: object
       required: [name, country, countryName, lat, lng]
@@ -435,6 +864,392 @@ components:
         items:
           type: array
           items: {$ref: '#/components/schemas/Locality'}
+    InspectionKind:
+      type: string
+      enum: [initial, visual, complete, post_strike]
+    InspectionState:
+      type: string
+      enum: [draft, final]
+    InspectionVerdict:
+      type: string
+      enum: [pass, fail]
+    InspectionItemKey:
+      type: string
+      enum: [down_conductors, earth_resistance, counter, rod_head, spd]
+    ItemVerdict:
+      type: string
+      enum: [ok, warn, fail, not_checked]
+    InspectionChecklist:
+      type: object
+      required: [installationType, keys]
+      properties:
+        installationType: {$ref: '#/components/schemas/InstallationType'}
+        keys:
+          type: array
+          items: {$ref: '#/components/schemas/InspectionItemKey'}
+    InspectionRules:
+      type: object
+      required: [checklists, earthLimitOhm, kindsWithEarthMeasurement]
+      properties:
+        checklists:
+          type: array
+          items: {$ref: '#/components/schemas/InspectionChecklist'}
+        earthLimitOhm: {type: number, format: double}
+        kindsWithEarthMeasurement:
+          type: array
+          items: {$ref: '#/components/schemas/InspectionKind'}
+    EarthMeasurement:
+      type: object
+      additionalProperties: false
+      required: [testPointId, name]
+      properties:
+        testPointId: {type: string, format: uuid}
+        name: {type: string, pattern: '\S', maxLength: 60}
+        valueOhm:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 999999
+          description: Absent when the test point was not measured.
+    InspectionItem:
+      type: object
+      additionalProperties: false
+      required: [key]
+      properties:
+        key: {$ref: '#/components/schemas/InspectionItemKey'}
+        verdict: {$ref: '#/components/schemas/ItemVerdict'}
+        value:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 999999
+          description: The reading of `counter`, or ohms for `earth_resistance` (the highest of `measurements`).
+        measurements:
+          type: array
+          maxItems: 60
+          description: For `earth_resistance` only.
+          items: {$ref: '#/components/schemas/EarthMeasurement'}
+        note:
+          type: string
+          maxLength: 2000
+          description: >-
+            A final inspection needs it as the reason for `not_checked`, and for any verdict but `fail` on an earth resistance above the limit.
+        severity: {$ref: '#/components/schemas/DefectSeverity'}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+    InspectionDefect:
+      type: object
+      description: A defect that belongs to no checklist item.
+      additionalProperties: false
+      required: [text, severity]
+      properties:
+        text: {type: string, maxLength: 2000, description: Only a draft may leave it empty.}
+        severity: {$ref: '#/components/schemas/DefectSeverity'}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+    InspectionInput:
+      type: object
+      additionalProperties: false
+      required: [installationId, date, kind, state, items]
+      properties:
+        id: {type: string, format: uuid, description: Read by a create only.}
+        version: {type: integer, minimum: 1, description: Required by an update.}
+        installationId: {type: string, format: uuid, description: An update cannot change it.}
+        date: {type: string, format: date}
+        kind: {$ref: '#/components/schemas/InspectionKind'}
+        state: {$ref: '#/components/schemas/InspectionState'}
+        finishedAt:
+          type: string
+          format: date-time
+          description: Never in the future. When absent it is now, or the start of `date` if that is a past day.
+        items:
+          type: array
+          maxItems: 5
+          description: >-
+            Each item of a final inspection needs a verdict, and a checklist item that is left out is stored as `not_checked`. A failed item opens a defect of its `severity`, `high` when absent.
+          items: {$ref: '#/components/schemas/InspectionItem'}
+        defects:
+          type: array
+          maxItems: 50
+          items: {$ref: '#/components/schemas/InspectionDefect'}
+        instrument: {type: string, maxLength: 200, description: The earth tester and method.}
+        accompaniedBy: {type: string, maxLength: 120}
+        note: {type: string, maxLength: 4000}
+    Inspection:
+      type: object
+      required:
+        - id
+        - version
+        - siteId
+        - installationId
+        - date
+        - kind
+        - state
+        - items
+        - defects
+        - isPartial
+        - missingPhotoIds
+        - authorName
+        - updatedAt
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        siteId: {type: string, format: uuid}
+        installationId: {type: string, format: uuid}
+        date: {type: string, format: date}
+        kind: {$ref: '#/components/schemas/InspectionKind'}
+        state: {$ref: '#/components/schemas/InspectionState'}
+        finishedAt: {type: string, format: date-time}
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/InspectionItem'}
+        defects:
+          type: array
+          items: {$ref: '#/components/schemas/InspectionDefect'}
+        instrument: {type: string}
+        accompaniedBy: {type: string}
+        note: {type: string}
+        verdict: {$ref: '#/components/schemas/InspectionVerdict'}
+        isPartial:
+          type: boolean
+          description: An item was not checked, so the inspection moved no due date.
+        earthOhm:
+          type: number
+          format: double
+          description: The highest earth resistance; absent when none was measured.
+        missingPhotoIds:
+          type: array
+          description: The photos that the inspection refers to and that are not uploaded yet.
+          items: {type: string, format: uuid}
+        authorId: {type: string, format: uuid}
+        authorName: {type: string, description: The last user who saved the inspection.}
+        updatedAt: {type: string, format: date-time}
+    InspectionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Inspection'}
+        nextCursor: {type: string, nullable: true}
+    InstallationStandard:
+      type: string
+      enum: [iec_62305, nf_c_17_102, other]
+    InstallationType:
+      type: string
+      enum: [single_rod, franklin_rod, mesh, shielded_room, ese_rod, surge_protector]
+    InspectionIntervalMonths:
+      type: integer
+      description: 12 when absent. 24 needs level III or IV.
+      enum: [6, 12, 24]
+    InstallationComponent:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: {type: string, pattern: '\S', maxLength: 200}
+        quantity: {type: integer, minimum: 1, maximum: 9999}
+    EarthTestPoint:
+      type: object
+      additionalProperties: false
+      required: [id, name]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. It links the readings of a test point that is renamed.
+        name: {type: string, pattern: '\S', maxLength: 60}
+    InstallationInput:
+      type: object
+      additionalProperties: false
+      required: [siteId, standard, type]
+      properties:
+        id: {type: string, format: uuid, description: Read by a create only.}
+        version: {type: integer, minimum: 1, description: Required by an update.}
+        siteId: {type: string, format: uuid, description: An update cannot change it.}
+        name: {type: string, maxLength: 120}
+        standard: {$ref: '#/components/schemas/InstallationStandard'}
+        equivalentStandard: {type: string, maxLength: 80, example: UNE 21186}
+        standardEdition: {type: string, maxLength: 40, example: '2011'}
+        type: {$ref: '#/components/schemas/InstallationType'}
+        maker: {type: string, maxLength: 120}
+        model: {type: string, maxLength: 120}
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        deltaTUs: {type: number, format: double, minimum: 1, maximum: 200}
+        mastHeightM: {type: number, format: double, minimum: 0.1, maximum: 300}
+        installedOn: {type: string, format: date}
+        lastInspectionOn:
+          type: string
+          format: date
+          description: An inspection made outside Fulmara. A later final inspection takes its place.
+        inspectionIntervalMonths: {$ref: '#/components/schemas/InspectionIntervalMonths'}
+        hasCounter:
+          type: boolean
+          description: True when absent. False removes `counter` from the checklist.
+        hasSurgeProtector:
+          type: boolean
+          description: True when absent. False removes `spd` from the checklist.
+        hasRadioactiveHead: {type: boolean}
+        counterReading:
+          type: integer
+          minimum: 0
+          maximum: 999999
+          description: When absent, the current reading stays.
+        counterReadAt:
+          type: string
+          format: date-time
+          description: When `counterReading` was read; now when absent. The latest reading is the current one.
+        components:
+          type: array
+          maxItems: 100
+          items: {$ref: '#/components/schemas/InstallationComponent'}
+        earthTestPoints:
+          type: array
+          maxItems: 60
+          items: {$ref: '#/components/schemas/EarthTestPoint'}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+        note: {type: string, maxLength: 2000}
+    Installation:
+      type: object
+      required:
+        - id
+        - version
+        - siteId
+        - standard
+        - type
+        - inspectionIntervalMonths
+        - hasCounter
+        - hasSurgeProtector
+        - hasRadioactiveHead
+        - components
+        - earthTestPoints
+        - photos
+        - lastEarthReadings
+        - periodicDueOn
+        - nextInspectionOn
+        - assignees
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        version:
+          type: integer
+          description: Advanced by an update only, never by an inspection or a strike.
+        siteId: {type: string, format: uuid}
+        name: {type: string}
+        standard: {$ref: '#/components/schemas/InstallationStandard'}
+        equivalentStandard: {type: string}
+        standardEdition: {type: string}
+        type: {$ref: '#/components/schemas/InstallationType'}
+        maker: {type: string}
+        model: {type: string}
+        level: {$ref: '#/components/schemas/ProtectionLevel'}
+        deltaTUs: {type: number, format: double}
+        mastHeightM: {type: number, format: double}
+        installedOn: {type: string, format: date}
+        lastInspectionOn:
+          type: string
+          format: date
+          description: Partial inspections do not count.
+        inspectionIntervalMonths: {$ref: '#/components/schemas/InspectionIntervalMonths'}
+        hasCounter: {type: boolean}
+        hasSurgeProtector: {type: boolean}
+        hasRadioactiveHead: {type: boolean}
+        counterReading: {type: integer}
+        counterReadAt: {type: string, format: date-time}
+        components:
+          type: array
+          items: {$ref: '#/components/schemas/InstallationComponent'}
+        earthTestPoints:
+          type: array
+          items: {$ref: '#/components/schemas/EarthTestPoint'}
+        photos: {$ref: '#/components/schemas/PhotoReferences'}
+        note: {type: string}
+        lastEarthReadings:
+          type: array
+          description: The latest reading of each test point, whichever inspection took it.
+          items: {$ref: '#/components/schemas/EarthReading'}
+        periodicDueOn: {type: string, format: date}
+        uninspectedStrikeAt: {type: string, format: date-time}
+        strikeDueOn: {type: string, format: date}
+        nextInspectionOn:
+          type: string
+          format: date
+          description: The earlier of `periodicDueOn` and `strikeDueOn`.
+        assignees:
+          type: array
+          description: The professionals assigned to the site, who make the next inspection.
+          items: {$ref: '#/components/schemas/Assignee'}
+        createdAt: {type: string, format: date-time}
+    InstallationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Installation'}
+        nextCursor: {type: string, nullable: true}
+    EarthReading:
+      type: object
+      required: [date, valueOhm]
+      properties:
+        date: {type: string, format: date}
+        testPointId:
+          type: string
+          format: uuid
+          description: Absent, like `name`, for a value measured at no named test point.
+        name: {type: string}
+        valueOhm: {type: number, format: double}
+    CounterReadingSource:
+      type: string
+      enum: [manual, inspection, sensor]
+    CounterReading:
+      type: object
+      required: [readAt, value, source]
+      properties:
+        readAt: {type: string, format: date-time}
+        value: {type: integer}
+        source: {$ref: '#/components/schemas/CounterReadingSource'}
+    InstallationHistory:
+      type: object
+      required: [earthReadings, counterReadings]
+      properties:
+        earthReadings:
+          type: array
+          description: From the last 100 inspections that measured the earth resistance.
+          items: {$ref: '#/components/schemas/EarthReading'}
+        counterReadings:
+          type: array
+          description: The last 100 readings.
+          items: {$ref: '#/components/schemas/CounterReading'}
+    PhotoSize:
+      type: string
+      description: '`full` when absent.'
+      enum: [full, thumbnail]
+    PhotoUpload:
+      type: object
+      required: [file]
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A JPEG or PNG of at most 10 MB and 50 megapixels.
+    Photo:
+      type: object
+      required: [id, siteId, widthPx, heightPx]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        widthPx: {type: integer}
+        heightPx: {type: integer}
+    PhotoReference:
+      type: object
+      additionalProperties: false
+      required: [id]
+      properties:
+        id: {type: string, format: uuid, description: A photo of the same site.}
+        caption: {type: string, maxLength: 200}
+    PhotoReferences:
+      type: array
+      maxItems: 30
+      items: {$ref: '#/components/schemas/PhotoReference'}
     SiteStatus:
       type: string
       enum: [ok, due, defect, alert]

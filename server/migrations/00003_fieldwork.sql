@@ -14,8 +14,6 @@ ALTER TABLE installations
     ADD COLUMN mast_height_m              double precision CHECK (mast_height_m > 0),
     ADD COLUMN installed_on               date,
     ADD COLUMN inspection_interval_months integer NOT NULL DEFAULT 12,
-    -- The latest finished_at of a final inspection that is not partial. Earlier strikes are inspected.
-    ADD COLUMN last_inspected_at          timestamptz,
     ADD COLUMN has_counter                boolean NOT NULL DEFAULT true,
     ADD COLUMN has_surge_protector        boolean NOT NULL DEFAULT true,
     ADD COLUMN has_radioactive_head       boolean NOT NULL DEFAULT false,
@@ -118,7 +116,6 @@ CREATE TABLE photos (
     thumbnail_key      text        NOT NULL,
     width_px           integer     NOT NULL,
     height_px          integer     NOT NULL,
-    upload_sha256      bytea       NOT NULL,
     unreferenced_since timestamptz,
     created_at         timestamptz NOT NULL
 );
