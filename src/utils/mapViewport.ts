@@ -2,6 +2,8 @@ import type { Coordinate, MapRegion } from '../services/mapView';
 import { type Bounds, computeOffset } from './geo';
 
 export const TILE_SIZE = 256;
+/** Western Europe, for a map with no site and no position to show. */
+export const DEFAULT_REGION: MapRegion = { lat: 44, lng: 0, latDelta: 18, lngDelta: 22 };
 
 function createBounds(south: number, west: number, north: number, east: number): Bounds {
   // A box cannot cross the antimeridian, so one that would spans every longitude.

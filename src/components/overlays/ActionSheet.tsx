@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import type { Tone } from '../theme';
 import type { Action } from '../types';
 import { Sheet } from './Sheet';
 
 export interface SheetAction extends Action {
   description?: string;
+  iconTone?: Tone;
   isDestructive?: boolean;
 }
 
@@ -38,6 +40,7 @@ export function ActionSheet({ title, actions, onResult }: ActionSheetProps): Rea
             title={action.label}
             subtitle={action.description}
             icon={action.icon}
+            iconTone={action.iconTone}
             isDestructive={action.isDestructive}
             hasChevron={false}
             onPress={() => setChosenAction(action)}

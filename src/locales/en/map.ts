@@ -6,9 +6,11 @@ export const map = {
   myLocation: 'Go to my position',
   userMarker: 'Your position',
   location: {
-    refused: 'Fulmara is not allowed to use your position.',
+    refusedTitle: 'Location access is off',
+    refusedMessage:
+      'Allow it in your phone’s settings, or carry on without it: you can move the map, drop a pin or type coordinates.',
     unavailable: 'Your position could not be found.',
-    openSettings: 'Open phone settings',
+    openSettings: 'Open settings',
   },
   strikes: {
     count_one: '{{count, number}} strike in this area in 24 h',

@@ -9,7 +9,9 @@ export const map: Translation<'map'> = {
   myLocation: 'Ir a mi posición',
   userMarker: 'Su posición',
   location: {
-    refused: 'Fulmara no tiene permiso para usar su posición.',
+    refusedTitle: 'Acceso a la ubicación desactivado',
+    refusedMessage:
+      'Permítalo en los ajustes del teléfono o continúe sin él: puede mover el mapa, marcar un punto o escribir coordenadas.',
     unavailable: 'No se ha podido obtener su posición.',
     openSettings: 'Abrir los ajustes',
   },

@@ -9,7 +9,9 @@ export const map: Translation<'map'> = {
   myLocation: 'Aller à ma position',
   userMarker: 'Votre position',
   location: {
-    refused: 'Fulmara n’est pas autorisé à utiliser votre position.',
+    refusedTitle: 'Accès à la position désactivé',
+    refusedMessage:
+      'Autorisez-le dans les réglages du téléphone, ou continuez sans : vous pouvez déplacer la carte, placer un repère ou saisir des coordonnées.',
     unavailable: 'Votre position est introuvable.',
     openSettings: 'Ouvrir les réglages',
   },

@@ -9,7 +9,9 @@ export const map: Translation<'map'> = {
   myLocation: 'Ir para a minha posição',
   userMarker: 'A sua posição',
   location: {
-    refused: 'A Fulmara não tem autorização para usar a sua posição.',
+    refusedTitle: 'Acesso à localização desativado',
+    refusedMessage:
+      'Autorize-o nas definições do telemóvel ou continue sem ele: pode mover o mapa, marcar um ponto ou introduzir coordenadas.',
     unavailable: 'Não foi possível obter a sua posição.',
     openSettings: 'Abrir as definições',
   },

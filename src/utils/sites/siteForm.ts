@@ -26,8 +26,8 @@ export const siteFormSchema = coordinateSchema
   .extend({
     name: requiredText(200),
     address: requiredText(500),
-    /** The center of the address's town. `lat` and `lng` hold only an exact position. */
-    townCenter: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+    /** The town chosen for an address. `lat` and `lng` hold only an exact position. */
+    townCenter: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
     lengthM: optionalNumber({ greaterThan: 0, max: 10_000 }),
     widthM: optionalNumber({ greaterThan: 0, max: 10_000 }),
     heightM: optionalNumber({ greaterThan: 0, max: 1000 }),
@@ -68,7 +68,7 @@ export function createSiteFormValues(
     address: site?.address ?? '',
     lat: formatInput(exactCoordinate?.lat),
     lng: formatInput(exactCoordinate?.lng),
-    townCenter: isApproximate && coordinate ? coordinate : null,
+    townCenter: isApproximate && coordinate ? { address: site.address, ...coordinate } : null,
     lengthM: formatInput(site?.lengthM),
     widthM: formatInput(site?.widthM),
     heightM: formatInput(site?.heightM),
@@ -88,13 +88,19 @@ export function parseCoordinateFields(lat: string, lng: string): Coordinate | un
   return getCoordinate(coordinateSchema.safeParse({ lat, lng }).data ?? {});
 }
 
+/** Returns the position of `townCenter`, unless the address has changed since it was chosen. */
+export function getTownCoordinate(
+  townCenter: SiteFormOutput['townCenter'],
+  address: string,
+): Coordinate | undefined {
+  return townCenter?.address === address ? getCoordinate(townCenter) : undefined;
+}
+
 /** With no position, the input has no coordinates and the server geocodes the address. */
 export function buildSiteInput({ townCenter, ...fields }: SiteFormOutput): Schemas['SiteInput'] {
   if (getCoordinate(fields)) {
     return { ...fields, locationPrecision: 'exact' };
   }
-  if (townCenter) {
-    return { ...fields, lat: townCenter.lat, lng: townCenter.lng, locationPrecision: 'locality' };
-  }
-  return fields;
+  const townCoordinate = getTownCoordinate(townCenter, fields.address);
+  return townCoordinate ? { ...fields, ...townCoordinate, locationPrecision: 'locality' } : fields;
 }

@@ -1,0 +1,6 @@
+import type { MapCircle, MapMarker } from '../../services/mapView';
+
+export interface MapLayer {
+  markers: MapMarker[];
+  circles: MapCircle[];
+}
