@@ -21,6 +21,153 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Health'}
         default: {$ref: '#/components/responses/Error'}
+  /me/alert-channels:
+    get:
+      operationId: getAlertChannels
+      summary: Returns the user's channels for each alert kind.
+      tags: [alerts]
+      responses:
+        '200':
+          description: The channels.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertChannelSettings'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateAlertChannels
+      summary: Sets the user's channels for one alert kind.
+      tags: [alerts]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlertChannels'}
+      responses:
+        '200':
+          description: The channels.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertChannelSettings'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/test-alert:
+    post:
+      operationId: sendTestAlert
+      summary: Sends a test notification on each channel that the user has on for any kind.
+      tags: [alerts]
+      responses:
+        '200':
+          description: Where the test was sent.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TestAlertResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/push-device:
+    put:
+      operationId: registerPushDevice
+      summary: Registers the device of this sign-in for push, until it signs out.
+      tags: [alerts]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PushDeviceInput'}
+      responses:
+        '204': {description: Registered.}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: unregisterPushDevice
+      summary: Removes the registration of this sign-in's device.
+      tags: [alerts]
+      responses:
+        '204': {description: Removed.}
+        default: {$ref: '#/components/responses/Error'}
+  /alert-radius:
+    put:
+      operationId: updateAlertRadius
+      summary: Sets the radii of one site, or of every site that the user can edit.
+      tags: [alerts]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlertRadiusInput'}
+      responses:
+        '200':
+          description: The number of sites that now have these radii.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertRadiusResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /alerts:
+    get:
+      operationId: listAlerts
+      summary: Lists the user's alerts by descending sequence.
+      tags: [alerts]
+      parameters:
+        - {name: kind, in: query, schema: {$ref: '#/components/schemas/AlertKind'}}
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /alerts/{id}:
+    get:
+      operationId: getAlert
+      summary: Returns one alert.
+      tags: [alerts]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The alert.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Alert'}
+        default: {$ref: '#/components/responses/Error'}
+  /alerts/{id}/read:
+    post:
+      operationId: markAlertRead
+      summary: Marks an alert as read.
+      tags: [alerts]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The alert.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Alert'}
+        default: {$ref: '#/components/responses/Error'}
+  /unread-alerts:
+    get:
+      operationId: getUnreadAlerts
+      summary: Counts the user's unread alerts.
+      tags: [alerts]
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UnreadAlerts'}
+        default: {$ref: '#/components/responses/Error'}
+  /unread-alerts/read:
+    post:
+      operationId: markAlertsRead
+      summary: Marks every alert up to a sequence as read, so that a newer one stays unread.
+      tags: [alerts]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlertsReadInput'}
+      responses:
+        '204': {description: Marked.}
+        default: {$ref: '#/components/responses/Error'}
   /auth/signup:
     post:
       operationId: signUp
@@ -203,6 +350,29 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/LocalityList'}
+        default: {$ref: '#/components/responses/Error'}
+  /ingest/weather-events:
+    post:
+      operationId: ingestWeatherEvents
+      summary: Stores a batch of weather events and alerts the sites near them.
+      description: >-
+        A batch is applied whole or not at all, and can be sent again safely. An invalid record is reported and the others are stored. An empty list is a heartbeat.
+      tags: [ingest]
+      security:
+        - ingestKey: []
+      x-max-body-bytes: 5242880
+      x-skip-body-validation: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/WeatherEventBatch'}
+      responses:
+        '200':
+          description: What became of the records.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/IngestResult'}
         default: {$ref: '#/components/responses/Error'}
   /inspection-rules:
     get:
@@ -448,6 +618,22 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/events:
+    get:
+      operationId: listSiteEvents
+      summary: Lists a site's timeline, newest first.
+      tags: [events]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SiteEventPage'}
+        default: {$ref: '#/components/responses/Error'}
   /sites:
     get:
       operationId: listSites
@@ -516,6 +702,54 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/Error'}
+  /strike-overlay:
+    get:
+      operationId: getStrikeOverlay
+      summary: Returns the strikes of the last 24 hours in an area, grouped on a grid.
+      description: West is greater than east when the area crosses the antimeridian.
+      tags: [events]
+      parameters:
+        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+      responses:
+        '200':
+          description: About 500 clusters at most, oldest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StrikeOverlay'}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/recent-strikes:
+    get:
+      operationId: getRecentStrikes
+      summary: Summarizes the strikes of the last 24 hours within a site's alert radius.
+      tags: [events]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RecentStrikes'}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/strike-days:
+    get:
+      operationId: listStrikeDays
+      summary: Lists a site's permanent strike record by day and source, newest first.
+      tags: [events]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StrikeDayPage'}
         default: {$ref: '#/components/responses/Error'}
   /studies/preview:
     post:
@@ -680,6 +914,110 @@ components:
       description: A short text that is not blank.
       pattern: '\S'
       maxLength: 200
+    AlertChannels:
+      type: object
+      additionalProperties: false
+      required: [kind, isPushEnabled, isEmailEnabled]
+      properties:
+        kind: {$ref: '#/components/schemas/AlertKind'}
+        isPushEnabled: {type: boolean}
+        isEmailEnabled: {type: boolean}
+    AlertChannelSettings:
+      type: object
+      required: [channels, isIncludedInPlan, deviceNames]
+      properties:
+        channels:
+          type: array
+          items: {$ref: '#/components/schemas/AlertChannels'}
+        isIncludedInPlan:
+          type: boolean
+          description: The user's plan, or that of one of their sites, includes push and e-mail.
+        deviceNames:
+          type: array
+          items: {type: string}
+    TestAlertResult:
+      type: object
+      required: [deviceCount, isEmailQueued]
+      properties:
+        deviceCount: {type: integer}
+        isEmailQueued: {type: boolean}
+    PushDeviceInput:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: {$ref: '#/components/schemas/Name'}
+    AlertRadiusInput:
+      type: object
+      additionalProperties: false
+      required: [alertRadiusKm]
+      properties:
+        siteId: {type: string, format: uuid, description: Every editable site when absent.}
+        alertRadiusKm: {type: number, format: double, minimum: 1, maximum: 20}
+        inspectionRadiusKm:
+          type: number
+          format: double
+          minimum: 0.1
+          maximum: 20
+          description: At most the alert radius, which it follows when absent.
+    AlertRadiusResult:
+      type: object
+      required: [siteCount]
+      properties:
+        siteCount: {type: integer}
+    AlertKind:
+      type: string
+      enum: [strike, storm, sensor_fault, due]
+    Alert:
+      type: object
+      description: Also the payload of the socket events alert:new and alert:changed.
+      required:
+        - id
+        - sequence
+        - siteId
+        - siteName
+        - userId
+        - kind
+        - eventId
+        - occurredAt
+        - isSimulated
+        - details
+        - createdAt
+        - emailed
+      properties:
+        id: {type: string, format: uuid}
+        sequence: {type: integer, format: int64, description: Increases in commit order.}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        userId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/AlertKind'}
+        eventId: {type: string, format: uuid, description: The event in the site's timeline.}
+        occurredAt: {type: string, format: date-time}
+        isSimulated: {type: boolean}
+        details: {$ref: '#/components/schemas/SiteEventDetails'}
+        createdAt: {type: string, format: date-time}
+        readAt: {type: string, format: date-time}
+        emailed: {type: boolean}
+    AlertPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Alert'}
+        nextCursor: {type: string, nullable: true}
+    UnreadAlerts:
+      type: object
+      required: [count, lastSequence]
+      properties:
+        count: {type: integer, description: 'Counting stops at 1,000.'}
+        lastSequence: {type: integer, format: int64, description: The count includes no later alert.}
+    AlertsReadInput:
+      type: object
+      additionalProperties: false
+      required: [lastSequence]
+      properties:
+        lastSequence: {type: integer, format: int64, minimum: 0}
     Role:
       type: string
       enum: [customer, technician, company_admin, platform_admin]
@@ -864,6 +1202,57 @@ components:
         items:
           type: array
           items: {$ref: '#/components/schemas/Locality'}
+    WeatherEventKind:
+      type: string
+      enum: [strike, storm, wind, hail]
+    DischargeType:
+      type: string
+      enum: [ground, cloud, unknown]
+    WeatherEventInput:
+      type: object
+      required: [externalId, kind, lat, lng, time]
+      properties:
+        externalId: {type: string, minLength: 1, maxLength: 200, description: Unique within the source.}
+        kind: {$ref: '#/components/schemas/WeatherEventKind'}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        time: {type: string, format: date-time, description: At most 2 minutes ahead.}
+        intensityKA:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+          description: Signed peak current.
+        dischargeType: {$ref: '#/components/schemas/DischargeType'}
+    WeatherEventBatch:
+      type: object
+      required: [source, events]
+      properties:
+        source: {type: string, minLength: 1, maxLength: 100}
+        isSimulated: {type: boolean, description: Labels the events and their alerts.}
+        events:
+          type: array
+          maxItems: 10000
+          items: {$ref: '#/components/schemas/WeatherEventInput'}
+          # The server decodes each record separately, so that a malformed one rejects no other.
+          x-go-type: '[]json.RawMessage'
+    RejectedWeatherEvent:
+      type: object
+      required: [index, reason]
+      properties:
+        index: {type: integer, description: Zero-based position in the batch.}
+        externalId: {type: string}
+        reason: {type: string, description: In English.}
+    IngestResult:
+      type: object
+      required: [storedCount, duplicateCount, ignoredCount, rejectedEvents]
+      properties:
+        storedCount: {type: integer}
+        duplicateCount: {type: integer}
+        ignoredCount: {type: integer, description: Cloud discharges and events over 7 days old.}
+        rejectedEvents:
+          type: array
+          items: {$ref: '#/components/schemas/RejectedWeatherEvent'}
     InspectionKind:
       type: string
       enum: [initial, visual, complete, post_strike]
@@ -1250,6 +1639,99 @@ components:
       type: array
       maxItems: 30
       items: {$ref: '#/components/schemas/PhotoReference'}
+    PushCategory:
+      type: string
+      enum: [alert, message]
+    PushMessage:
+      type: object
+      description: Payload of the socket event push:new.
+      required: [id, category, title, body, link]
+      properties:
+        id: {type: string, description: A message replaces the notification with the same id.}
+        category: {$ref: '#/components/schemas/PushCategory'}
+        title: {type: string}
+        body: {type: string}
+        link: {type: string, description: 'The fulmara:// link that a tap opens.'}
+    SiteEventKind:
+      type: string
+      enum: [strike, storm, sensor_fault, due, sensor_reading]
+    StrikeSummary:
+      type: object
+      description: Strikes within a site's alert radius.
+      required: [strikeCount, groundStrikeCount, simulatedCount, nearestDistanceM, lastStrikeAt]
+      properties:
+        strikeCount: {type: integer}
+        groundStrikeCount: {type: integer, description: The others are of unknown type.}
+        simulatedCount: {type: integer}
+        nearestDistanceM: {type: number, format: double}
+        peakCurrentKA: {type: number, format: double, description: The signed current of largest magnitude.}
+        lastStrikeAt: {type: string, format: date-time}
+    StormHazard:
+      type: string
+      enum: [thunder, hail, wind]
+    StormDetails:
+      type: object
+      required: [hazards, startsAt, isForecast]
+      properties:
+        hazards:
+          type: array
+          items: {$ref: '#/components/schemas/StormHazard'}
+        startsAt: {type: string, format: date-time}
+        isForecast: {type: boolean, description: False for weather that a feed observed.}
+        gustKmh: {type: number, format: double}
+    SensorFaultReason:
+      type: string
+      enum: [reported, earth_resistance, silence]
+    SensorFaultDetails:
+      type: object
+      required: [installationId, reason]
+      properties:
+        installationId: {type: string, format: uuid}
+        installationName: {type: string}
+        reason: {$ref: '#/components/schemas/SensorFaultReason'}
+        earthOhm: {type: number, format: double}
+    CounterIncreaseDetails:
+      type: object
+      required: [installationId, increase, counterReading]
+      properties:
+        installationId: {type: string, format: uuid}
+        installationName: {type: string}
+        increase: {type: integer}
+        counterReading: {type: integer}
+    DueDetails:
+      type: object
+      required: [dueOn, isLate]
+      properties:
+        dueOn: {type: string, format: date}
+        isLate: {type: boolean}
+    SiteEventDetails:
+      type: object
+      description: Has exactly one property, which depends on the event's kind.
+      properties:
+        strike: {$ref: '#/components/schemas/StrikeSummary'}
+        storm: {$ref: '#/components/schemas/StormDetails'}
+        sensorFault: {$ref: '#/components/schemas/SensorFaultDetails'}
+        counterIncrease: {$ref: '#/components/schemas/CounterIncreaseDetails'}
+        due: {$ref: '#/components/schemas/DueDetails'}
+    SiteEvent:
+      type: object
+      description: A strike event summarizes the 30 minutes from occurredAt.
+      required: [id, siteId, kind, occurredAt, isSimulated, details]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/SiteEventKind'}
+        occurredAt: {type: string, format: date-time}
+        isSimulated: {type: boolean}
+        details: {$ref: '#/components/schemas/SiteEventDetails'}
+    SiteEventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/SiteEvent'}
+        nextCursor: {type: string, nullable: true}
     SiteStatus:
       type: string
       enum: [ok, due, defect, alert]
@@ -1376,6 +1858,49 @@ components:
         items:
           type: array
           items: {$ref: '#/components/schemas/Site'}
+        nextCursor: {type: string, nullable: true}
+    StrikeCluster:
+      type: object
+      description: The strikes of one grid cell, at their mean position.
+      required: [lat, lng, strikeCount, lastStrikeAt, isSimulated]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        strikeCount: {type: integer}
+        lastStrikeAt: {type: string, format: date-time}
+        isSimulated: {type: boolean, description: At least one of the strikes is simulated.}
+    StrikeOverlay:
+      type: object
+      required: [clusters]
+      properties:
+        clusters:
+          type: array
+          items: {$ref: '#/components/schemas/StrikeCluster'}
+    RecentStrikes:
+      type: object
+      description: Has no summary when there was no strike.
+      required: [radiusKm]
+      properties:
+        radiusKm: {type: number, format: double}
+        summary: {$ref: '#/components/schemas/StrikeSummary'}
+    StrikeDay:
+      type: object
+      required: [day, source, isSimulated, strikeCount, groundStrikeCount, nearestDistanceM]
+      properties:
+        day: {type: string, format: date, description: In the site's time zone.}
+        source: {type: string}
+        isSimulated: {type: boolean}
+        strikeCount: {type: integer}
+        groundStrikeCount: {type: integer}
+        nearestDistanceM: {type: number, format: double}
+        peakCurrentKA: {type: number, format: double}
+    StrikeDayPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/StrikeDay'}
         nextCursor: {type: string, nullable: true}
     ConventionalDefinition:
       type: object

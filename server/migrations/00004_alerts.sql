@@ -15,7 +15,6 @@ CREATE INDEX outbox_entries_pending ON outbox_entries (enqueue_at) WHERE failed_
 
 CREATE TABLE push_devices (
     session_id    uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
-    token         text        NOT NULL,
     name          text        NOT NULL,
     registered_at timestamptz NOT NULL
 );
@@ -29,14 +28,24 @@ CREATE TABLE push_messages (
 );
 CREATE INDEX push_messages_user ON push_messages (user_id);
 
+-- Strikes are indexed by their cell on a 0.25 degree grid, which is cheaper to write than GiST.
+CREATE FUNCTION compute_grid_cell(lat float8, lng float8) RETURNS integer
+IMMUTABLE PARALLEL SAFE RETURN floor(lat * 4) * 10000 + floor(lng * 4);
+
+CREATE FUNCTION list_grid_cells(bounds box) RETURNS integer[]
+IMMUTABLE PARALLEL SAFE RETURN ARRAY(
+    SELECT compute_grid_cell(row_index / 4.0, column_index / 4.0)
+    FROM generate_series(floor((bounds[1])[1] * 4)::int, floor((bounds[0])[1] * 4)::int) AS row_index,
+         generate_series(floor((bounds[1])[0] * 4)::int, floor((bounds[0])[0] * 4)::int) AS column_index
+);
+
 -- Writers hold the alerting lock, so ids increase in commit order.
 CREATE TABLE weather_events (
     id           bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     time         timestamptz      NOT NULL,
     lat          double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng          double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-    -- Index of the 0.25 degree cell that contains the position.
-    grid_cell    integer          NOT NULL,
+    grid_cell    integer GENERATED ALWAYS AS (compute_grid_cell(lat, lng)) STORED,
     is_ground    boolean          NOT NULL,
     is_simulated boolean          NOT NULL,
     kind         text             NOT NULL CHECK (kind IN ('strike', 'storm', 'wind', 'hail')),
@@ -77,7 +86,7 @@ CREATE TABLE strike_map_cells (
     column_index    integer          NOT NULL,
     hour            timestamptz      NOT NULL,
     strike_count    integer          NOT NULL CHECK (strike_count > 0),
-    simulated_count integer          NOT NULL,
+    is_simulated    boolean          NOT NULL,
     lat_sum         double precision NOT NULL,
     lng_sum         double precision NOT NULL,
     last_strike_at  timestamptz      NOT NULL,
@@ -115,7 +124,10 @@ ALTER TABLE sites
     ADD COLUMN deadlines_started_at timestamptz;
 CREATE INDEX sites_alert_bounds ON sites USING gist (alert_bounds);
 
-ALTER TABLE installations SET (fillfactor = 80);
+ALTER TABLE installations
+    SET (fillfactor = 80),
+    -- When the latest inspection finished. An earlier strike starts no deadline.
+    ADD COLUMN strikes_cleared_at timestamptz;
 
 -- +goose StatementBegin
 CREATE FUNCTION reset_deadlines_started_at() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,0 +1,41 @@
+package alert
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"fulmara/internal/access"
+	"fulmara/internal/api"
+	"fulmara/internal/apperror"
+	"fulmara/internal/model"
+	"fulmara/internal/strike"
+	"fulmara/internal/strikestore"
+)
+
+// GetRecentStrikes summarizes the last 24 hours within a site's alert radius.
+func (s *Service) GetRecentStrikes(ctx context.Context, actor model.User, siteID uuid.UUID) (api.RecentStrikes, error) {
+	db := s.DB.WithContext(ctx)
+	site, err := access.RequireSite(db, actor, siteID, access.Read)
+	if err != nil {
+		return api.RecentStrikes{}, err
+	}
+	nearbyStrikes, err := strikestore.ListNearbyStrikes(db, site, site.AlertRadiusKm, s.Clock.Now().Add(-strike.RecentPeriod))
+	if err != nil || len(nearbyStrikes) == 0 {
+		return api.RecentStrikes{RadiusKm: site.AlertRadiusKm}, err
+	}
+	var summary api.StrikeSummary
+	for _, nearbyStrike := range nearbyStrikes {
+		strike.AddToSummary(&summary, nearbyStrike)
+	}
+	return api.RecentStrikes{RadiusKm: site.AlertRadiusKm, Summary: &summary}, nil
+}
+
+// GetStrikeOverlay returns the map's strikes for an area.
+func (s *Service) GetStrikeOverlay(ctx context.Context, params api.GetStrikeOverlayParams) (api.StrikeOverlay, error) {
+	if params.North < params.South {
+		return api.StrikeOverlay{}, apperror.InvalidField("north", "minimum").With("Min", params.South)
+	}
+	area := strike.Area{South: params.South, West: params.West, North: params.North, East: params.East}
+	return strike.BuildOverlay(s.DB.WithContext(ctx), area, s.Clock.Now())
+}
