@@ -2,6 +2,7 @@ import type { Services } from '../services';
 import type { CacheStorage } from './cache/cacheStorage';
 import type { QueryCache } from './cache/queryCache';
 import type { WriteQueue } from './queue/writeQueue';
+import type { InspectionRulesStore } from './records/inspectionRules';
 import type { RecordStores } from './records/recordStores';
 import type { SiteRefresher } from './records/siteRefresher';
 import type { Connection } from './session/connection';
@@ -14,6 +15,7 @@ export interface UserContext extends Omit<Connection, 'open'> {
   storage: CacheStorage;
   queries: QueryCache;
   records: RecordStores;
+  inspectionRules: InspectionRulesStore;
   siteRefresher: SiteRefresher;
   queue: WriteQueue;
   /** Calls `listener` when the session ends. Socket and resync listeners need no cleanup. */

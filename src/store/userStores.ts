@@ -9,6 +9,7 @@ import { createMessagingStore, type MessagingStore } from './messaging';
 import { createQueueStorage } from './queue/queueStorage';
 import { createQueueStore, type QueueStore } from './queue/queueStore';
 import { createWriteQueue } from './queue/writeQueue';
+import { createInspectionRulesStore } from './records/inspectionRules';
 import { createRecordStores } from './records/recordStores';
 import { createSiteRefresher } from './records/siteRefresher';
 import { type ConnectionOptions, createConnection } from './session/connection';
@@ -49,6 +50,7 @@ export function createUserStores(
     queue: queueStore,
     getUser: profile.store.getState,
   });
+  const inspectionRules = createInspectionRulesStore(api, storage);
   // The user's `remainingSiteCount` changes with the sites.
   const siteRefresher = createSiteRefresher(records, profile.refresh);
   const queue = createWriteQueue({
@@ -64,7 +66,9 @@ export function createUserStores(
     siteRefresher.scheduleRefresh(id),
   );
   socket.subscribe('user:changed', profile.refresh);
-  [queue.drain, profile.refresh, siteRefresher.refreshAll].forEach(connection.onResync);
+  [queue.drain, profile.refresh, siteRefresher.refreshAll, inspectionRules.refreshTask.run].forEach(
+    connection.onResync,
+  );
 
   const context: UserContext = {
     ...connection,
@@ -73,6 +77,7 @@ export function createUserStores(
     storage,
     queries: createQueryCache(storage),
     records,
+    inspectionRules,
     siteRefresher,
     queue,
     onDispose: disposal.subscribe,

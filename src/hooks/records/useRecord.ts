@@ -1,5 +1,10 @@
 import { useStore } from 'zustand';
-import { recordDefinitions, type RecordKind, type RecordOf } from '../../store/records/kinds';
+import {
+  getSiteId,
+  recordDefinitions,
+  type RecordKind,
+  type RecordOf,
+} from '../../store/records/kinds';
 import { type QueryResult, useQuery, useQueryResult } from '../useQuery';
 import { useStableCallback } from '../useStableCallback';
 import { useUserStores } from '../useStores';
@@ -28,7 +33,7 @@ export function useRecord<Kind extends RecordKind>(
     isEnabled: id !== undefined && !record,
   });
   const refresh = useStableCallback(() =>
-    record ? siteRefresher.refreshSite(definition.getSiteId(record)) : query.refresh(),
+    record ? siteRefresher.refreshSite(getSiteId(record)) : query.refresh(),
   );
   const cachedResult = useQueryResult({ data: record, updatedAt }, refresh);
   return record ? cachedResult : query;

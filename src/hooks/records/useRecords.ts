@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { recordDefinitions, type RecordKind, type RecordOf } from '../../store/records/kinds';
+import { getSiteId, type RecordKind, type RecordOf } from '../../store/records/kinds';
 import { type QueryResult, useQueryResult } from '../useQuery';
 import { useUserStores } from '../useStores';
 
@@ -23,11 +23,8 @@ export function useRecords<Kind extends RecordKind>(
   const { error, isRunning } = useStore(refreshTask.store);
 
   const items = useMemo(
-    () =>
-      [...visibleRecords.values()].filter(
-        (record) => !siteId || recordDefinitions[kind].getSiteId(record) === siteId,
-      ),
-    [visibleRecords, kind, siteId],
+    () => [...visibleRecords.values()].filter((record) => !siteId || getSiteId(record) === siteId),
+    [visibleRecords, siteId],
   );
 
   useFocusEffect(

@@ -45,10 +45,10 @@ export function enqueueOperation(
  * A write advances the version by one. The response's own version is not used: the response to a
  * repeated request can include someone else's later edit, which the next write must not overwrite.
  */
-export function acknowledgeSave(
+export function acknowledgeSave<Kind extends RecordKind>(
   operations: readonly Operation[],
-  acknowledged: SaveOperation,
-  record: RecordOf<RecordKind>,
+  acknowledged: SaveOperation<Kind>,
+  record: RecordOf<Kind>,
 ): Operation[] {
   const baseVersion = acknowledged.baseVersion + 1;
   const baseRecord = record.version === baseVersion ? record : { ...record, ...acknowledged.input };

@@ -6,7 +6,7 @@ import type { FileService, LocalFile } from '../../services/files';
 import { createEmitter } from '../../utils/emitter';
 import { createThrottle, waitAtMost } from '../../utils/timing';
 import { NEW_RECORD_VERSION } from '../records/definition';
-import { type InputOf, recordDefinitions, type RecordKind, type RecordOf } from '../records/kinds';
+import { getSiteId, type InputOf, type RecordKind, type RecordOf } from '../records/kinds';
 import { findAncestorIds, type RecordStores } from '../records/recordStores';
 import {
   getOwnerId,
@@ -175,7 +175,7 @@ export function createWriteQueue({
         removeRecordOperations(record.id);
         return 'synced';
       }
-      const siteId = recordDefinitions[kind].getSiteId(record);
+      const siteId = getSiteId(record);
       const target = { kind, recordId: record.id, siteId, baseRecord: record };
       return submitOperation({ ...createOperationIdentity(), type: 'delete', ...target });
     },

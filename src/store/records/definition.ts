@@ -23,7 +23,6 @@ export interface RecordWrite<Input> {
 export interface RecordDefinition<Item, Input> {
   /** The fields that are compared after a version conflict. */
   editableFields: readonly (keyof Input & keyof Item & string)[];
-  getSiteId(record: Item): string;
   /** Fetches the records kept for offline use: those of one site, or of every visible site. */
   fetchList(api: ApiClient, siteId?: string): Promise<Item[]>;
   fetchRecord(api: ApiClient, id: string): Promise<Item>;

@@ -13,7 +13,7 @@ import {
   listOperationsOfKind,
   type RecordMap,
 } from './applyPendingOperations';
-import { recordDefinitions, type RecordKind, type RecordOf } from './kinds';
+import { getSiteId, recordDefinitions, type RecordKind, type RecordOf } from './kinds';
 
 export interface RecordStore<Kind extends RecordKind> {
   /** Only what the server confirmed. */
@@ -84,7 +84,7 @@ export function createRecordStore<Kind extends RecordKind>(
     refreshSite: (siteId) =>
       confirmed.refresh(
         () => fetchSiteRecords(siteId),
-        (record) => definition.getSiteId(record) === siteId,
+        (record) => getSiteId(record) === siteId,
       ),
   };
 }

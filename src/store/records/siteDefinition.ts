@@ -62,7 +62,6 @@ function buildNewSite(write: RecordWrite<SiteFields>, user: User): Omit<Site, ke
 
 export const siteDefinition: RecordDefinition<Site, SiteFields> = {
   editableFields: EDITABLE_FIELDS,
-  getSiteId: (site) => site.id,
   fetchList: async (api, siteId) =>
     siteId
       ? [await fetchSite(api, siteId)]
