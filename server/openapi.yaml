@@ -21,6 +21,103 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Health'}
         default: {$ref: '#/components/responses/Error'}
+  /auth/password-resets:
+    post:
+      operationId: requestPasswordReset
+      summary: E-mails a reset code. The answer is the same for an unknown address.
+      tags: [auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetRequestInput'}
+      responses:
+        '204': {description: Accepted.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/password-resets/confirm:
+    post:
+      operationId: resetPassword
+      summary: Sets a new password with a reset code, ends every session and starts a new one.
+      tags: [auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetInput'}
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
+  /me:
+    delete:
+      operationId: deleteAccount
+      summary: Ends the account's sessions and access at once. A job then removes its data.
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordConfirmation'}
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
+    get:
+      operationId: getProfile
+      summary: Returns the signed-in user.
+      tags: [account]
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateProfile
+      summary: Changes the user's name and language.
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ProfileInput'}
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the password and ends every other session.
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordChangeInput'}
+      responses:
+        '204': {description: Changed.}
+        default: {$ref: '#/components/responses/Error'}
+  /me/export:
+    get:
+      operationId: exportAccountData
+      summary: Returns the user's personal data.
+      tags: [account]
+      responses:
+        '200':
+          description: One JSON file for each kind of record, and the photos sent in messages.
+          content:
+            application/zip:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Error'}
   /me/alert-channels:
     get:
       operationId: getAlertChannels
@@ -212,33 +309,200 @@ paths:
       responses:
         '204': {description: Signed out.}
         default: {$ref: '#/components/responses/Error'}
-  /me:
+  /company/members:
     get:
-      operationId: getProfile
-      summary: Returns the signed-in user.
-      tags: [account]
+      operationId: listCompanyMembers
+      summary: Lists the members in the order in which they fill the plan's seats.
+      tags: [company]
       responses:
         '200':
-          description: The user.
+          description: Every member; a company has at most 100.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/User'}
+              schema: {$ref: '#/components/schemas/CompanyMemberList'}
         default: {$ref: '#/components/responses/Error'}
+  /company/members/{id}:
     put:
-      operationId: updateProfile
-      summary: Changes the user's name and language.
-      tags: [account]
+      operationId: updateCompanyMember
+      summary: Changes a member's role.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/ProfileInput'}
+            schema: {$ref: '#/components/schemas/CompanyMemberInput'}
+      responses:
+        '204': {description: Changed.}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: removeCompanyMember
+      summary: Removes a member and ends their sessions. Any member can remove themselves.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: successorId
+          in: query
+          description: The member who takes over their sites and open defects. Admins only.
+          schema: {type: string, format: uuid}
+      responses:
+        '204': {description: Removed.}
+        default: {$ref: '#/components/responses/Error'}
+  /company/members/{id}/handover:
+    post:
+      operationId: handOverCompany
+      summary: Makes the member an admin, and the user a technician.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Handed over.}
+        default: {$ref: '#/components/responses/Error'}
+  /company/members/{id}/assignments:
+    get:
+      operationId: listAssignments
+      summary: Lists the ids of the company's sites to which a member is assigned.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: The user.
+          description: One page.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/User'}
+              schema: {$ref: '#/components/schemas/AssignmentPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: changeAssignments
+      summary: Assigns a member to some of the company's sites and unassigns them from others.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignmentChangeInput'}
+      responses:
+        '204': {description: Changed.}
+        default: {$ref: '#/components/responses/Error'}
+  /company:
+    get:
+      operationId: getOwnCompany
+      summary: Returns the user's company.
+      tags: [company]
+      responses:
+        '200':
+          description: The company.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCompany
+      summary: Creates a company for a professional who has none, and makes them its admin.
+      tags: [company]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CompanyInput'}
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateCompany
+      summary: Replaces the company's profile. The body must carry the current version.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CompanyInput'}
+      responses:
+        '200':
+          description: The company.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCompany
+      summary: Deletes the company. A site that has a customer stays with that customer.
+      tags: [company]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordConfirmation'}
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
+  /company/logo:
+    put:
+      operationId: uploadCompanyLogo
+      summary: Replaces the company's logo.
+      tags: [company]
+      x-max-body-bytes: 10600000
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/PhotoUpload'}
+      responses:
+        '200':
+          description: The company.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCompanyLogo
+      summary: Removes the company's logo.
+      tags: [company]
+      responses:
+        '200':
+          description: The company.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+  /companies/{id}:
+    get:
+      operationId: getCompany
+      summary: Returns a company to its members and to those who can read one of its sites.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The company.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Company'}
+        default: {$ref: '#/components/responses/Error'}
+  /companies/{id}/logo:
+    get:
+      operationId: getCompanyLogo
+      summary: Returns a logo to those who can read the company, or to any user once it is listed.
+      tags: [company]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The logo.
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
   /defects:
     get:
@@ -567,6 +831,101 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/InstallationHistory'}
         default: {$ref: '#/components/responses/Error'}
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: Lists the pending invitations to a site or, without siteId, to the company.
+      tags: [invitations]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, ordered by e-mail address.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InvitationPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createInvitation
+      summary: E-mails a single-use code that only an account with that address can accept.
+      tags: [invitations]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InvitationInput'}
+      responses:
+        '200':
+          description: The request repeats an applied one.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invitation'}
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/preview:
+    post:
+      operationId: previewInvitation
+      summary: Shows what a code invites the user to, without using it.
+      tags: [invitations]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InvitationCodeInput'}
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InvitationSummary'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/accept:
+    post:
+      operationId: acceptInvitation
+      summary: Uses a code.
+      tags: [invitations]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InvitationCodeInput'}
+      responses:
+        '200':
+          description: The accepted invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InvitationSummary'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/{id}:
+    delete:
+      operationId: cancelInvitation
+      summary: Cancels a pending invitation.
+      tags: [invitations]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Cancelled.}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/{id}/resend:
+    post:
+      operationId: resendInvitation
+      summary: E-mails a new code, which replaces the previous one.
+      tags: [invitations]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
   /photos:
     post:
       operationId: uploadPhoto
@@ -618,6 +977,102 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /sites/{id}:
+    delete:
+      operationId: deleteSite
+      summary: Deletes a site. While it has both a customer and a company, only detaches the caller's side.
+      tags: [sharing]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Deleted or detached.}
+        default: {$ref: '#/components/responses/Error'}
+    get:
+      operationId: getSite
+      summary: Returns one site.
+      tags: [sites]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateSite
+      summary: Replaces a site's fields. The body must carry the current version.
+      tags: [sites]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SiteInput'}
+      responses:
+        '200':
+          description: The site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/members:
+    get:
+      operationId: listSiteMembers
+      summary: Lists everyone who can read a site, ordered by user id.
+      tags: [sharing]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SiteMemberPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/members/{userId}:
+    delete:
+      operationId: removeSiteMember
+      summary: Removes a professional or a viewer. Each can also remove themselves.
+      tags: [sharing]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      responses:
+        '204': {description: Removed.}
+        default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/company:
+    put:
+      operationId: appointCompany
+      summary: Lets the customer appoint a company that is listed or manages another of their sites.
+      tags: [sharing]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AppointmentInput'}
+      responses:
+        '204': {description: Appointed.}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: endAppointment
+      summary: Ends the company's appointment. The site then counts against the customer's plan.
+      tags: [sharing]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Ended.}
+        default: {$ref: '#/components/responses/Error'}
   /sites/{id}/events:
     get:
       operationId: listSiteEvents
@@ -666,39 +1121,6 @@ paths:
               schema: {$ref: '#/components/schemas/Site'}
         '201':
           description: Created.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/Site'}
-        default: {$ref: '#/components/responses/Error'}
-  /sites/{id}:
-    get:
-      operationId: getSite
-      summary: Returns one site.
-      tags: [sites]
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: The site.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/Site'}
-        default: {$ref: '#/components/responses/Error'}
-    put:
-      operationId: updateSite
-      summary: Replaces a site's fields. The body must carry the current version.
-      tags: [sites]
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: {$ref: '#/components/schemas/SiteInput'}
-      responses:
-        '200':
-          description: The site.
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Site'}
@@ -829,6 +1251,130 @@ paths:
         '204':
           description: The study is deleted.
         default: {$ref: '#/components/responses/Error'}
+  /plans:
+    get:
+      operationId: listPlanOffers
+      summary: Lists the five plans with their prices.
+      tags: [subscription]
+      responses:
+        '200':
+          description: From the smallest plan to the largest.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlanOfferList'}
+        default: {$ref: '#/components/responses/Error'}
+  /subscription:
+    get:
+      operationId: getSubscription
+      summary: Returns the plan of the user or of their company, and its use.
+      tags: [subscription]
+      responses:
+        '200':
+          description: The subscription.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Subscription'}
+        default: {$ref: '#/components/responses/Error'}
+  /subscription/preview:
+    get:
+      operationId: previewPlanChange
+      summary: Shows what a plan would make read-only. Changes nothing.
+      tags: [subscription]
+      parameters:
+        - name: planId
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/PlanId'}
+      responses:
+        '200':
+          description: The effects.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlanChangePreview'}
+        default: {$ref: '#/components/responses/Error'}
+  /subscription/orders:
+    post:
+      operationId: createOrder
+      summary: Orders a plan, and cancels the pending order if there is one.
+      tags: [subscription]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OrderInput'}
+      responses:
+        '200':
+          description: The request repeats an applied one.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Order'}
+        '201':
+          description: The free plan applies at once; any other waits for a platform admin.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Order'}
+        default: {$ref: '#/components/responses/Error'}
+  /subscription/orders/{id}:
+    delete:
+      operationId: cancelOrder
+      summary: Cancels a pending order.
+      tags: [subscription]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Cancelled.}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/orders:
+    get:
+      operationId: listOrders
+      summary: Lists orders, the newest first.
+      tags: [admin]
+      parameters:
+        - name: state
+          in: query
+          schema: {$ref: '#/components/schemas/OrderState'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OrderPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/orders/{id}/activate:
+    post:
+      operationId: activateOrder
+      summary: Gives a pending order's plan to its holder.
+      tags: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Order'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/orders/{id}/decline:
+    post:
+      operationId: declineOrder
+      summary: Declines a pending order.
+      tags: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OrderDeclineInput'}
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Order'}
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth:
@@ -914,6 +1460,34 @@ components:
       description: A short text that is not blank.
       pattern: '\S'
       maxLength: 200
+    CurrentPassword: {type: string, minLength: 1, maxLength: 72}
+    PasswordConfirmation:
+      type: object
+      additionalProperties: false
+      required: [password]
+      properties:
+        password: {$ref: '#/components/schemas/CurrentPassword'}
+    PasswordChangeInput:
+      type: object
+      additionalProperties: false
+      required: [password, newPassword]
+      properties:
+        password: {$ref: '#/components/schemas/CurrentPassword'}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
+    PasswordResetRequestInput:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+    PasswordResetInput:
+      type: object
+      additionalProperties: false
+      required: [email, code, newPassword]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {$ref: '#/components/schemas/SingleUseCode'}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
     AlertChannels:
       type: object
       additionalProperties: false
@@ -1098,6 +1672,82 @@ components:
           type: boolean
           description: The user is beyond the company plan's user limit.
         createdAt: {type: string, format: date-time}
+    CompanyRole:
+      type: string
+      enum: [technician, company_admin]
+    CompanyMemberInput:
+      type: object
+      additionalProperties: false
+      required: [role]
+      properties:
+        role: {$ref: '#/components/schemas/CompanyRole'}
+    CompanyMember:
+      type: object
+      required: [id, displayName, email, role, isReadOnly, joinedAt]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/CompanyRole'}
+        isReadOnly: {type: boolean, description: The member is beyond the plan's user limit.}
+        joinedAt: {type: string, format: date-time}
+    CompanyMemberList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/CompanyMember'}
+    AssignmentChangeInput:
+      type: object
+      additionalProperties: false
+      required: [addedSiteIds, removedSiteIds]
+      properties:
+        addedSiteIds:
+          type: array
+          maxItems: 10000
+          items: {type: string, format: uuid}
+        removedSiteIds:
+          type: array
+          maxItems: 10000
+          items: {type: string, format: uuid}
+    AssignmentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/RecordReference'}
+        nextCursor: {type: string, nullable: true}
+    CompanyInput:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        version: {type: integer, minimum: 1, description: Required on update.}
+        name: {$ref: '#/components/schemas/Name'}
+        country: {type: string, pattern: '^[A-Z]{2}$', description: ISO 3166-1 alpha-2.}
+        address: {type: string, maxLength: 500}
+        phone: {type: string, maxLength: 50}
+        email: {$ref: '#/components/schemas/Email'}
+        website: {type: string, maxLength: 200, description: The scheme is https when absent.}
+        registrationNumber: {type: string, maxLength: 100}
+    Company:
+      type: object
+      required: [id, version, name, listed, verified]
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        name: {type: string}
+        country: {type: string}
+        address: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        website: {type: string}
+        registrationNumber: {type: string}
+        logoId: {type: string, description: Changes with each upload; absent without a logo.}
+        listed: {type: boolean}
+        verified: {type: boolean}
     DefectSeverity:
       type: string
       description: A `high` defect is due in 1 month and a `low` one in 3.
@@ -1608,6 +2258,58 @@ components:
           type: array
           description: The last 100 readings.
           items: {$ref: '#/components/schemas/CounterReading'}
+    InvitationKind:
+      type: string
+      description: The first two join the company; the others need a siteId.
+      enum: [technician, company_admin, site_customer, site_company, site_professional, site_viewer]
+    InvitationInput:
+      type: object
+      additionalProperties: false
+      required: [kind, email]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/InvitationKind'}
+        email: {$ref: '#/components/schemas/Email'}
+        siteId: {type: string, format: uuid}
+        language: {$ref: '#/components/schemas/Language'}
+    Invitation:
+      type: object
+      required: [id, kind, email, createdAt, expiresAt, isExpired]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/InvitationKind'}
+        email: {type: string}
+        siteId: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+        expiresAt: {type: string, format: date-time}
+        isExpired: {type: boolean}
+    InvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Invitation'}
+        nextCursor: {type: string, nullable: true}
+    SingleUseCode:
+      type: string
+      description: Letter case, spaces and hyphens are ignored.
+      minLength: 1
+      maxLength: 100
+    InvitationCodeInput:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: {$ref: '#/components/schemas/SingleUseCode'}
+    InvitationSummary:
+      type: object
+      required: [kind, inviterName, targetName]
+      properties:
+        kind: {$ref: '#/components/schemas/InvitationKind'}
+        inviterName: {type: string}
+        targetName: {type: string, description: The name of the company or site.}
+        siteId: {type: string, format: uuid}
     PhotoSize:
       type: string
       description: '`full` when absent.'
@@ -1652,6 +2354,30 @@ components:
         title: {type: string}
         body: {type: string}
         link: {type: string, description: 'The fulmara:// link that a tap opens.'}
+    AppointmentInput:
+      type: object
+      additionalProperties: false
+      required: [companyId]
+      properties:
+        companyId: {type: string, format: uuid}
+    SiteMember:
+      type: object
+      required: [userId, displayName, role, isCompanyMember]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/SiteRole'}
+        companyName: {type: string}
+        isCompanyMember: {type: boolean, description: Belongs to the site's managing company.}
+        email: {type: string, description: Shown only to those who manage the site's members.}
+    SiteMemberPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/SiteMember'}
+        nextCursor: {type: string, nullable: true}
     SiteEventKind:
       type: string
       enum: [strike, storm, sensor_fault, due, sensor_reading]
@@ -2522,3 +3248,90 @@ components:
     FlashDensityOrigin:
       type: string
       enum: [typed, thunderstorm_days]
+    MonthlyPrice:
+      type: object
+      required: [amount, currency]
+      properties:
+        amount: {type: number, format: double}
+        currency: {type: string, description: ISO 4217.}
+    PlanOffer:
+      type: object
+      description: Without a price, the plan is priced on request.
+      required: [plan]
+      properties:
+        plan: {$ref: '#/components/schemas/Plan'}
+        price: {$ref: '#/components/schemas/MonthlyPrice'}
+    PlanOfferList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/PlanOffer'}
+    Subscription:
+      type: object
+      required: [plan, siteCount, userCount, canManage, isActivationImmediate]
+      properties:
+        plan: {$ref: '#/components/schemas/Plan'}
+        siteCount: {type: integer, description: The sites that count against the plan.}
+        userCount: {type: integer}
+        canManage: {type: boolean, description: False for a technician of a company.}
+        isActivationImmediate: {type: boolean, description: An order takes effect without a platform admin.}
+        latestOrder: {$ref: '#/components/schemas/Order'}
+    PlanFeature:
+      type: string
+      enum: [alerts, studies, reports, directoryListing]
+    PlanChangePreview:
+      type: object
+      required: [readOnlySiteCount, readOnlySiteNames, readOnlyUserNames, lostFeatures]
+      properties:
+        readOnlySiteCount: {type: integer}
+        readOnlySiteNames:
+          type: array
+          description: The first ten.
+          items: {type: string}
+        readOnlyUserNames:
+          type: array
+          items: {type: string}
+        lostFeatures:
+          type: array
+          items: {$ref: '#/components/schemas/PlanFeature'}
+    OrderState:
+      type: string
+      enum: [pending, activated, declined, cancelled]
+    OrderInput:
+      type: object
+      additionalProperties: false
+      required: [planId]
+      properties:
+        id: {type: string, format: uuid}
+        planId: {$ref: '#/components/schemas/PlanId'}
+    OrderDeclineInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {type: string, pattern: '\S', maxLength: 500, description: Shown to the buyer.}
+    Order:
+      type: object
+      required: [id, number, planId, state, holderName, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        number: {type: integer, format: int64, description: The reference of the payment.}
+        planId: {$ref: '#/components/schemas/PlanId'}
+        price: {$ref: '#/components/schemas/MonthlyPrice'}
+        state: {$ref: '#/components/schemas/OrderState'}
+        holderName: {type: string, description: The company or user that gets the plan.}
+        buyerName: {type: string}
+        buyerEmail: {type: string}
+        declineReason: {type: string}
+        createdAt: {type: string, format: date-time}
+        closedAt: {type: string, format: date-time}
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Order'}
+        nextCursor: {type: string, nullable: true}

@@ -2,6 +2,7 @@
 package account
 
 import (
+	"gocloud.dev/blob"
 	"gorm.io/gorm"
 
 	"fulmara/internal/auth"
@@ -13,7 +14,9 @@ import (
 type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
+	Bucket    *blob.Bucket
 	Sessions  auth.Sessions
 	Passwords auth.Passwords
+	Codes     auth.Codes
 	Limiter   ratelimit.Limiter
 }

@@ -4,30 +4,21 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
 	"fulmara/internal/auth"
 	"fulmara/internal/model"
-	"fulmara/internal/ratelimit"
 	"fulmara/internal/textfold"
-)
-
-var (
-	signInFailuresPerEmail = ratelimit.Rule{Name: "sign_in_email", MaxCount: 10, Window: 15 * time.Minute}
-	signInFailuresPerIP    = ratelimit.Rule{Name: "sign_in_ip", MaxCount: 200, Window: 15 * time.Minute}
 )
 
 // SignIn starts a session. An unknown e-mail address gets the same answers as a wrong password.
 func (s *Service) SignIn(ctx context.Context, input api.SignInInput, clientIP string) (api.Session, error) {
 	db, email := s.DB.WithContext(ctx), textfold.NormalizeEmail(input.Email)
-	if err := s.Limiter.ConsumeAttempt(ctx, signInFailuresPerIP, clientIP); err != nil {
-		return api.Session{}, err
-	}
-	if err := s.Limiter.ConsumeAttempt(ctx, signInFailuresPerEmail, email); err != nil {
+	if err := s.consumeAttempt(ctx, signInFailures, email, clientIP); err != nil {
 		return api.Session{}, err
 	}
 
@@ -43,14 +34,29 @@ func (s *Service) SignIn(ctx context.Context, input api.SignInInput, clientIP st
 		return api.Session{}, apperror.Unauthenticated("invalid_credentials")
 	}
 
-	err = errors.Join(
-		s.Limiter.RefundAttempt(ctx, signInFailuresPerIP, clientIP),
-		s.Limiter.RefundAttempt(ctx, signInFailuresPerEmail, email),
-	)
-	if err != nil {
+	if err := s.refundAttempt(ctx, signInFailures, email, clientIP); err != nil {
 		return api.Session{}, fmt.Errorf("refund sign-in attempt of user %s: %w", user.ID, err)
 	}
-	return s.startSession(db, user)
+
+	var session api.Session
+	err = db.Transaction(func(tx *gorm.DB) error {
+		if err := requireUnchangedPassword(tx, user); err != nil {
+			return err
+		}
+		session, err = s.startSession(tx, user)
+		return err
+	})
+	return session, err
+}
+
+// requireUnchangedPassword keeps a sign-in from outliving a password change made while it was checked.
+func requireUnchangedPassword(tx *gorm.DB, user model.User) error {
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+		Take(&model.User{}, "id = ? AND password_hash = ?", user.ID, user.PasswordHash).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return apperror.Unauthenticated("invalid_credentials")
+	}
+	return err
 }
 
 // SignOut ends the session.

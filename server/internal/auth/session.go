@@ -98,6 +98,14 @@ func RevokeSession(tx *gorm.DB, identity Identity) error {
 	return event.PublishToUsers(tx, event.SessionsRevoked, identity.User.ID)
 }
 
+// RevokeOtherSessions ends the user's sessions, except that of identity, and disconnects their sockets.
+func RevokeOtherSessions(tx *gorm.DB, identity Identity) error {
+	if err := tx.Delete(&model.Session{}, "user_id = ? AND id <> ?", identity.User.ID, identity.SessionID).Error; err != nil {
+		return fmt.Errorf("delete other sessions of user %s: %w", identity.User.ID, err)
+	}
+	return event.PublishToUsers(tx, event.SessionsRevoked, identity.User.ID)
+}
+
 // RevokeAllSessions ends every session of the user and disconnects their sockets.
 func RevokeAllSessions(tx *gorm.DB, userID uuid.UUID) error {
 	if err := tx.Delete(&model.Session{}, "user_id = ?", userID).Error; err != nil {

@@ -1,4 +1,16 @@
 package httpapi
 
-// AccountHandlers serves companies, site sharing, subscriptions and account settings.
-type AccountHandlers struct{}
+import (
+	"fulmara/internal/company"
+	"fulmara/internal/invitation"
+	"fulmara/internal/sharing"
+	"fulmara/internal/subscription"
+)
+
+// AccountHandlers serves companies, invitations, site sharing and subscriptions.
+type AccountHandlers struct {
+	Companies     *company.Service
+	Invitations   *invitation.Service
+	Sharing       *sharing.Service
+	Subscriptions *subscription.Service
+}

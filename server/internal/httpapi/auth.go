@@ -15,7 +15,7 @@ type AuthHandlers struct {
 func (h AuthHandlers) SignUp(ctx context.Context, request SignUpRequestObject) (SignUpResponseObject, error) {
 	// There is no user yet, so a refusal uses the language chosen on the form.
 	getGinContext(ctx).Request.Header.Set("Accept-Language", string(request.Body.Language))
-	session, err := h.Accounts.SignUp(getRequestContext(ctx), *request.Body)
+	session, err := h.Accounts.SignUp(getRequestContext(ctx), *request.Body, getGinContext(ctx).ClientIP())
 	return SignUp201JSONResponse(session), err
 }
 

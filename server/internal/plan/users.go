@@ -10,22 +10,28 @@ import (
 	"fulmara/internal/model"
 )
 
-// ListMemberIDs returns a company's members in the order in which they fill its plan's seats.
+// ScopeToSeats is a GORM scope that selects a company's members in the order in which they fill
+// its plan's seats: admins first, then by seniority.
+func ScopeToSeats(companyID uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Model(&model.User{}).
+			Where("company_id = ? AND deleted_at IS NULL", companyID).
+			Order("role = 'company_admin' DESC, joined_company_at, id")
+	}
+}
+
+// ListMemberIDs returns a company's members in the order of ScopeToSeats.
 func ListMemberIDs(tx *gorm.DB, companyID uuid.UUID) ([]uuid.UUID, error) {
 	var memberIDs []uuid.UUID
-	err := tx.Model(&model.User{}).
-		Where("company_id = ? AND deleted_at IS NULL", companyID).
-		Order("role = 'company_admin' DESC, joined_company_at, id").
-		Pluck("id", &memberIDs).Error
-	if err != nil {
+	if err := tx.Scopes(ScopeToSeats(companyID)).Pluck("id", &memberIDs).Error; err != nil {
 		return nil, fmt.Errorf("list members of company %s: %w", companyID, err)
 	}
 	return memberIDs, nil
 }
 
-// ReserveSeat refuses when the company's plan has no room for one more member.
-// The caller adds the member in the same transaction.
-func ReserveSeat(tx *gorm.DB, companyID uuid.UUID) error {
+// ReserveSeats refuses when the company's plan has no room for newMemberCount more members.
+// The caller adds or invites them in the same transaction.
+func ReserveSeats(tx *gorm.DB, companyID uuid.UUID, newMemberCount int) error {
 	if err := LockHolder(tx, companyID); err != nil {
 		return err
 	}
@@ -37,7 +43,7 @@ func ReserveSeat(tx *gorm.DB, companyID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	if len(memberIDs) >= plan.MaxUsers {
+	if len(memberIDs)+newMemberCount > plan.MaxUsers {
 		return newLimitError("users").With("Count", plan.MaxUsers)
 	}
 	return nil
@@ -56,7 +62,9 @@ func IsReadOnlyUser(tx *gorm.DB, user model.User) (bool, error) {
 	if err != nil {
 		return false, err
 	}
-	return slices.Index(memberIDs, user.ID) >= plan.MaxUsers, nil
+	// A user who was removed since their request began has no seat at all.
+	seatIndex := slices.Index(memberIDs, user.ID)
+	return seatIndex < 0 || seatIndex >= plan.MaxUsers, nil
 }
 
 // RequireWritableUser refuses a write by a user whom a downgrade made read-only.
