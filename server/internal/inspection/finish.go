@@ -33,6 +33,11 @@ func applyResult(tx *gorm.DB, inspection model.Inspection, target inspectionTarg
 	if err := openDefects(tx, inspection); err != nil {
 		return err
 	}
+	if !inspection.IsPartial {
+		if err := schedule.ClearStrikeDeadline(tx, inspection.InstallationID, *inspection.FinishedAt); err != nil {
+			return err
+		}
+	}
 	return event.PublishSiteChanges(tx, inspection.SiteID)
 }
 

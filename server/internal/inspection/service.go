@@ -16,6 +16,7 @@ import (
 	"fulmara/internal/idempotency"
 	"fulmara/internal/model"
 	"fulmara/internal/plan"
+	"fulmara/internal/schedule"
 )
 
 // Service reads and writes inspections.
@@ -124,6 +125,12 @@ func (s *Service) replaceDraft(tx *gorm.DB, actor model.User, id uuid.UUID, inpu
 }
 
 func lockTarget(tx *gorm.DB, actor model.User, input api.InspectionInput) (inspectionTarget, error) {
+	// Strike ingest takes this lock before it updates installations; the same order avoids a deadlock.
+	if input.State == api.InspectionStateFinal {
+		if err := schedule.LockStrikeDeadlines(tx); err != nil {
+			return inspectionTarget{}, err
+		}
+	}
 	installation, site, err := access.LockInstallation(tx, actor, input.InstallationID, access.Work)
 	if err != nil {
 		return inspectionTarget{}, err
