@@ -1,0 +1,3 @@
+export function ModerationMenuSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SourceHealthMenuSection(): null {
+  return null;
+}
