@@ -1,4 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -36,6 +37,7 @@ interface SitesMapProps {
 }
 
 const VIEW_RADIUS_M = 12_000;
+const SITE_MARGIN_M = 5000;
 
 function computeRegionAround(center: Coordinate | undefined): MapRegion {
   return center ? computeFittingRegion([center], VIEW_RADIUS_M) : DEFAULT_REGION;
@@ -96,21 +98,23 @@ export function SitesMap({ sites, monitoring }: SitesMapProps): ReactElement {
         <StaleMonitoringNotice summary={monitoring} />
       </Stack>
       <Stack style={styles.overlay}>
-        <View style={styles.locateButton}>
+        <Stack style={styles.buttons}>
+          {locatedSites.length > 0 && (
+            <IconButton
+              variant="raised"
+              icon={Maximize}
+              label={t('sites.home.showAll')}
+              onPress={() => setRegion(computeFittingRegion(locatedSites, SITE_MARGIN_M))}
+            />
+          )}
           <IconButton
             variant="raised"
             icon={LocateFixed}
             label={t('map.myLocation')}
             onPress={locateUser}
           />
-        </View>
-        <StrikeSummaryCard
-          region={region}
-          strikes={strikes}
-          forecasts={forecasts}
-          isMonitoringLive={monitoring?.state === 'live'}
-          unlocatedSiteCount={sites.length - locatedSites.length}
-        />
+        </Stack>
+        <StrikeSummaryCard region={region} strikes={strikes} forecasts={forecasts} sites={sites} />
       </Stack>
     </View>
   );
@@ -126,7 +130,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: 36,
   },
   overlay: { pointerEvents: 'box-none' },
-  locateButton: { alignSelf: 'flex-end' },
+  buttons: { alignSelf: 'flex-end' },
   userDot: {
     width: 20,
     height: 20,

@@ -4,41 +4,47 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Site } from '../../api/types';
 import { Card, IconButton, spacing, Text } from '../../components';
 import type { ForecastOverlay, StrikeOverlay } from '../../hooks/map/overlays';
 import type { MapRegion } from '../../services/mapView';
 import { computeVisibleBounds, isWithinBounds } from '../../utils/mapViewport';
+import { summarizeMonitoring } from '../../utils/sites/monitoringSummary';
 import { MapLegend } from './MapLegend';
+import { isLocated } from './siteShapes';
 
 interface StrikeSummaryCardProps {
   region: MapRegion;
   strikes: StrikeOverlay;
   forecasts: ForecastOverlay;
-  isMonitoringLive: boolean;
-  unlocatedSiteCount: number;
+  sites: readonly Site[];
 }
 
 export function StrikeSummaryCard({
   region,
   strikes,
   forecasts,
-  isMonitoringLive,
-  unlocatedSiteCount,
+  sites,
 }: StrikeSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const [isLegendVisible, setIsLegendVisible] = useState(false);
   const bounds = computeVisibleBounds(region);
   const visibleCells = strikes.cells?.filter((cell) => isWithinBounds(cell, bounds)) ?? [];
   const count = visibleCells.reduce((sum, cell) => sum + cell.count, 0);
+  const locatedSites = sites.filter(isLocated);
+  const unlocatedSiteCount = sites.length - locatedSites.length;
+  const monitoring = summarizeMonitoring(
+    locatedSites.filter((site) => isWithinBounds(site, bounds)),
+  );
   const hasFailed = strikes.errorMessage !== undefined && !strikes.isOffline;
 
-  // An empty map is reported as "no strike" only when the data is known to be current.
+  // An empty map is reported as "no strike" only when the sites in view show that it is covered.
   function getHeadline(): string {
     if (hasFailed) return t('map.strikes.failed');
     if (strikes.isOffline) return t('map.strikes.unknown');
     if (!strikes.cells) return t('map.strikes.loading');
     if (count > 0) return t('map.strikes.count', { count });
-    return t(isMonitoringLive ? 'map.strikes.none' : 'map.strikes.unknown');
+    return t(monitoring?.state === 'live' ? 'map.strikes.none' : 'map.strikes.unknown');
   }
 
   const notes = [
