@@ -11,7 +11,7 @@ import { useUserStores } from '../useStores';
 
 export function useWriteQueue(): Pick<
   WriteQueue,
-  'addPhoto' | 'deleteRecord' | 'discard' | 'retry' | 'drain'
+  'addPhoto' | 'deleteRecord' | 'discard' | 'retry' | 'drain' | 'saveAsNew' | 'resetRecord'
 > {
   return useUserStores().queue;
 }

@@ -43,19 +43,24 @@ export function createRecordCollection<Item extends CachedRecord>(
   let lastSequence = 0;
   const sequenceById = new Map<string, number>();
 
+  /** Positive when `record` is newer than its cached copy. */
+  function computeVersionDelta(record: Item): number {
+    const cached = store.getState().records.get(record.id);
+    return cached ? (record.version ?? 0) - (cached.version ?? 0) : 0;
+  }
+
   function applyChanges(upserts: Item[], removedIds: string[], sequence: number): void {
     const records = new Map(store.getState().records);
     const changedIds: string[] = [];
     const isSuperseded = (id: string): boolean => (sequenceById.get(id) ?? 0) > sequence;
 
     for (const record of upserts) {
-      const cached = records.get(record.id);
-      const versionDelta = cached ? (record.version ?? 0) - (cached.version ?? 0) : 0;
-      if (versionDelta < 0 || (versionDelta === 0 && isSuperseded(record.id))) {
+      if (!isSuperseded(record.id)) {
+        sequenceById.set(record.id, sequence);
+      } else if (computeVersionDelta(record) <= 0) {
         continue;
       }
-      sequenceById.set(record.id, sequence);
-      if (!dequal(cached, record)) {
+      if (!dequal(records.get(record.id), record)) {
         records.set(record.id, record);
         changedIds.push(record.id);
       }
@@ -75,7 +80,10 @@ export function createRecordCollection<Item extends CachedRecord>(
 
   return {
     store,
-    upsert: (records) => applyChanges(records, [], ++lastSequence),
+    upsert(records) {
+      const currentRecords = records.filter((record) => computeVersionDelta(record) >= 0);
+      applyChanges(currentRecords, [], ++lastSequence);
+    },
     remove: (ids) => applyChanges([], ids, ++lastSequence),
     async refresh(fetchRecords, isInScope) {
       const sequence = ++lastSequence;

@@ -1,3 +1,4 @@
+import { NEW_RECORD_VERSION } from '../records/definition';
 import type { RecordKind, RecordOf } from '../records/kinds';
 import type { Operation, RecordOperation, Rejection, SaveOperation } from './operations';
 
@@ -75,4 +76,19 @@ export function rejectOperation(
         replacesRejected: true,
       })
     : updateOperation(operations, rejected.id, { rejection });
+}
+
+/** Makes `copy` create a record in place of the `rejected` edit, and gives it the edit's photos. */
+export function replaceWithCreate(
+  operations: readonly Operation[],
+  rejected: SaveOperation,
+  { wasSent, rejection, baseRecord, ...copy }: SaveOperation,
+): Operation[] {
+  return operations.map((operation) => {
+    if (operation.id === rejected.id) {
+      return { ...copy, baseVersion: NEW_RECORD_VERSION };
+    }
+    const isChild = operation.parentId === rejected.recordId;
+    return isChild ? { ...operation, parentId: copy.recordId } : operation;
+  });
 }

@@ -20,7 +20,7 @@ import {
 import { createOperationSender } from './operationSender';
 import type { QueueStore } from './queueStore';
 import { createQueueWorker } from './queueWorker';
-import { enqueueOperation } from './transitions';
+import { enqueueOperation, replaceWithCreate } from './transitions';
 
 /** How long a form waits for the first attempt before it closes with the write pending. */
 export const FIRST_ATTEMPT_TIMEOUT_MS = 8_000;
@@ -59,7 +59,10 @@ export interface WriteQueue {
   discard(recordId: string): void;
   /** Saves the values chosen after a conflict. `baseRecord` is the server's current record. */
   resolveConflict<Kind extends RecordKind>(edit: RecordEdit<Kind>): Promise<WriteOutcome>;
-  /** Reports a record whose pending edit was discarded or resolved; an open form must reload it. */
+  /** Saves a rejected edit under a new id, when its record was deleted or finished elsewhere. */
+  saveAsNew(rejected: SaveOperation): Promise<void>;
+  /** Declares the forms that are open on a record stale, as `discard` and `resolveConflict` do. */
+  resetRecord(recordId: string): void;
   onRecordReset(listener: (recordId: string) => void): () => void;
   drain(): Promise<void>;
   stop(): void;
@@ -123,13 +126,14 @@ export function createWriteQueue({
       // The copy equals what a restart would load, and the form cannot mutate it.
       input: JSON.parse(JSON.stringify(edit.input)),
       baseVersion,
-      baseRecord: findConfirmedBase(edit, baseVersion) ?? edit.baseRecord,
+      baseRecord:
+        baseVersion === NEW_RECORD_VERSION ? undefined : findBaseRecord(edit, baseVersion),
     };
   }
 
-  /** The form's own copy can include pending values, or predate its acknowledged saves. */
-  function findConfirmedBase<Kind extends RecordKind>(
-    { kind, recordId }: RecordEdit<Kind>,
+  /** The form's copy comes last: it can include pending values, or predate acknowledged saves. */
+  function findBaseRecord<Kind extends RecordKind>(
+    { kind, recordId, baseRecord }: RecordEdit<Kind>,
     baseVersion: number,
   ): RecordOf<Kind> | undefined {
     const confirmed = records[kind].confirmed.store.getState().records.get(recordId);
@@ -137,7 +141,7 @@ export function createWriteQueue({
       (operation): operation is SaveOperation<Kind> =>
         operation.type === 'save' && operation.baseVersion === baseVersion,
     );
-    return confirmed?.version === baseVersion ? confirmed : queuedSave?.baseRecord;
+    return confirmed?.version === baseVersion ? confirmed : (queuedSave?.baseRecord ?? baseRecord);
   }
 
   async function submitOperation(operation: RecordOperation): Promise<WriteOutcome> {
@@ -154,10 +158,12 @@ export function createWriteQueue({
     throw new ApiError(queued.rejection, queued.rejection.status);
   }
 
-  function removeRecordOperations(recordId: string): void {
+  function discard(recordId: string): void {
     const operations = listOperations(recordId);
     const isNew = operations.some(isCreate);
-    queue.remove(isNew ? listWithDependents(queue.getOperations(), recordId) : operations);
+    const removed = isNew ? listWithDependents(queue.getOperations(), recordId) : operations;
+    queue.remove(removed);
+    new Set(removed.map((operation) => operation.recordId)).forEach((id) => resets.emit(id));
     void worker.drain();
   }
 
@@ -172,7 +178,7 @@ export function createWriteQueue({
     async deleteRecord(kind, record) {
       const [firstOperation] = listOperations(record.id);
       if (firstOperation && isCreate(firstOperation) && !firstOperation.wasSent) {
-        removeRecordOperations(record.id);
+        discard(record.id);
         return 'synced';
       }
       const siteId = getSiteId(record);
@@ -199,15 +205,19 @@ export function createWriteQueue({
       );
       return worker.drain();
     },
-    discard(recordId) {
-      removeRecordOperations(recordId);
-      resets.emit(recordId);
-    },
+    discard,
     resolveConflict(edit) {
       const outcome = submitOperation(buildSave(edit));
       resets.emit(edit.recordId);
       return outcome;
     },
+    saveAsNew(rejected) {
+      const copy = { ...rejected, ...createOperationIdentity(), recordId: createUuid() };
+      queue.setOperations(replaceWithCreate(queue.getOperations(), rejected, copy));
+      resets.emit(rejected.recordId);
+      return worker.drain();
+    },
+    resetRecord: resets.emit,
     onRecordReset: resets.subscribe,
     drain: worker.drain,
     stop() {

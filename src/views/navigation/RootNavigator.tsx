@@ -5,6 +5,8 @@ import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fonts, typography, useTheme } from '../../components';
 import { useIsSignedIn } from '../../hooks/useSession';
+import { syncRoutes } from '../sync/routes';
+import { SyncBanner } from '../sync/SyncBanner';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { signedInRoutes, signedOutRoutes } from './routes';
@@ -67,7 +69,16 @@ export function RootNavigator(): ReactElement {
               component={MainTabs}
               options={{ headerShown: false, title: 'Fulmara' }}
             />
-            <Stack.Group>{renderScreens(signedInRoutes, t)}</Stack.Group>
+            <Stack.Group
+              screenLayout={({ route, options, children }) => (
+                <>
+                  {options.headerShown !== false && !(route.name in syncRoutes) && <SyncBanner />}
+                  {children}
+                </>
+              )}
+            >
+              {renderScreens(signedInRoutes, t)}
+            </Stack.Group>
           </>
         ) : (
           renderScreens(signedOutRoutes, t)

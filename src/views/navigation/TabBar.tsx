@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useUnreadAlertCount } from '../../hooks/alerts/useUnreadAlertCount';
 import { useUnreadMessageCount } from '../../hooks/messaging/useUnreadMessageCount';
+import { SyncBanner } from '../sync/SyncBanner';
 import type { TabParams } from './types';
 
 type TabName = keyof TabParams;
@@ -96,19 +97,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View role="tablist" style={[styles.bar, padding]}>
-      {state.routes.map(({ key, name }, index) => (
-        <TabButton
-          key={key}
-          name={name as TabName}
-          isSelected={index === state.index}
-          unreadCount={unreadCounts[name as TabName]}
-          onPress={() => {
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            navigation.navigate(name);
-          }}
-        />
-      ))}
+    <View>
+      <SyncBanner />
+      <View role="tablist" style={[styles.bar, padding]}>
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            name={name as TabName}
+            isSelected={index === state.index}
+            unreadCount={unreadCounts[name as TabName]}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
+          />
+        ))}
+      </View>
     </View>
   );
 }
