@@ -25,6 +25,7 @@ interface PhotoThumbnailProps {
   /** Present until the server has the photo. `progress` runs from 0 to 1 during the transfer. */
   upload?: { progress?: number };
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function PhotoThumbnail({
@@ -33,6 +34,7 @@ export function PhotoThumbnail({
   size = 72,
   upload,
   onPress,
+  onLongPress,
 }: PhotoThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,6 +42,7 @@ export function PhotoThumbnail({
     <Touchable
       aria-label={joinDetails([label, upload && t('photos.waiting')])}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
       style={[styles.frame, { width: size, height: size }]}
     >
       {image.source ? (

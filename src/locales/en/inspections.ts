@@ -79,6 +79,7 @@ export const inspections = {
     aboveLimit_other: '{{names}} are above the {{limit}} limit.',
     opensDefect: 'Finishing opens a defect.',
     notNeeded: 'This kind of inspection needs no measurement',
+    needsNote: 'Any verdict but “Fail” needs a note.',
   },
   counter: {
     increased_one:
@@ -104,6 +105,8 @@ export const inspections = {
     noMeasurement: 'Enter a measurement, or choose “Not checked”.',
     missingMeasurement: 'Measure every test point, or say why one was left out.',
     incomplete: 'Some answers are missing or need correcting.',
+    autosave:
+      'Your last answers could not be saved on this phone. Free some space, then save the draft.',
   },
   review: {
     title: 'Review',

@@ -53,6 +53,7 @@ export const installations = {
   errors: {
     intervalNeedsLevel: '24 months needs protection level III or IV.',
     duplicateTestPoint: 'Another test point has this name.',
+    invalid: 'Some fields need to be corrected.',
   },
   testPoints: {
     title: 'Earth test points',

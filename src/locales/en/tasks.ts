@@ -25,10 +25,7 @@ export const tasks = {
     openTitle: 'Open defects',
     fixedTitle: 'Fixed defects',
     fixedEmpty: 'No defect has been fixed yet.',
-    state: {
-      open: 'Open',
-      fixed: 'Fixed',
-    },
+    fixed: 'Fixed',
     severityLabel: 'Severity',
     severity: {
       high: 'High severity',
@@ -39,11 +36,17 @@ export const tasks = {
     dueDate: 'Due date',
     updated: 'Defect updated',
     findProfessional: 'Find a professional',
+    severityOption: {
+      high: 'High',
+      low: 'Low',
+    },
+    needsConnection: 'Changing the assignee or the due date needs a connection.',
   },
   fix: {
     title: 'Repair',
     action: 'Mark as fixed',
     note: 'What was done',
     hint: 'Your name and today’s date are recorded with the note and photos.',
+    confirm: 'Confirm repair',
   },
 } as const;

@@ -82,6 +82,7 @@ export const inspections: Translation<'inspections'> = {
     aboveLimit_other: '{{names}} superan el límite de {{limit}}.',
     opensDefect: 'Al finalizar se abrirá un defecto.',
     notNeeded: 'Este tipo de inspección no requiere medición',
+    needsNote: 'Cualquier resultado distinto de «Fallo» requiere una nota.',
   },
   counter: {
     increased_one:
@@ -110,6 +111,8 @@ export const inspections: Translation<'inspections'> = {
     noMeasurement: 'Introduzca una medición o elija «Sin revisar».',
     missingMeasurement: 'Mida todos los puntos o indique por qué se omitió alguno.',
     incomplete: 'Faltan algunas respuestas o hay que corregirlas.',
+    autosave:
+      'Sus últimas respuestas no se pudieron guardar en este teléfono. Libere espacio y guarde el borrador.',
   },
   review: {
     title: 'Resumen',

@@ -56,6 +56,7 @@ export const installations: Translation<'installations'> = {
   errors: {
     intervalNeedsLevel: '24 meses requiere el nivel de protección III o IV.',
     duplicateTestPoint: 'Otro punto de medida tiene este nombre.',
+    invalid: 'Hay que corregir algunos campos.',
   },
   testPoints: {
     title: 'Puntos de medida de tierra',

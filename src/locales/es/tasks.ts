@@ -28,10 +28,7 @@ export const tasks: Translation<'tasks'> = {
     openTitle: 'Defectos abiertos',
     fixedTitle: 'Defectos reparados',
     fixedEmpty: 'Aún no se ha reparado ningún defecto.',
-    state: {
-      open: 'Abierto',
-      fixed: 'Reparado',
-    },
+    fixed: 'Reparado',
     severityLabel: 'Gravedad',
     severity: {
       high: 'Gravedad alta',
@@ -42,11 +39,17 @@ export const tasks: Translation<'tasks'> = {
     dueDate: 'Vencimiento',
     updated: 'Defecto actualizado',
     findProfessional: 'Buscar un profesional',
+    severityOption: {
+      high: 'Alta',
+      low: 'Baja',
+    },
+    needsConnection: 'Cambiar el responsable o el vencimiento requiere conexión.',
   },
   fix: {
     title: 'Reparación',
     action: 'Marcar como reparado',
     note: 'Trabajo realizado',
     hint: 'Su nombre y la fecha de hoy se registran con la nota y las fotos.',
+    confirm: 'Confirmar reparación',
   },
 };

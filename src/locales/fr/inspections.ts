@@ -82,6 +82,7 @@ export const inspections: Translation<'inspections'> = {
     aboveLimit_other: '{{names}} dépassent la limite de {{limit}}.',
     opensDefect: 'Terminer ouvrira un défaut.',
     notNeeded: 'Ce type de vérification n’exige pas de mesure',
+    needsNote: 'Tout autre résultat que « Défaut » exige une remarque.',
   },
   counter: {
     increased_one:
@@ -110,6 +111,8 @@ export const inspections: Translation<'inspections'> = {
     noMeasurement: 'Saisissez une mesure ou choisissez « Non vérifié ».',
     missingMeasurement: 'Mesurez chaque point ou indiquez pourquoi l’un d’eux ne l’a pas été.',
     incomplete: 'Certaines réponses manquent ou sont à corriger.',
+    autosave:
+      'Vos dernières réponses n’ont pas pu être enregistrées sur ce téléphone. Libérez de l’espace, puis enregistrez le brouillon.',
   },
   review: {
     title: 'Récapitulatif',

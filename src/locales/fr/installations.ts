@@ -56,6 +56,7 @@ export const installations: Translation<'installations'> = {
   errors: {
     intervalNeedsLevel: '24 mois exige le niveau de protection III ou IV.',
     duplicateTestPoint: 'Un autre point de mesure porte ce nom.',
+    invalid: 'Certains champs sont à corriger.',
   },
   testPoints: {
     title: 'Points de mesure de terre',

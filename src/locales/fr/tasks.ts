@@ -28,10 +28,7 @@ export const tasks: Translation<'tasks'> = {
     openTitle: 'Défauts ouverts',
     fixedTitle: 'Défauts corrigés',
     fixedEmpty: 'Aucun défaut n’a encore été corrigé.',
-    state: {
-      open: 'Ouvert',
-      fixed: 'Corrigé',
-    },
+    fixed: 'Corrigé',
     severityLabel: 'Gravité',
     severity: {
       high: 'Gravité élevée',
@@ -42,11 +39,17 @@ export const tasks: Translation<'tasks'> = {
     dueDate: 'Échéance',
     updated: 'Défaut mis à jour',
     findProfessional: 'Trouver un professionnel',
+    severityOption: {
+      high: 'Élevée',
+      low: 'Faible',
+    },
+    needsConnection: 'Modifier le responsable ou l’échéance nécessite une connexion.',
   },
   fix: {
     title: 'Remise en état',
     action: 'Marquer comme corrigé',
     note: 'Travaux réalisés',
     hint: 'Votre nom et la date du jour sont enregistrés avec la remarque et les photos.',
+    confirm: 'Confirmer la remise en état',
   },
 };

@@ -82,6 +82,7 @@ export const inspections: Translation<'inspections'> = {
     aboveLimit_other: '{{names}} excedem o limite de {{limit}}.',
     opensDefect: 'Ao concluir, abre-se uma deficiência.',
     notNeeded: 'Este tipo de inspeção não exige medição',
+    needsNote: 'Qualquer resultado que não «Falha» exige uma nota.',
   },
   counter: {
     increased_one:
@@ -110,6 +111,8 @@ export const inspections: Translation<'inspections'> = {
     noMeasurement: 'Introduza uma medição ou escolha «Por verificar».',
     missingMeasurement: 'Meça todos os pontos ou indique por que motivo algum ficou por medir.',
     incomplete: 'Há respostas em falta ou a corrigir.',
+    autosave:
+      'Não foi possível guardar as suas últimas respostas neste telemóvel. Liberte espaço e guarde o rascunho.',
   },
   review: {
     title: 'Resumo',

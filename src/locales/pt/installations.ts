@@ -56,6 +56,7 @@ export const installations: Translation<'installations'> = {
   errors: {
     intervalNeedsLevel: '24 meses exige o nível de proteção III ou IV.',
     duplicateTestPoint: 'Outro ponto de medição tem este nome.',
+    invalid: 'Há campos a corrigir.',
   },
   testPoints: {
     title: 'Pontos de medição de terra',

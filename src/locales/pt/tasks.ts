@@ -28,10 +28,7 @@ export const tasks: Translation<'tasks'> = {
     openTitle: 'Deficiências em aberto',
     fixedTitle: 'Deficiências reparadas',
     fixedEmpty: 'Ainda não foi reparada nenhuma deficiência.',
-    state: {
-      open: 'Em aberto',
-      fixed: 'Reparada',
-    },
+    fixed: 'Reparada',
     severityLabel: 'Gravidade',
     severity: {
       high: 'Gravidade alta',
@@ -42,11 +39,17 @@ export const tasks: Translation<'tasks'> = {
     dueDate: 'Prazo',
     updated: 'Deficiência atualizada',
     findProfessional: 'Encontrar um profissional',
+    severityOption: {
+      high: 'Alta',
+      low: 'Baixa',
+    },
+    needsConnection: 'Alterar o responsável ou o prazo exige ligação.',
   },
   fix: {
     title: 'Reparação',
     action: 'Marcar como reparada',
     note: 'Trabalho realizado',
     hint: 'O seu nome e a data de hoje ficam registados com a nota e as fotografias.',
+    confirm: 'Confirmar reparação',
   },
 };

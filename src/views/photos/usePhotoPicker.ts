@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components';
+import { type SheetAction, useOverlays } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { LocalFile } from '../../services/files';
@@ -12,7 +12,9 @@ import type { PhotoResult } from '../../services/photos';
  * Returns a function that offers the camera and the library, and explains a refusal or a failure.
  * `onPicked` receives resized files in durable storage, which it must eventually delete.
  */
-export function usePhotoPicker(onPicked: (files: LocalFile[]) => void): (maxCount: number) => void {
+export function usePhotoPicker(
+  onPicked: (files: LocalFile[]) => void,
+): (maxCount: number, extraActions?: readonly SheetAction[]) => void {
   const { t } = useTranslation();
   const { photos, device } = useServices();
   const { showActionSheet, showToast, askConfirmation } = useOverlays();
@@ -38,7 +40,7 @@ export function usePhotoPicker(onPicked: (files: LocalFile[]) => void): (maxCoun
     return request.then(handleResult).catch(() => showToast(t('photos.failed'), 'alert'));
   }
 
-  return (maxCount) =>
+  return (maxCount, extraActions = []) =>
     showActionSheet({
       title: t('photos.add'),
       actions: [
@@ -48,6 +50,7 @@ export function usePhotoPicker(onPicked: (files: LocalFile[]) => void): (maxCoun
           icon: Images,
           onPress: () => awaitResult(photos.pickPhotos(maxCount)),
         },
+        ...extraActions,
       ],
     });
 }

@@ -1,0 +1,3 @@
+export function InstallationSensorSection(_props: { installationId: string }): null {
+  return null;
+}

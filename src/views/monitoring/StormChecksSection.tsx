@@ -1,0 +1,3 @@
+export function StormChecksSection(): null {
+  return null;
+}
