@@ -1,0 +1,22 @@
+import type { StudyValues } from '../../utils/studies/studyForm';
+import type { StudyTarget } from '../../utils/studies/types';
+import type { CacheStorage } from '../cache/cacheStorage';
+
+/** The form values of an unsaved study, kept on the phone across restarts. */
+export interface StudyDraft {
+  read(): StudyValues | undefined;
+  write(values: StudyValues): void;
+  remove(): void;
+}
+
+export function openStudyDraft(
+  storage: CacheStorage,
+  { siteId, kind, sourceStudyId }: StudyTarget,
+): StudyDraft {
+  const key = `studyDrafts/${siteId}/${sourceStudyId ?? kind}`;
+  return {
+    read: () => storage.read(key),
+    write: (values) => storage.write(key, values),
+    remove: () => storage.remove(key),
+  };
+}

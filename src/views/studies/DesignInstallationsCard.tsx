@@ -1,0 +1,38 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Notice, Text, useOverlays } from '../../components';
+import { useDesignInstallations } from '../../hooks/studies/useDesignInstallations';
+import { useAction } from '../../hooks/useAction';
+import type { Study } from '../../utils/studies/types';
+
+export function DesignInstallationsCard({ study }: { study: Study }): ReactElement {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
+  const { totalCount, missingCount, createMissing } = useDesignInstallations(study);
+  const { run, errorMessage } = useAction(async () => {
+    const { deletedCount } = await createMissing();
+    if (deletedCount > 0) {
+      showToast(t('studies.installations.deletedEarlier'), 'alert');
+    }
+  });
+
+  if (missingCount === 0) {
+    return <Notice tone="ok" message={t('studies.installations.created', { count: totalCount })} />;
+  }
+  return (
+    <Card title={t('studies.installations.title')}>
+      <Text variant="caption" color="textSecondary">
+        {t('studies.installations.hint')}
+      </Text>
+      {errorMessage ? <Notice tone="alert" message={errorMessage} /> : null}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('studies.installations.create', { count: missingCount })}
+        onPress={run}
+      />
+    </Card>
+  );
+}
