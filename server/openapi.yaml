@@ -504,6 +504,128 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: List the caller's conversations that have a message, most recently active first
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of conversations
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ConversationPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: openConversation
+      summary: Create a conversation, or get the one that the same parties already have
+      tags: [messaging]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ConversationInput'}
+      responses:
+        '200':
+          description: The existing conversation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        '201':
+          description: The new conversation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{id}:
+    get:
+      operationId: getConversation
+      summary: Get a conversation
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The conversation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{id}/members:
+    get:
+      operationId: listConversationMembers
+      summary: List the people who can read a conversation now
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ConversationMemberPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{id}/read:
+    post:
+      operationId: markConversationRead
+      summary: Mark a conversation's messages as read, up to a sequence number
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReadPositionInput'}
+      responses:
+        '200':
+          description: The conversation
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: List the people whom the caller has blocked
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of people
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockedUserPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: blockUser
+      summary: Block a member of one of the caller's conversations, in every conversation
+      tags: [messaging]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/BlockInput'}
+      responses:
+        '204': {description: Blocked}
+        default: {$ref: '#/components/responses/Error'}
+  /blocks/{id}:
+    delete:
+      operationId: unblockUser
+      summary: Unblock a user
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Unblocked}
+        default: {$ref: '#/components/responses/Error'}
   /defects:
     get:
       operationId: listDefects
@@ -597,6 +719,118 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/AssigneePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /countries:
+    get:
+      operationId: listCountries
+      summary: List every country, named and sorted in one language
+      tags: [directory]
+      parameters:
+        - name: language
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Language'}
+      responses:
+        '200':
+          description: The countries
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CountryList'}
+        default: {$ref: '#/components/responses/Error'}
+  /directory:
+    get:
+      operationId: searchDirectory
+      summary: Search the listed companies, in the order of their names
+      tags: [directory]
+      parameters:
+        - name: query
+          in: query
+          description: Part of the company's name. Accents and case are ignored.
+          schema: {type: string, maxLength: 100}
+        - name: country
+          in: query
+          schema: {type: string, pattern: '^[A-Za-z]{2}$'}
+        - name: region
+          in: query
+          description: Part of the name of a region that the company serves. Accents and case are ignored.
+          schema: {type: string, maxLength: 100}
+        - name: skill
+          in: query
+          schema: {$ref: '#/components/schemas/Skill'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of companies
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DirectoryEntryPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /directory/{id}:
+    get:
+      operationId: getDirectoryEntry
+      summary: Get the public profile of a listed company
+      tags: [directory]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The profile
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DirectoryEntry'}
+        default: {$ref: '#/components/responses/Error'}
+  /company/listing:
+    get:
+      operationId: getCompanyListings
+      summary: Get the published and the submitted listing of the caller's company
+      tags: [directory]
+      responses:
+        '200':
+          description: The listings
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CompanyListings'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: submitListing
+      summary: Submit the company's listing for review
+      description: >-
+        The submission copies the company's current name, country, contact details and logo, and replaces an earlier submission. A published listing stays public until the submission is approved.
+      tags: [directory]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ListingInput'}
+      responses:
+        '200':
+          description: The listings
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CompanyListings'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: withdrawListing
+      summary: Take the company out of the directory and cancel its submission
+      tags: [directory]
+      responses:
+        '204': {description: Withdrawn}
+        default: {$ref: '#/components/responses/Error'}
+  /listings/{id}/logo:
+    get:
+      operationId: getListingLogo
+      summary: Download the logo of a listing
+      description: Until the listing is approved, only its company's admins and platform admins can.
+      tags: [directory]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The logo
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
   /geocode:
     get:
@@ -925,6 +1159,237 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List a conversation's messages, newest first
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of messages
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessagePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages:
+    post:
+      operationId: sendMessage
+      summary: Send a message
+      description: The socket event `message:send` takes the same body and applies the same rules.
+      tags: [messaging]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MessageInput'}
+      responses:
+        '200':
+          description: The message, which had been sent before
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        '201':
+          description: The message
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages/{id}/reports:
+    post:
+      operationId: reportMessage
+      summary: Report a message to the moderators
+      description: Its sender cannot write to the caller until a moderator decides.
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MessageReportInput'}
+      responses:
+        '204': {description: Reported}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{id}/photos:
+    post:
+      operationId: uploadMessagePhoto
+      summary: Upload a photo for a message that the caller is about to send
+      x-max-body-bytes: 10600000
+      description: JPEG or PNG, up to 10 MB. A photo that no message uses is deleted after 7 days.
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/PhotoUpload'}
+      responses:
+        '201':
+          description: The photo
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessagePhoto'}
+        default: {$ref: '#/components/responses/Error'}
+  /message-photos/{id}:
+    get:
+      operationId: getMessagePhoto
+      summary: Download a photo of a message
+      tags: [messaging]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: size
+          in: query
+          schema: {$ref: '#/components/schemas/PhotoSize'}
+      responses:
+        '200':
+          description: The photo
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/listings:
+    get:
+      operationId: listListings
+      summary: List the listings in one review state, in the order of their names
+      tags: [moderation]
+      parameters:
+        - name: state
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/ListingState'}
+        - name: query
+          in: query
+          description: Part of the company's name
+          schema: {type: string, maxLength: 100}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of listings
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ListingPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/listings/{id}:
+    get:
+      operationId: getListing
+      summary: Get a listing for review
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The listing
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Listing'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/listings/{id}/review:
+    post:
+      operationId: reviewListing
+      summary: Approve, verify or reject a listing
+      description: Each submission has its own id, so a review of one that was replaced gets 404.
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ListingReviewInput'}
+      responses:
+        '204': {description: Reviewed}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/message-reports:
+    get:
+      operationId: listMessageReports
+      summary: List the open message reports, oldest first
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of reports, without the messages
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageReportPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/message-reports/{id}:
+    get:
+      operationId: getMessageReport
+      summary: Read a reported message with up to three messages on each side
+      description: Only while the report is open. The reading is logged.
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The report and its context
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageReportDetail'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/message-reports/{id}/decision:
+    post:
+      operationId: decideMessageReport
+      summary: Dismiss a report, or remove the message and suspend its sender
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MessageReportDecisionInput'}
+      responses:
+        '204': {description: Decided}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/suspensions:
+    get:
+      operationId: listSuspensions
+      summary: List the users whose sending is suspended, newest first
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of suspensions
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SuspensionPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/suspensions/{id}:
+    delete:
+      operationId: liftSuspension
+      summary: Let a suspended user send messages again
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Lifted}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/moderation-log:
+    get:
+      operationId: listModerationLog
+      summary: List the moderators' actions, newest first
+      tags: [moderation]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of actions
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ModerationLogPage'}
         default: {$ref: '#/components/responses/Error'}
   /photos:
     post:
@@ -1748,6 +2213,97 @@ components:
         logoId: {type: string, description: Changes with each upload; absent without a logo.}
         listed: {type: boolean}
         verified: {type: boolean}
+    ConversationInput:
+      type: object
+      additionalProperties: false
+      description: |
+        - One id in `memberIds`: a direct conversation with someone who shares a site with the caller. For the
+          admin of a listed company who shares none, the conversation with that company.
+        - `siteId`: the conversation of everyone who has access to the site.
+        - `siteId` and `memberIds`: a private conversation among some of them.
+        - `companyId`: the conversation with the admins of a company that is listed or manages one of the caller's sites.
+      properties:
+        id: {type: string, format: uuid}
+        memberIds: {type: array, maxItems: 20, items: {type: string, format: uuid}}
+        siteId: {type: string, format: uuid}
+        companyId: {type: string, format: uuid}
+    ConversationKind:
+      type: string
+      enum: [direct, site, company]
+    Conversation:
+      type: object
+      required: [id, kind, title, memberIds, unreadCount, lastSequence, readSequence, othersReadSequence]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ConversationKind'}
+        title:
+          type: string
+          description: The name of the site or of the other party. Empty when the other party deleted their account.
+        memberIds: {type: array, items: {type: string, format: uuid}}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        companyId: {type: string, format: uuid}
+        unreadCount: {type: integer}
+        lastSequence: {type: integer, description: The sequence number of the latest message}
+        readSequence: {type: integer, description: The highest sequence number that the caller has read}
+        othersReadSequence: {type: integer, description: The highest sequence number that a recipient has read}
+        lastMessage: {$ref: '#/components/schemas/Message'}
+    ConversationPage:
+      type: object
+      required: [items, nextCursor, unreadCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Conversation'}}
+        nextCursor: {type: string, nullable: true}
+        unreadCount:
+          type: integer
+          description: The unread messages of all the caller's conversations, counted up to 100
+    ConversationMember:
+      type: object
+      required: [id, displayName, isBlocked]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        companyName: {type: string}
+        isBlocked: {type: boolean, description: Whether the caller has blocked this member}
+    ConversationMemberPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ConversationMember'}}
+        nextCursor: {type: string, nullable: true}
+    ConversationRoomInput:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket events `conversation:join` and `conversation:leave`.
+      required: [conversationId]
+      properties:
+        conversationId: {type: string, format: uuid}
+    ReadPositionInput:
+      type: object
+      additionalProperties: false
+      required: [sequence]
+      properties:
+        sequence: {type: integer, minimum: 0, maximum: 2147483647}
+    BlockInput:
+      type: object
+      additionalProperties: false
+      required: [conversationId, userId]
+      properties:
+        conversationId: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+    BlockedUser:
+      type: object
+      required: [id, displayName, blockedAt]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        blockedAt: {type: string, format: date-time}
+    BlockedUserPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/BlockedUser'}}
+        nextCursor: {type: string, nullable: true}
     DefectSeverity:
       type: string
       description: A `high` defect is due in 1 month and a `low` one in 3.
@@ -1835,6 +2391,106 @@ components:
           type: array
           items: {$ref: '#/components/schemas/Defect'}
         nextCursor: {type: string, nullable: true}
+    Country:
+      type: object
+      required: [code, name]
+      properties:
+        code: {type: string, description: ISO 3166-1 alpha-2}
+        name: {type: string}
+    CountryList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Country'}}
+    Skill:
+      type: string
+      enum:
+        - inspection
+        - repair
+        - risk_assessment
+        - design_study
+        - conventional_installation
+        - ese_installation
+        - earthing
+        - surge_protection
+        - rope_access
+    DirectoryEntry:
+      type: object
+      required:
+        - id
+        - listingId
+        - name
+        - country
+        - description
+        - regions
+        - skills
+        - certifications
+        - address
+        - phone
+        - email
+        - website
+        - hasLogo
+        - verified
+      properties:
+        id: {type: string, format: uuid, description: The company's id}
+        listingId: {type: string, format: uuid}
+        name: {type: string}
+        country: {type: string, description: ISO 3166-1 alpha-2}
+        description: {type: string}
+        regions: {type: array, items: {type: string}}
+        skills: {type: array, items: {$ref: '#/components/schemas/Skill'}}
+        certifications: {type: array, items: {type: string}}
+        address: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        website: {type: string}
+        hasLogo: {type: boolean}
+        verified: {type: boolean}
+    DirectoryEntryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DirectoryEntry'}}
+        nextCursor: {type: string, nullable: true}
+    ListingInput:
+      type: object
+      additionalProperties: false
+      required: [description, regions, skills, certifications]
+      properties:
+        description: {type: string, pattern: '\S', maxLength: 2000}
+        regions:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items: {type: string, pattern: '\S', maxLength: 80}
+        skills:
+          type: array
+          minItems: 1
+          maxItems: 9
+          uniqueItems: true
+          items: {$ref: '#/components/schemas/Skill'}
+        certifications:
+          type: array
+          maxItems: 20
+          items: {type: string, pattern: '\S', maxLength: 80}
+    ListingState:
+      type: string
+      enum: [pending, approved, rejected]
+    Listing:
+      type: object
+      required: [id, state, entry, registrationNumber, submittedAt]
+      properties:
+        id: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/ListingState'}
+        entry: {$ref: '#/components/schemas/DirectoryEntry'}
+        registrationNumber: {type: string, description: For the reviewer. It is not public.}
+        submittedAt: {type: string, format: date-time}
+        rejectionReason: {type: string}
+    CompanyListings:
+      type: object
+      properties:
+        published: {$ref: '#/components/schemas/Listing'}
+        submitted: {$ref: '#/components/schemas/Listing'}
     Locality:
       type: object
       required: [name, country, countryName, lat, lng]
@@ -2310,6 +2966,193 @@ components:
         inviterName: {type: string}
         targetName: {type: string, description: The name of the company or site.}
         siteId: {type: string, format: uuid}
+    MessageInput:
+      type: object
+      additionalProperties: false
+      description: A message needs text, a photo or a report.
+      required: [conversationId, body]
+      properties:
+        id: {type: string, format: uuid, description: A message that is resent with its id is stored once.}
+        conversationId: {type: string, format: uuid}
+        body: {type: string, maxLength: 4000}
+        photoIds: {type: array, maxItems: 6, uniqueItems: true, items: {type: string, format: uuid}}
+        reportId:
+          type: string
+          format: uuid
+          description: A published report of the caller's. The conversation's members become its recipients.
+        quoteRequest: {$ref: '#/components/schemas/QuoteRequestInput'}
+    QuoteRequestInput:
+      type: object
+      additionalProperties: false
+      description: Makes a message to a company a quote request. The message's body describes the work.
+      required: [skill]
+      properties:
+        skill: {$ref: '#/components/schemas/Skill'}
+        siteId: {type: string, format: uuid}
+    QuoteRequest:
+      type: object
+      required: [skill]
+      properties:
+        skill: {$ref: '#/components/schemas/Skill'}
+        site: {$ref: '#/components/schemas/QuoteSiteSummary'}
+    QuoteSiteSummary:
+      type: object
+      description: A copy taken when the request was sent. It gives no access to the site.
+      required: [name, address, installationCount, openDefectCount]
+      properties:
+        id: {type: string, format: uuid, description: Only the sender receives it.}
+        name: {type: string}
+        address: {type: string}
+        heightM: {type: number, format: double}
+        installationCount: {type: integer}
+        openDefectCount: {type: integer}
+    MessageState:
+      type: string
+      description: >-
+        `removed` by a moderator, or `hidden` because the viewer had blocked or reported the sender when it was sent. Neither has content.
+      enum: [visible, removed, hidden]
+    Message:
+      type: object
+      description: Also the payload of the socket events `message:new` and `message:removed`.
+      required: [id, conversationId, sequence, senderId, senderName, state, body, photos, sentAt]
+      properties:
+        id: {type: string, format: uuid}
+        conversationId: {type: string, format: uuid}
+        sequence:
+          type: integer
+          description: The position in the conversation, from 1. Messages are committed in this order.
+        senderId: {type: string, format: uuid}
+        senderName: {type: string}
+        state: {$ref: '#/components/schemas/MessageState'}
+        body: {type: string}
+        photos: {type: array, items: {$ref: '#/components/schemas/MessagePhoto'}}
+        report: {$ref: '#/components/schemas/AttachedReport'}
+        quoteRequest: {$ref: '#/components/schemas/QuoteRequest'}
+        sentAt: {type: string, format: date-time}
+    MessagePhoto:
+      type: object
+      required: [id, widthPx, heightPx]
+      properties:
+        id: {type: string, format: uuid}
+        widthPx: {type: integer}
+        heightPx: {type: integer}
+    AttachedReport:
+      type: object
+      required: [id, title, number]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        number: {type: string}
+    MessagePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Message'}}
+        nextCursor: {type: string, nullable: true}
+    ListingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Listing'}}
+        nextCursor: {type: string, nullable: true}
+    ListingDecision:
+      type: string
+      description: >-
+        `approve` publishes the listing without the verified mark and `verify` with it. `reject` refuses a submission or takes a published listing down.
+      enum: [approve, verify, reject]
+    ListingReviewInput:
+      type: object
+      additionalProperties: false
+      required: [decision]
+      properties:
+        decision: {$ref: '#/components/schemas/ListingDecision'}
+        reason: {type: string, maxLength: 1000, description: Required to reject. The company sees it.}
+    MessageReportReason:
+      type: string
+      enum: [spam, abuse, fraud, other]
+    MessageReportInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/MessageReportReason'}
+        comment: {type: string, maxLength: 1000}
+    MessageReport:
+      type: object
+      required: [id, messageId, reporterName, senderName, reason, comment, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        messageId: {type: string, format: uuid}
+        reporterName: {type: string}
+        senderName: {type: string}
+        reason: {$ref: '#/components/schemas/MessageReportReason'}
+        comment: {type: string}
+        createdAt: {type: string, format: date-time}
+    MessageReportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MessageReport'}}
+        nextCursor: {type: string, nullable: true}
+    MessageReportDetail:
+      type: object
+      required: [report, messages]
+      properties:
+        report: {$ref: '#/components/schemas/MessageReport'}
+        messages:
+          type: array
+          description: Oldest first, as the reporter saw them when reporting
+          items: {$ref: '#/components/schemas/Message'}
+    MessageReportDecision:
+      type: string
+      enum: [dismiss, uphold]
+    MessageReportDecisionInput:
+      type: object
+      additionalProperties: false
+      required: [decision]
+      properties:
+        decision: {$ref: '#/components/schemas/MessageReportDecision'}
+        reason: {type: string, maxLength: 1000, description: Required to uphold}
+    Suspension:
+      type: object
+      required: [id, displayName, reason, createdAt]
+      properties:
+        id: {type: string, format: uuid, description: The user's id}
+        displayName: {type: string}
+        reason: {type: string}
+        createdAt: {type: string, format: date-time}
+    SuspensionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Suspension'}}
+        nextCursor: {type: string, nullable: true}
+    ModerationAction:
+      type: string
+      enum:
+        - listing_approved
+        - listing_verified
+        - listing_rejected
+        - report_read
+        - report_dismissed
+        - report_upheld
+        - suspension_lifted
+    ModerationLogEntry:
+      type: object
+      required: [id, action, moderatorName, subjectName, reason, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        action: {$ref: '#/components/schemas/ModerationAction'}
+        moderatorName: {type: string}
+        subjectName: {type: string, description: The name of the company or of the sender}
+        reason: {type: string}
+        createdAt: {type: string, format: date-time}
+    ModerationLogPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ModerationLogEntry'}}
+        nextCursor: {type: string, nullable: true}
     PhotoSize:
       type: string
       description: '`full` when absent.'

@@ -146,8 +146,8 @@ CREATE TABLE message_photos (
     position        integer     NOT NULL,
     file_key        text        NOT NULL,
     thumbnail_key   text        NOT NULL,
-    width           integer     NOT NULL,
-    height          integer     NOT NULL,
+    width_px        integer     NOT NULL,
+    height_px       integer     NOT NULL,
     created_at      timestamptz NOT NULL
 );
 CREATE INDEX message_photos_conversation ON message_photos (conversation_id);
@@ -206,7 +206,6 @@ CREATE TABLE moderation_log_entries (
     reason         text        NOT NULL,
     created_at     timestamptz NOT NULL
 );
-CREATE INDEX moderation_log_entries_created ON moderation_log_entries (created_at, id);
 CREATE INDEX moderation_log_entries_moderator ON moderation_log_entries (moderator_id);
 -- A moderator's reading of a report is logged once.
 CREATE UNIQUE INDEX moderation_log_entries_reading ON moderation_log_entries (subject_id, moderator_id)
