@@ -3,11 +3,13 @@ import { DevSettings } from 'react-native';
 
 import { registerApp } from '../src/registerApp';
 import { createNativeServices } from '../src/services/native';
-import { createFakePushService } from './fakes/push';
+import { createFakes } from './fakes';
 
 registerApp((buildSettings) => {
   const services = createNativeServices(buildSettings);
-  const push = createFakePushService(services.push);
-  DevSettings.addMenuItem('Send test notification', push.sendTestNotification);
-  return { ...services, push };
+  const fakes = createFakes(services.push);
+  for (const [label, runAction] of Object.entries(fakes.actionsByLabel)) {
+    DevSettings.addMenuItem(label, runAction);
+  }
+  return { ...services, ...fakes.services };
 });

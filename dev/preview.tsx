@@ -12,11 +12,12 @@ import { documentPickerService, photoService } from './browser/pickers';
 import { createPushService } from './browser/push';
 import { shareService } from './browser/share';
 import { keychainService, storageService } from './browser/storage';
-import { createFakePushService } from './fakes/push';
+import { createFakes } from './fakes';
 
 const rootElement = document.getElementById('root')!;
-const push = createFakePushService(createPushService());
+const fakes = createFakes(createPushService());
 const services: Services = {
+  ...fakes.services,
   configuration: { serverUrl: rootElement.dataset.serverUrl! },
   device: deviceService,
   documentPicker: documentPickerService,
@@ -26,7 +27,6 @@ const services: Services = {
   location: locationService,
   network: networkService,
   photos: photoService,
-  push,
   share: shareService,
   storage: storageService,
   DatePicker: BrowserDatePicker,
@@ -34,6 +34,10 @@ const services: Services = {
   PdfView: BrowserPdfView,
 };
 
-// The button in frame.html dispatches this event.
-window.addEventListener('test-notification', push.sendTestNotification);
+const buttons = Object.entries(fakes.actionsByLabel).map(([textContent, onclick]) =>
+  Object.assign(document.createElement('button'), { textContent, onclick }),
+);
+// The toolbar is in frame.html. The screenshot runner loads the app without that frame.
+parent.document.getElementById('toolbar')?.replaceChildren(...buttons);
+
 loadStoredFiles().then(() => createRoot(rootElement).render(<App services={services} />));

@@ -20,6 +20,8 @@ export interface ServerOptions {
 
 export interface DevelopmentServer {
   url: string;
+  /** Holds the e-mails that the server sent, as files. */
+  mailDirectory: string;
   childProcess: ChildProcess;
   grantAdmin(email: string): void;
   stop(): Promise<void>;
@@ -56,6 +58,7 @@ export async function startServer(options: ServerOptions): Promise<DevelopmentSe
 
   return {
     url,
+    mailDirectory: join(cwd, '.data', 'mail'),
     childProcess,
     grantAdmin: (email) => runServerCommand(databaseUrl, ['grant-admin', email]),
     async stop() {

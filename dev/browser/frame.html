@@ -8,6 +8,7 @@
       body {
         display: grid;
         place-content: center;
+        justify-items: center;
         gap: 12px;
         height: 100vh;
         margin: 0;
@@ -25,8 +26,6 @@
   <body>
     <!-- React Native's CLI answers the bare path `/` with its own page. -->
     <iframe title="Fulmara" src="/?app"></iframe>
-    <button onclick="frames[0].dispatchEvent(new Event('test-notification'))">
-      Send test notification
-    </button>
+    <div id="toolbar"></div>
   </body>
 </html>

@@ -42,6 +42,7 @@ export async function seedBase(
 
   return {
     serverUrl: server.url,
+    mailDirectory: server.mailDirectory,
     language,
     ingestApi: createDemoClient(server.url, ingestKey),
     admin,

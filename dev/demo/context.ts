@@ -6,6 +6,7 @@ import type { DemoUser, SignUpDetails } from './users';
 /** The base data on which each feature adds its own. */
 export interface DemoContext {
   serverUrl: string;
+  mailDirectory: string;
   language: components['schemas']['Language'];
   /** Authorized with the ingest key. */
   ingestApi: ApiClient;

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { ApiClient } from '../api/client';
+import type { BillingService } from './billing';
 import type { Configuration } from './configuration';
 import type { DatePickerProps } from './datePicker';
 import type { DeviceService } from './device';
@@ -30,6 +32,8 @@ export interface Services {
   push: PushService;
   share: ShareService;
   storage: StorageService;
+  /** Billing talks to the server, so it is built with the signed-in user's client. */
+  createBilling(api: ApiClient): BillingService;
   DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;

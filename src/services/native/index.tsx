@@ -4,6 +4,7 @@ import 'react-native-get-random-values';
 import { Platform } from 'react-native';
 
 import type { Services } from '..';
+import { createBillingService } from '../billing';
 import type { BuildSettings } from '../configuration';
 import { AndroidPdfView } from './AndroidPdfView';
 import { deviceService } from './device';
@@ -36,6 +37,7 @@ export function createNativeServices({ serverUrl, usesGoogleMaps }: BuildSetting
     push: createPushService(),
     share: shareService,
     storage: createStorageService(),
+    createBilling: createBillingService,
     DatePicker: NativeDatePicker,
     MapView: (props) => <NativeMapView {...props} provider={mapProvider} />,
     PdfView: Platform.OS === 'android' ? AndroidPdfView : IosPdfView,

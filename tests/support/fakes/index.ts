@@ -1,4 +1,5 @@
 import type { Services } from '../../../src/services';
+import { createBillingService } from '../../../src/services/billing';
 import { FakeDeviceService } from './device';
 import { FakeDocumentPickerService } from './documentPicker';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -31,6 +32,7 @@ export function createTestServices({ serverUrl = 'http://127.0.0.1:0' } = {}) {
     push: new FakePushService(),
     share: new FakeShareService(),
     storage: new FakeStorageService(),
+    createBilling: createBillingService,
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
     PdfView: FakePdfView,
