@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, Row, spacing, Text, useFormat, useTheme } from '../../../components';
+import { countDaysBetween, getToday, toIsoDate } from '../../../utils/dates';
+
+interface SeparatorProps {
+  label: string;
+  textColor: ColorName;
+  lineColor: ColorName;
+}
+
+function Separator({ label, textColor, lineColor }: SeparatorProps): ReactElement {
+  const lineStyle = [styles.line, { backgroundColor: useTheme().colors[lineColor] }];
+  return (
+    <Row gap="md" style={styles.separator}>
+      <View style={lineStyle} />
+      <Text variant="small" color={textColor} role="heading">
+        {label}
+      </Text>
+      <View style={lineStyle} />
+    </Row>
+  );
+}
+
+export function DaySeparator({ time }: { time: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const recentDayLabels = [t('messaging.thread.today'), t('messaging.thread.yesterday')];
+  const label = recentDayLabels[countDaysBetween(toIsoDate(time), getToday())] ?? formatDate(time);
+  return <Separator label={label} textColor="textSecondary" lineColor="border" />;
+}
+
+export function UnreadSeparator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Separator label={t('messaging.thread.newMessages')} textColor="primary" lineColor="primary" />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  line: { flex: 1, height: 1 },
+});

@@ -1,0 +1,68 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  Screen,
+  useFormat,
+  useOverlays,
+} from '../../components';
+import { useModerationActions, useSuspensions } from '../../hooks/moderation/useModeration';
+import { useAction } from '../../hooks/useAction';
+import { QueryList } from '../messaging/QueryList';
+
+export function SuspensionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { askConfirmation, showToast } = useOverlays();
+  const { liftSuspension } = useModerationActions();
+  const query = useSuspensions();
+
+  const lifting = useAction(
+    async ({ id, displayName }: Schemas['Suspension']) => {
+      const isConfirmed = await askConfirmation({
+        title: t('messaging.moderation.lift'),
+        message: t('messaging.moderation.liftMessage', { name: displayName }),
+        confirmLabel: t('common.actions.confirm'),
+      });
+      if (isConfirmed) {
+        await liftSuspension(id);
+        await query.refresh();
+      }
+    },
+    { onError: (message) => showToast(message, 'alert') },
+  );
+
+  return (
+    <Screen isScrollable={false}>
+      <QueryList
+        query={query}
+        renderItem={(suspension) => (
+          <ListRow
+            leading={<Avatar name={suspension.displayName} />}
+            title={suspension.displayName}
+            subtitle={formatDate(suspension.createdAt)}
+            detail={suspension.reason}
+          >
+            <Button
+              variant="text"
+              label={t('messaging.moderation.lift')}
+              onPress={() => lifting.run(suspension)}
+            />
+          </ListRow>
+        )}
+        empty={
+          <EmptyState
+            icon={Ban}
+            title={t('messaging.moderation.noSuspensionsTitle')}
+            message={t('messaging.moderation.noSuspensionsMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
