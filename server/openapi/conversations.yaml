@@ -143,7 +143,8 @@ components:
       enum: [direct, site, company]
     Conversation:
       type: object
-      required: [id, kind, title, memberIds, unreadCount, lastSequence, readSequence, othersReadSequence]
+      required:
+        [id, kind, title, memberIds, unreadCount, lastSequence, readSequence, othersReadSequence]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/ConversationKind' }
@@ -156,8 +157,10 @@ components:
         companyId: { type: string, format: uuid }
         unreadCount: { type: integer }
         lastSequence: { type: integer, description: The sequence number of the latest message }
-        readSequence: { type: integer, description: The highest sequence number that the caller has read }
-        othersReadSequence: { type: integer, description: The highest sequence number that a recipient has read }
+        readSequence:
+          { type: integer, description: The highest sequence number that the caller has read }
+        othersReadSequence:
+          { type: integer, description: The highest sequence number that a recipient has read }
         lastMessage: { $ref: '#/components/schemas/Message' }
     ConversationPage:
       type: object

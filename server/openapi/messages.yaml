@@ -101,10 +101,16 @@ components:
       description: A message needs text, a photo or a report.
       required: [conversationId, body]
       properties:
-        id: { type: string, format: uuid, description: A message that is resent with its id is stored once. }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: A message that is resent with its id is stored once.,
+          }
         conversationId: { type: string, format: uuid }
         body: { type: string, maxLength: 4000 }
-        photoIds: { type: array, maxItems: 6, uniqueItems: true, items: { type: string, format: uuid } }
+        photoIds:
+          { type: array, maxItems: 6, uniqueItems: true, items: { type: string, format: uuid } }
         reportId:
           type: string
           format: uuid

@@ -158,7 +158,8 @@ components:
       required: [decision]
       properties:
         decision: { $ref: '#/components/schemas/ListingDecision' }
-        reason: { type: string, maxLength: 1000, description: Required to reject. The company sees it. }
+        reason:
+          { type: string, maxLength: 1000, description: Required to reject. The company sees it. }
     MessageReportReason:
       type: string
       enum: [spam, abuse, fraud, other]

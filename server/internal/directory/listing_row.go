@@ -18,7 +18,7 @@ type listingRow struct {
 func selectListings(db *gorm.DB) *gorm.DB {
 	return db.Table("listings").
 		Select("listings.*, companies.verified").
-		Joins("JOIN companies ON companies.id = listings.company_id")
+		Joins("JOIN companies ON companies.id = listings.company_id AND companies.deleted_at IS NULL")
 }
 
 func loadListing(db *gorm.DB, listingID uuid.UUID) (listingRow, error) {

@@ -10,12 +10,11 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
-	"fulmara/internal/email"
 	"fulmara/internal/locale"
 	"fulmara/internal/model"
 	"fulmara/internal/moderationlog"
+	"fulmara/internal/notice"
 	"fulmara/internal/optional"
-	"fulmara/internal/outbox"
 )
 
 var actionsByDecision = map[api.ListingDecision]api.ModerationAction{
@@ -126,15 +125,5 @@ func (s *Service) emailDecision(tx *gorm.DB, decision model.ModerationLogEntry) 
 		return fmt.Errorf("list admins of company %s: %w", decision.SubjectID, err)
 	}
 	params := locale.Params{"CompanyName": decision.SubjectName, "Reason": decision.Reason}
-	textID := "directory." + string(decision.Action)
-	messages := make([]email.Message, len(admins))
-	for index, admin := range admins {
-		messages[index] = email.Message{
-			To:         admin.Email,
-			Language:   string(admin.Language),
-			Subject:    locale.Translate(admin.Language, textID+".subject", params),
-			Paragraphs: []string{locale.Translate(admin.Language, textID+".body", params)},
-		}
-	}
-	return outbox.EnqueueEmails(tx, s.Clock.Now(), messages...)
+	return notice.Enqueue(tx, s.Clock.Now(), string(decision.Action), params, admins...)
 }

@@ -242,7 +242,7 @@ func TestSubmissionIsRefusedWithoutItsPreconditions(t *testing.T) {
 		expectedStatus int
 	}{
 		"plan_limit":            {server.CreateCompanyAdmin(api.PlanIDFree), http.StatusForbidden},
-		"listing_needs_admin":   {server.CreateTechnician(adminWithoutCountry), http.StatusForbidden},
+		"forbidden":             {server.CreateTechnician(adminWithoutCountry), http.StatusForbidden},
 		"listing_needs_country": {adminWithoutCountry, http.StatusUnprocessableEntity},
 	} {
 		test.caller.Put("/company/listing", testserver.NewListingInput()).RequireError(test.expectedStatus, expectedCode)
@@ -263,4 +263,14 @@ func TestCompanyCannotReviewItsOwnListing(t *testing.T) {
 	response := s.admin.Post("/admin/listings/"+s.listing.ID.String()+"/review", testserver.JSON{"decision": "verify"})
 
 	response.RequireStatus(http.StatusForbidden)
+}
+
+func TestListingOfADeletedCompanyCannotBeApproved(t *testing.T) {
+	t.Parallel()
+	s := startSubmission(t)
+	s.admin.DeleteWithPassword("/company")
+
+	response := s.moderator.Post("/admin/listings/"+s.listing.ID.String()+"/review", testserver.JSON{"decision": "approve"})
+
+	response.RequireStatus(http.StatusNotFound)
 }

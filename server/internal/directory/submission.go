@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"fulmara/internal/access"
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
 	"fulmara/internal/model"
@@ -18,7 +19,7 @@ import (
 // GetCompanyListings returns the published and the submitted listing of the actor's company.
 func (s *Service) GetCompanyListings(ctx context.Context, actor model.User) (api.CompanyListings, error) {
 	var listings api.CompanyListings
-	companyID, err := requireAdministeredCompany(actor)
+	companyID, err := access.RequireCompanyAdmin(actor)
 	if err != nil {
 		return listings, err
 	}
@@ -38,7 +39,7 @@ func (s *Service) GetCompanyListings(ctx context.Context, actor model.User) (api
 
 // SubmitListing files input, with a copy of the company's identity, for review.
 func (s *Service) SubmitListing(ctx context.Context, actor model.User, input api.ListingInput) (api.CompanyListings, error) {
-	companyID, err := requireAdministeredCompany(actor)
+	companyID, err := access.RequireCompanyAdmin(actor)
 	if err != nil {
 		return api.CompanyListings{}, err
 	}
@@ -67,7 +68,7 @@ func (s *Service) SubmitListing(ctx context.Context, actor model.User, input api
 
 // WithdrawListing removes the actor's company from the directory and cancels its submission.
 func (s *Service) WithdrawListing(ctx context.Context, actor model.User) error {
-	companyID, err := requireAdministeredCompany(actor)
+	companyID, err := access.RequireCompanyAdmin(actor)
 	if err != nil {
 		return err
 	}
@@ -111,13 +112,6 @@ func (s *Service) createListing(ctx context.Context, tx *gorm.DB, company model.
 		return nil
 	}
 	return s.Bucket.Copy(ctx, *listing.LogoKey, *company.LogoKey, nil)
-}
-
-func requireAdministeredCompany(actor model.User) (uuid.UUID, error) {
-	if actor.Role != api.RoleCompanyAdmin || actor.CompanyID == nil {
-		return uuid.Nil, apperror.Forbidden("listing_needs_admin")
-	}
-	return *actor.CompanyID, nil
 }
 
 // removeDuplicates trims texts and keeps the first of those that differ only in accents or case.
