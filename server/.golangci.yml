@@ -12,8 +12,9 @@ linters:
   settings:
     depguard:
       rules:
-        # Gin and the handlers are known only to the transport and the wiring.
-        transport:
+        # Only the wiring and the transport import Gin or a feature. Logic that two features need
+        # belongs in a lower package.
+        layers:
           list-mode: lax
           files:
             - '**/internal/**'
@@ -23,22 +24,22 @@ linters:
             - { pkg: github.com/gin-gonic/gin, desc: only the transport imports Gin }
             - { pkg: fulmara/internal/httpapi, desc: only the wiring imports the handlers }
             - { pkg: fulmara/internal/app$, desc: only entry points import the wiring }
-        # Logic that two features need belongs in a lower package.
-        features:
-          list-mode: lax
-          files:
-            - '**/internal/**'
-            - '!**/internal/{app,httpapi,testserver}/**'
-            - '!$test'
-          deny:
             - { pkg: fulmara/internal/account$, desc: &feature features do not import each other }
             - { pkg: fulmara/internal/alert$, desc: *feature }
             - { pkg: fulmara/internal/company$, desc: *feature }
+            - { pkg: fulmara/internal/defect$, desc: *feature }
+            - { pkg: fulmara/internal/directory$, desc: *feature }
             - { pkg: fulmara/internal/inspection$, desc: *feature }
+            - { pkg: fulmara/internal/installation$, desc: *feature }
+            - { pkg: fulmara/internal/invitation$, desc: *feature }
             - { pkg: fulmara/internal/messaging$, desc: *feature }
+            - { pkg: fulmara/internal/photo$, desc: *feature }
             - { pkg: fulmara/internal/report$, desc: *feature }
+            - { pkg: fulmara/internal/sharing$, desc: *feature }
             - { pkg: fulmara/internal/site$, desc: *feature }
+            - { pkg: fulmara/internal/strike$, desc: *feature }
             - { pkg: fulmara/internal/study$, desc: *feature }
+            - { pkg: fulmara/internal/subscription$, desc: *feature }
         formulas:
           list-mode: lax
           files: ['**/internal/protection/**', '!$test']
