@@ -58,5 +58,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   primary: { backgroundColor: colors.primary },
-  raised: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  raised: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

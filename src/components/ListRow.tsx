@@ -7,6 +7,7 @@ import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface ListRowProps {
   title: string;
@@ -44,6 +45,7 @@ export function ListRow({
   subtitleLineCount,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={iconTone} />}
@@ -59,8 +61,9 @@ export function ListRow({
         ) : null}
         {detail ? <Text variant="caption">{detail}</Text> : null}
         {children}
+        {trailing && isCompact ? <View style={rowStyles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={rowStyles.trailing}>{trailing}</View> : null}
+      {trailing && !isCompact ? <View style={rowStyles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" />}
     </>
   );
@@ -86,4 +89,5 @@ export const rowStyles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: 2 },
   trailing: { maxWidth: '50%' },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.sm },
 });

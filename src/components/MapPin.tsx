@@ -4,21 +4,31 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createStyles, radius, spacing, type Tone, TOUCH_TARGET, useTheme } from './theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  type Tone,
+  TOUCH_TARGET,
+  typography,
+  useTheme,
+} from './theme';
 
 interface MapPinProps {
   icon: LucideIcon;
   tone: Tone;
   /** Short text beside the icon, such as a cluster's count. */
   label?: string;
+  /** A word under the pin, such as its status. */
+  caption?: string;
 }
 
 /** The content of a map marker. Its transparent margin enlarges the marker's touch target. */
-export function MapPin({ icon, tone, label }: MapPinProps): ReactElement {
+export function MapPin({ icon, tone, label, caption }: MapPinProps): ReactElement {
   const styles = useStyles();
-  const { color } = useTheme().tones[tone];
+  const { color, backgroundColor } = useTheme().tones[tone];
   return (
-    <View collapsable={false} style={styles.target}>
+    <View collapsable={false} style={[styles.target, Boolean(caption) && styles.withCaption]}>
       <View style={[styles.pin, { backgroundColor: color }]}>
         <Icon icon={icon} color="onPrimary" size={16} />
         {label ? (
@@ -27,6 +37,16 @@ export function MapPin({ icon, tone, label }: MapPinProps): ReactElement {
           </Text>
         ) : null}
       </View>
+      {caption ? (
+        <Text
+          variant="small"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.caption, { color, backgroundColor }]}
+        >
+          {caption}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -36,8 +56,10 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: TOUCH_TARGET,
-    height: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
   },
+  // Balances the caption, so that the pin stays centered on its coordinate.
+  withCaption: { paddingTop: typography.small.lineHeight },
   pin: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,4 +70,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surface,
     borderRadius: radius.pill,
   },
+  caption: { overflow: 'hidden', paddingHorizontal: 6, borderRadius: radius.control },
 }));

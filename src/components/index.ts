@@ -51,4 +51,5 @@ export * from './theme';
 export { Touchable } from './Touchable';
 export type { Action, Option } from './types';
 export { useFormat } from './useFormat';
+export { useIsCompact } from './useIsCompact';
 export { ValueRow } from './ValueRow';

@@ -1,3 +1,4 @@
+import type { Coordinate } from '../services/mapView';
 import type { Language } from './language';
 
 export interface NumberFormatter {
@@ -11,6 +12,8 @@ export interface NumberFormatter {
   formatQuantity: (value: number, unit: string, maxFractionDigits?: number) => string;
   /** `850 m`, `1.2 km`. */
   formatDistance: (distanceM: number) => string;
+  /** `45.6769° · −4.9246°`. */
+  formatCoordinate: (coordinate: Coordinate, maxFractionDigits?: number) => string;
   /** `95%` for a `ratio` of 0.95. */
   formatPercent: (ratio: number, maxFractionDigits?: number) => string;
   /** `€29.00` for an `amount` of 29 and the ISO 4217 `currency` EUR. */
@@ -69,6 +72,10 @@ export function createNumberFormatter(language: Language): NumberFormatter {
       : formatQuantity(distanceM / 1000, 'km', 1);
   }
 
+  function formatCoordinate({ lat, lng }: Coordinate, maxFractionDigits = 5): string {
+    return [lat, lng].map((degrees) => `${formatNumber(degrees, maxFractionDigits)}°`).join(' · ');
+  }
+
   function formatPercent(ratio: number, maxFractionDigits = 0): string {
     return formatWithOptions(ratio, { style: 'percent', maximumFractionDigits: maxFractionDigits });
   }
@@ -90,6 +97,7 @@ export function createNumberFormatter(language: Language): NumberFormatter {
     formatScientific,
     formatQuantity,
     formatDistance,
+    formatCoordinate,
     formatPercent,
     formatPrice,
     formatFileSize,

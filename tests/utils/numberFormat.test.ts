@@ -14,6 +14,7 @@ test.each([
   ['en', 'formatDistance', [850.4], '850 m'],
   ['en', 'formatDistance', [999.7], '1 km'],
   ['fr', 'formatDistance', [1234], '1,2 km'],
+  ['pt', 'formatCoordinate', [{ lat: 41.149, lng: -8.611 }], '41,149° · −8,611°'],
   ['fr', 'formatPercent', [0.95], '95 %'],
   ['en', 'formatPrice', [29, 'EUR'], '€29.00'],
   ['en', 'formatFileSize', [200], '1 kB'],

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { joinDetails } from '../../utils/text';
@@ -46,9 +47,14 @@ export function Input({
   onBlur,
   ...textInputProps
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useInputStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // The numeric pads of iOS have no return key; a toolbar button with this label replaces it.
+  const returnLabel = t(
+    textInputProps.enterKeyHint === 'next' ? 'common.actions.next' : 'common.actions.done',
+  );
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
       <View
@@ -63,6 +69,7 @@ export function Input({
           aria-label={label}
           accessibilityHint={joinDetails([unit, errorMessage ?? hint])}
           editable={!isDisabled}
+          inputAccessoryViewButtonLabel={returnLabel}
           placeholderTextColor={colors.textSecondary}
           onChangeText={onChange}
           onFocus={(event) => {

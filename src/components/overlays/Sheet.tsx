@@ -67,6 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   fill: { flex: 1 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },

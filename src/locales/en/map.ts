@@ -3,6 +3,7 @@ export const map = {
   mapLabel: 'Map of your sites and recent strikes',
   cluster_one: '{{count, number}} site',
   cluster_other: '{{count, number}} sites',
+  checkNeeded: 'To check',
   myLocation: 'Go to my position',
   userMarker: 'Your position',
   location: {

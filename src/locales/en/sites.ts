@@ -22,6 +22,8 @@ export const sites = {
     openDefects_other: '{{count, number}} open defects',
     overdue_one: 'Inspection {{count, number}} day late',
     overdue_other: 'Inspection {{count, number}} days late',
+    syncPending: 'Waiting to sync',
+    syncRefused: 'Not synced: needs your attention',
     nextInspection: 'Next inspection {{date}}',
   },
   labels: {
@@ -67,7 +69,7 @@ export const sites = {
   locationFactor: {
     coefficient: 'Cd = {{value, number}}',
     amongTaller: 'Among taller buildings or trees',
-    amongSimilar: 'Among buildings or trees no taller than it',
+    amongSimilar: 'Among buildings or trees of the same height or lower',
     isolated: 'Isolated, with nothing nearby',
     hilltop: 'Isolated on a hilltop',
   },

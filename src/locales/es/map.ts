@@ -6,6 +6,7 @@ export const map: Translation<'map'> = {
   cluster_one: '{{count, number}} sitio',
   cluster_many: '{{count, number}} sitios',
   cluster_other: '{{count, number}} sitios',
+  checkNeeded: 'Revisar',
   myLocation: 'Ir a mi posición',
   userMarker: 'Su posición',
   location: {

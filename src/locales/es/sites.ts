@@ -27,6 +27,8 @@ export const sites: Translation<'sites'> = {
     overdue_one: 'Inspección con {{count, number}} día de retraso',
     overdue_many: 'Inspección con {{count, number}} días de retraso',
     overdue_other: 'Inspección con {{count, number}} días de retraso',
+    syncPending: 'Pendiente de sincronizar',
+    syncRefused: 'Sin sincronizar: requiere su atención',
     nextInspection: 'Próxima inspección: {{date}}',
   },
   labels: {

@@ -6,6 +6,7 @@ export const map: Translation<'map'> = {
   cluster_one: '{{count, number}} site',
   cluster_many: '{{count, number}} sites',
   cluster_other: '{{count, number}} sites',
+  checkNeeded: 'À vérifier',
   myLocation: 'Aller à ma position',
   userMarker: 'Votre position',
   location: {

@@ -28,6 +28,8 @@ export const sites: Translation<'sites'> = {
     overdue_one: 'Vérification en retard de {{count, number}} jour',
     overdue_many: 'Vérification en retard de {{count, number}} jours',
     overdue_other: 'Vérification en retard de {{count, number}} jours',
+    syncPending: 'En attente de synchronisation',
+    syncRefused: 'Non synchronisé : action requise',
     nextInspection: 'Prochaine vérification le {{date}}',
   },
   labels: {

@@ -6,6 +6,7 @@ export const map: Translation<'map'> = {
   cluster_one: '{{count, number}} local',
   cluster_many: '{{count, number}} locais',
   cluster_other: '{{count, number}} locais',
+  checkNeeded: 'Verificar',
   myLocation: 'Ir para a minha posição',
   userMarker: 'A sua posição',
   location: {

@@ -28,6 +28,8 @@ export const sites: Translation<'sites'> = {
     overdue_one: 'Inspeção com {{count, number}} dia de atraso',
     overdue_many: 'Inspeção com {{count, number}} dias de atraso',
     overdue_other: 'Inspeção com {{count, number}} dias de atraso',
+    syncPending: 'A aguardar sincronização',
+    syncRefused: 'Não sincronizado: requer a sua atenção',
     nextInspection: 'Próxima inspeção: {{date}}',
   },
   labels: {

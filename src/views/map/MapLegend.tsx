@@ -60,6 +60,9 @@ export function MapLegend(sheetProps: MapLegendProps): ReactElement {
             <MapPin icon={STATUS_ICONS[status]} tone={status} />
           </LegendEntry>
         ))}
+        <LegendEntry label={t('sites.labels.check_after_strike')}>
+          <MapPin icon={STATUS_ICONS.alert} tone="due" />
+        </LegendEntry>
         <LegendEntry label={t('map.legend.cluster')}>
           <MapPin icon={STATUS_ICONS.alert} tone="alert" label="3" />
         </LegendEntry>
@@ -86,7 +89,7 @@ export function MapLegend(sheetProps: MapLegendProps): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: spacing.sm },
-  symbol: { width: 60, height: 42, alignItems: 'center', justifyContent: 'center' },
+  symbol: { width: 60, height: 48, alignItems: 'center', justifyContent: 'center' },
   circle: { borderWidth: 1, borderRadius: radius.pill },
   ring: { width: 32, height: 32, borderStyle: 'dashed', borderColor: colors.primary },
 }));

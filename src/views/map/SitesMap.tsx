@@ -36,7 +36,7 @@ interface SitesMapProps {
   monitoring: MonitoringSummary | undefined;
 }
 
-const VIEW_RADIUS_M = 12_000;
+const VIEW_RADIUS_M = 8000;
 const SITE_MARGIN_M = 5000;
 
 function computeRegionAround(center: Coordinate | undefined): MapRegion {

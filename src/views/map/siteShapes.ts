@@ -13,12 +13,16 @@ export function isLocated(site: Site): site is LocatedSite {
 }
 
 export function createSitePoint(site: LocatedSite, t: TFunction): MapPoint {
+  // Reading its alert must not make a site look safe.
+  const isCheckNeeded = site.status === 'ok' && site.labels.includes('check_after_strike');
+  const caption = t(isCheckNeeded ? 'map.checkNeeded' : `common.status.${site.status}`);
   return {
     id: site.id,
     coordinate: { lat: site.lat, lng: site.lng },
-    label: `${site.name}, ${t(`common.status.${site.status}`)}`,
-    icon: STATUS_ICONS[site.status],
-    tone: site.status,
+    label: `${site.name}, ${caption}`,
+    caption,
+    icon: STATUS_ICONS[isCheckNeeded ? 'alert' : site.status],
+    tone: isCheckNeeded ? 'due' : site.status,
   };
 }
 

@@ -19,7 +19,7 @@ export function getStrikeColors(
 ): Pick<MapCircle, 'fillColor' | 'strokeColor'> {
   return {
     fillColor: applyOpacity(colors.accent, opacity),
-    strokeColor: applyOpacity(colors.onAccent, opacity),
+    strokeColor: applyOpacity(colors.text, opacity),
   };
 }
 

@@ -14,6 +14,8 @@ export interface MapPoint {
   coordinate: Coordinate;
   /** The accessible name. */
   label: string;
+  /** A word under the pin. */
+  caption?: string;
   icon: LucideIcon;
   tone: Tone;
 }
@@ -32,7 +34,7 @@ type PointProperties = { firstIndex: number };
 type ClusterIndex = Supercluster<PointProperties, PointProperties>;
 
 const MAX_ZOOM = 18;
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 52;
 const CLUSTER_MARGIN_M = 20;
 
 function createClusterIndex(points: readonly MapPoint[]): ClusterIndex {
@@ -84,15 +86,15 @@ export function useClusteredMarkers({
   return clusterIndex
     .getClusters([west, south, east, north], zoom)
     .map(({ geometry, properties }) => {
-      const { id, coordinate, label, icon, tone } = points[properties.firstIndex];
+      const { id, coordinate, label, caption, icon, tone } = points[properties.firstIndex];
       const zIndex = points.length - properties.firstIndex;
       if (!('cluster' in properties)) {
         return {
           id,
           coordinate,
           zIndex,
-          content: <MapPin icon={icon} tone={tone} />,
-          appearanceKey: tones[tone].color,
+          content: <MapPin icon={icon} tone={tone} caption={caption} />,
+          appearanceKey: `${tones[tone].color}:${caption}`,
           accessibilityLabel: label,
           onPress: () => onPress?.([id]),
         };

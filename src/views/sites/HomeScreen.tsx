@@ -32,7 +32,9 @@ export function HomeScreen(): ReactElement {
   const monitoring = summarizeMonitoring(data ?? []);
 
   function addSite(): void {
-    if (user.remainingSiteCount === 0) {
+    // The server has not yet counted the sites that were created offline.
+    const unsentSiteCount = data?.filter((site) => site.version === 0).length ?? 0;
+    if ((user.remainingSiteCount ?? Infinity) <= unsentSiteCount) {
       navigation.navigate('Subscription', { reason: t('sites.home.siteLimitReason') });
     } else {
       navigation.navigate('SiteEditor');
@@ -84,7 +86,7 @@ export function HomeScreen(): ReactElement {
         <SiteList
           sites={sites}
           notices={notices}
-          footer={<Button variant="text" {...importAction} />}
+          footer={isProfessional && <Button variant="text" {...importAction} />}
           onRefresh={refresh}
         />
         <FloatingButton {...addAction} />

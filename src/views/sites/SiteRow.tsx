@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../api/types';
-import { ListRow, StatusBadge, useFormat } from '../../components';
+import { ListRow, StatusBadge, Text, useFormat } from '../../components';
+import { useSyncState } from '../../hooks/sync/useWriteQueue';
 import { SiteConditions } from './SiteConditions';
 
 interface SiteRowProps {
@@ -14,6 +15,7 @@ interface SiteRowProps {
 export const SiteRow = memo(function SiteRow({ site, onPress }: SiteRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
+  const { isPending, rejection } = useSyncState(site.id);
   const isRoutine = site.status === 'ok' && !site.strikeDueOn;
   const nextInspection =
     isRoutine && site.nextInspectionOn
@@ -29,6 +31,11 @@ export const SiteRow = memo(function SiteRow({ site, onPress }: SiteRowProps): R
       onPress={() => onPress(site.id)}
     >
       <SiteConditions site={site} />
+      {isPending && (
+        <Text variant="caption" color={rejection ? 'alert' : 'textSecondary'}>
+          {t(rejection ? 'sites.facts.syncRefused' : 'sites.facts.syncPending')}
+        </Text>
+      )}
     </ListRow>
   );
 });

@@ -76,6 +76,12 @@ describe('sites', () => {
     expect(navigations).toEqual([{ name: 'SiteDetail', params: { siteId: warehouse.id } }]);
   });
 
+  test('does not show a site as OK while it needs a check after a strike', async () => {
+    await renderMap({ sites: [{ ...warehouse, labels: ['check_after_strike'] }] });
+
+    expect(screen.getByRole('button', { name: 'Warehouse, To check' })).toBeOnTheScreen();
+  });
+
   test('draws the alert radius of a site', async () => {
     await renderMap();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ListRow } from '../../../src/components';
 import { HomeScreen } from '../../../src/views/sites/HomeScreen';
@@ -135,6 +135,30 @@ test('stops reporting live monitoring while the phone is offline', async () => {
   setAirplaneMode(true);
 
   expect(indicator).toHaveTextContent('Offline');
+});
+
+describe('with the last site of the plan created offline', () => {
+  async function renderWithQueuedSite() {
+    const context = await renderHome({ sites, user: buildCustomer({ remainingSiteCount: 1 }) });
+    context.setAirplaneMode(true);
+    const input = { name: 'Barn', address: 'Mornant' };
+    await act(() => context.stores.queue.save({ kind: 'site', recordId: 'barn', input }));
+    return context;
+  }
+
+  test('marks the site as waiting to sync', async () => {
+    await renderWithQueuedSite();
+
+    expect(screen.getByRole('button', { name: /Barn/ })).toHaveTextContent(/Waiting to sync/);
+  });
+
+  test('"Add site" opens Subscription', async () => {
+    const { navigations } = await renderWithQueuedSite();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add site' }));
+
+    expect(navigations).toMatchObject([{ name: 'Subscription' }]);
+  });
 });
 
 describe('with 5,000 cached sites and no reply to the list request', () => {

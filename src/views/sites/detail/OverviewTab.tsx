@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../api/types';
 import { Button, Screen } from '../../../components';
+import { useQueryCache } from '../../../hooks/useQuery';
 import { DeleteSiteButton } from '../../accounts/DeleteSiteButton';
 import { SiteInstallationsSection } from '../../fieldwork/SiteInstallationsSection';
 import { StartInspectionButton } from '../../fieldwork/StartInspectionButton';
@@ -22,7 +23,14 @@ interface OverviewTabProps {
 export function OverviewTab({ site, onRefresh }: OverviewTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { invalidate } = useQueryCache();
   const { id: siteId, permissions, isReadOnly } = site;
+
+  function refreshOverview(): Promise<void> {
+    // The empty prefix matches the queries of every section.
+    invalidate([]);
+    return onRefresh();
+  }
 
   const actions = (
     <>
@@ -36,7 +44,7 @@ export function OverviewTab({ site, onRefresh }: OverviewTabProps): ReactElement
   );
 
   return (
-    <Screen actions={permissions.canWork && !isReadOnly && actions} onRefresh={onRefresh}>
+    <Screen actions={permissions.canWork && !isReadOnly && actions} onRefresh={refreshOverview}>
       <SiteNotices site={site} />
       <SiteStatusCard site={site} />
       <SiteInstallationsSection siteId={siteId} />

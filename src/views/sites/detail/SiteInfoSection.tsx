@@ -3,26 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../api/types';
 import { ListGroup, Section, useFormat, ValueRow } from '../../../components';
-import { joinDetails } from '../../../utils/text';
+import { isLocated } from '../../map/siteShapes';
 import { getLocationFactorLabel } from '../locationFactors';
-
-const COORDINATE_FRACTION_DIGITS = 5;
 
 export function SiteInfoSection({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormat();
+  const { formatCoordinate, formatQuantity } = useFormat();
 
   function formatOptional(value: number | undefined, unit: string): string | undefined {
     return value === undefined ? undefined : formatQuantity(value, unit);
   }
 
-  function formatDegrees(value: number | undefined): string | undefined {
-    return value === undefined ? undefined : `${formatNumber(value, COORDINATE_FRACTION_DIGITS)}°`;
-  }
-
   const rows = [
     ['address', site.address],
-    ['coordinates', joinDetails([formatDegrees(site.lat), formatDegrees(site.lng)])],
+    ['coordinates', isLocated(site) && formatCoordinate(site)],
     ['alertRadiusKm', formatQuantity(site.alertRadiusKm, 'km')],
     ['inspectionRadiusKm', formatOptional(site.inspectionRadiusKm, 'km')],
     ['lengthM', formatOptional(site.lengthM, 'm')],

@@ -13,6 +13,7 @@ import {
   Stack,
   StatusBadge,
   useFormat,
+  useIsCompact,
 } from '../../../components';
 import { SiteStrikeSummary } from '../../alerts/SiteStrikeSummary';
 import { isLocated } from '../../map/siteShapes';
@@ -22,19 +23,21 @@ import { SiteMiniMap } from './SiteMiniMap';
 export function SiteStatusCard({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isCompact = useIsCompact();
+  const SummaryLayout = isCompact ? Stack : Row;
   const { lastInspectionOn, nextInspectionOn } = site;
   return (
     <Card isPadded={false}>
       {isLocated(site) && <SiteMiniMap site={site} />}
       <Stack gap="sm" style={styles.block}>
-        <Row gap="md">
-          <View style={styles.summary}>
+        <SummaryLayout gap="md">
+          <View style={!isCompact && styles.summary}>
             <SiteStrikeSummary siteId={site.id} />
           </View>
           <View>
             <StatusBadge status={site.status} />
           </View>
-        </Row>
+        </SummaryLayout>
         {hasConditions(site) && <SiteConditions site={site} />}
       </Stack>
       <Divider />
