@@ -6,13 +6,13 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
-	"fulmara/internal/locale"
+	"fulmara/internal/country"
 	"fulmara/internal/model"
 	"fulmara/internal/textfold"
 )
 
 func applyInput(company *model.Company, input api.CompanyInput) error {
-	if input.Country != nil && locale.FormatCountry(api.LanguageEn, *input.Country) == "" {
+	if input.Country != nil && !country.IsValid(*input.Country) {
 		return apperror.InvalidField("country", "invalid")
 	}
 	website, err := normalizeWebsite(textfold.TrimOptional(input.Website))

@@ -54,7 +54,7 @@ func TestInvalidOrPrivilegedProfileFieldIsRefused(t *testing.T) {
 		name  string
 		value any
 	}{
-		{"country", "JJ"}, {"website", "javascript://example.com"}, {"website", "not a site"}, {"email", "nobody"},
+		{"country", "ZZ"}, {"website", "javascript://example.com"}, {"website", "not a site"}, {"email", "nobody"},
 		{"verified", true}, {"listed", true}, {"planId", "enterprise"},
 	} {
 		admin.Put("/company", testserver.JSON{"version": 1, "name": "Firm", field.name: field.value}).RequireInvalidField(field.name)
