@@ -6,29 +6,41 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"fulmara/internal/alerting"
 	"fulmara/internal/api"
+	"fulmara/internal/database"
 	"fulmara/internal/event"
 	"fulmara/internal/model"
+	"fulmara/internal/strike"
 )
 
 const maxUnreadCount = 1000
 
-// CountUnreadAlerts counts the actor's unread alerts, up to maxUnreadCount.
-func (s *Service) CountUnreadAlerts(ctx context.Context, actor model.User) (api.UnreadAlerts, error) {
+// SummarizeUnreadAlerts counts the actor's newest unread alerts and picks the most urgent one.
+func (s *Service) SummarizeUnreadAlerts(ctx context.Context, actor model.User) (api.UnreadAlerts, error) {
 	db := s.DB.WithContext(ctx)
 	lastSequence, err := alerting.LoadLastSequence(db, actor.ID)
 	if err != nil {
 		return api.UnreadAlerts{}, err
 	}
-	unread := api.UnreadAlerts{LastSequence: lastSequence}
-	unreadAlerts := alerting.QueryUserAlerts(db, actor).Select("1").
-		Where("read_at IS NULL AND sequence <= ?", lastSequence).Limit(maxUnreadCount)
-	if err := db.Raw("SELECT count(*) FROM (?) AS unread", unreadAlerts).Scan(&unread.Count).Error; err != nil {
-		return api.UnreadAlerts{}, fmt.Errorf("count unread alerts of user %s: %w", actor.ID, err)
+	var unreadIDs []uuid.UUID
+	err = alerting.QueryUserAlerts(db, actor).Where("read_at IS NULL AND sequence <= ?", lastSequence).
+		Order("sequence DESC").Limit(maxUnreadCount).Pluck("id", &unreadIDs).Error
+	if err != nil {
+		return api.UnreadAlerts{}, fmt.Errorf("list unread alerts of user %s: %w", actor.ID, err)
 	}
-	return unread, nil
+	urgency := gorm.Expr("CASE WHEN occurred_at >= ? THEN details -> 'strike' -> 'nearestDistanceM' END, sequence DESC",
+		s.Clock.Now().Add(-strike.RecentPeriod))
+	alerts, err := alerting.LoadDetailedAlerts(db.Table("alerts").
+		Where("alerts.id = ANY(?)", database.Array(unreadIDs)).Order(clause.OrderBy{Expression: urgency}).Limit(1))
+
+	unread := api.UnreadAlerts{Count: len(unreadIDs), LastSequence: lastSequence}
+	if len(alerts) > 0 {
+		unread.MostUrgent = new(alerts[0].ToAPI())
+	}
+	return unread, err
 }
 
 // MarkAlertRead marks one alert as read, on all the actor's devices.

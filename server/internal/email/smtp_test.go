@@ -92,7 +92,8 @@ func TestFailureIsTemporaryWhenTheReplyIs451(t *testing.T) {
 
 func TestSendTimesOutWhenTheServerHangs(t *testing.T) {
 	server := emailtest.StartServer(t)
-	server.SetReplyDelay(5 * time.Second)
+	unblockReplies := server.BlockReplies()
+	defer unblockReplies()
 	config := server.GetConfig()
 	config.Timeout = 200 * time.Millisecond
 

@@ -37,7 +37,7 @@ func (h AlertHandlers) MarkAlertRead(ctx context.Context, request MarkAlertReadR
 // GetUnreadAlerts implements GET /unread-alerts.
 func (h AlertHandlers) GetUnreadAlerts(ctx context.Context, _ GetUnreadAlertsRequestObject) (GetUnreadAlertsResponseObject, error) {
 	ctx, actor := getCaller(ctx)
-	unread, err := h.Alerts.CountUnreadAlerts(ctx, actor)
+	unread, err := h.Alerts.SummarizeUnreadAlerts(ctx, actor)
 	return GetUnreadAlerts200JSONResponse(unread), err
 }
 

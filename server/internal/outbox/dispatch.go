@@ -15,7 +15,7 @@ import (
 
 const (
 	// ReenqueueInterval is how often an undelivered entry is enqueued again, in case Redis lost it.
-	ReenqueueInterval  = time.Minute
+	ReenqueueInterval  = 15 * time.Second
 	dispatchBatchSize  = 200
 	dispatchRetryDelay = 2 * time.Second
 	attemptTimeout     = 2 * time.Minute

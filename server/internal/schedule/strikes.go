@@ -22,7 +22,7 @@ type strikeDeadline struct {
 	InstallationID      uuid.UUID
 	SiteID              uuid.UUID
 	TimeZone            string
-	StrikesClearedAt     *time.Time
+	StrikesClearedAt    *time.Time
 	UninspectedStrikeAt *time.Time
 }
 

@@ -16,13 +16,13 @@ import (
 
 // Server is an SMTP server on a free loopback port.
 type Server struct {
-	port int
+	port      int
+	replyLock sync.RWMutex
 
 	mutex        sync.Mutex
 	messages     []ReceivedMessage
 	attemptCount int
 	replyCode    int
-	replyDelay   time.Duration
 }
 
 // StartServer starts a Server that stops when the test ends.
@@ -58,11 +58,10 @@ func (s *Server) SetReplyCode(code int) {
 	s.replyCode = code
 }
 
-// SetReplyDelay makes the server wait for delay before it answers a recipient.
-func (s *Server) SetReplyDelay(delay time.Duration) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	s.replyDelay = delay
+// BlockReplies makes the server hang before it answers a recipient, until unblock is called.
+func (s *Server) BlockReplies() (unblock func()) {
+	s.replyLock.Lock()
+	return s.replyLock.Unlock
 }
 
 // CountAttempts returns the number of recipients that the server accepted or refused.
@@ -107,10 +106,11 @@ func (s *session) Reset()                               { s.recipients = nil }
 func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
 	s.server.mutex.Lock()
 	s.server.attemptCount++
-	replyCode, replyDelay := s.server.replyCode, s.server.replyDelay
+	replyCode := s.server.replyCode
 	s.server.mutex.Unlock()
 
-	time.Sleep(replyDelay)
+	s.server.replyLock.RLock()
+	defer s.server.replyLock.RUnlock()
 	if replyCode != 0 {
 		return &smtp.SMTPError{Code: replyCode, Message: "recipient refused"}
 	}
