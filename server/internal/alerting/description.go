@@ -49,13 +49,18 @@ func (d *description) formatTime(instant time.Time) string {
 
 func (d *description) describeStrikes(summary api.StrikeSummary) {
 	d.titleID = "strike"
-	if summary.GroundStrikeCount == 0 {
-		d.titleID = "activity"
+	sentenceID := "strike"
+	switch {
+	case summary.GroundStrikeCount == 0:
+		d.titleID, sentenceID = "activity", "activity"
+	case summary.GroundStrikeCount < summary.StrikeCount:
+		sentenceID = "mixed_activity"
 	}
-	d.addSentence(d.titleID, locale.Params{
-		"Count":    summary.StrikeCount,
-		"Distance": locale.FormatNumber(d.language, summary.NearestDistanceM/1000, 2),
-		"Time":     d.formatTime(d.alert.OccurredAt),
+	d.addSentence(sentenceID, locale.Params{
+		"GroundCount": summary.GroundStrikeCount,
+		"Count":       summary.StrikeCount,
+		"Distance":    locale.FormatNumber(d.language, summary.NearestDistanceM/1000, 2),
+		"Time":        d.formatTime(d.alert.OccurredAt),
 	})
 	if summary.PeakCurrentKA != nil {
 		d.addSentence("peak_current", locale.Params{"Current": locale.FormatNumber(d.language, *summary.PeakCurrentKA, 1)})

@@ -1,3 +1,5 @@
+import { useUnreadAlerts } from './useUnreadAlerts';
+
 export function useUnreadAlertCount(): number {
-  return 0;
+  return useUnreadAlerts()?.count ?? 0;
 }

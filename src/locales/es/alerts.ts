@@ -1,3 +1,152 @@
 import type { Translation } from '../translation';
 
-export const alerts: Translation<'alerts'> = {};
+export const alerts: Translation<'alerts'> = {
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  simulated: 'Simulación',
+  unknownEvent: 'Actualice Fulmara para ver este evento',
+  kinds: {
+    strike: 'Rayos',
+    storm: 'Temporales',
+    sensor_fault: 'Sensores',
+    due: 'Inspecciones',
+  },
+  rules: {
+    strike: 'Rayos dentro del radio de alerta de un sitio. Una alerta abarca 30 minutos.',
+    storm: 'Tormenta, granizo o rachas desde 90 km/h previstos en las próximas 12 horas.',
+    sensor_fault: 'Un fallo, una resistencia de tierra superior al límite o 48 horas sin datos.',
+    due: '30 días antes del vencimiento de una inspección y el primer día de retraso.',
+  },
+  list: {
+    title: 'Alertas',
+    filter: 'Tipo de alerta',
+    all: 'Todas',
+    unread: 'Sin leer',
+    markAllRead: 'Marcar todas como leídas',
+    emptyTitle: 'Aún no hay alertas',
+    emptyKindTitle: 'No hay alertas de este tipo',
+    emptyMessage:
+      'Aquí aparecen los rayos cerca de sus sitios, los temporales, los fallos de sensor y las inspecciones pendientes.',
+  },
+  card: {
+    unread_one: '{{count, number}} alerta sin leer',
+    unread_many: '{{count, number}} alertas sin leer',
+    unread_other: '{{count, number}} alertas sin leer',
+    unreadOverflow: '{{count, number}}+ alertas sin leer',
+    nearestStrike: 'Impacto más cercano a {{distance}}',
+  },
+  strikes: {
+    count_one: '{{count, number}} impacto',
+    count_many: '{{count, number}} impactos',
+    count_other: '{{count, number}} impactos',
+    flashCount_one: '{{count, number}} relámpago',
+    flashCount_many: '{{count, number}} relámpagos',
+    flashCount_other: '{{count, number}} relámpagos',
+    activity: 'Actividad eléctrica cercana',
+    nearest: 'Distancia mín. {{distance}}',
+    peak: 'pico {{current}}',
+    toGround: '{{value, number}} a tierra',
+    simulatedCount_one: '{{count, number}} simulado',
+    simulatedCount_many: '{{count, number}} simulados',
+    simulatedCount_other: '{{count, number}} simulados',
+  },
+  storm: {
+    hazards: {
+      thunder: 'Tormenta eléctrica',
+      hail: 'Granizo',
+      wind: 'Viento fuerte',
+    },
+    forecast: 'Inicio previsto: {{time}}',
+    observed: 'Observación: {{time}}',
+    gusts: 'rachas de hasta {{speed}}',
+  },
+  sensor: {
+    faults: {
+      reported: 'Fallo de sensor',
+      earth_resistance: 'Resistencia de tierra superior al límite',
+      silence: 'Sin datos del sensor desde hace 48 horas',
+    },
+    counterIncrease: 'Contador de rayos +{{increase, number}}',
+    counterReading: 'Lectura {{counterReading, number}}',
+  },
+  due: {
+    upcoming: 'Inspección pendiente',
+    late: 'Inspección atrasada',
+    date: 'Fecha límite: {{date}}',
+  },
+  recent: {
+    period: 'Últimas 24 horas',
+    withinRadius: '{{strikes}} a menos de {{radius}}',
+    latest: 'último {{time}}',
+    none: 'Ningún impacto detectado a menos de {{radius}}',
+    noData: 'Sin datos de rayos',
+    notLoaded: 'No se han podido cargar los impactos recientes.',
+    notMonitored: 'Un impacto aquí podría no notificarse.',
+  },
+  history: {
+    view: 'Vista',
+    timeline: 'Cronología',
+    days: 'Impactos por día',
+    alertRadius: 'Alertas hasta {{radius}}',
+    inspectionRadius: 'Inspección tras un impacto a menos de {{radius}}',
+    source: 'Fuente: {{source}}',
+    emptyTimelineTitle: 'No hay eventos registrados',
+    emptyTimelineMessage:
+      'Los impactos, las previsiones y las lecturas de sensores de este sitio aparecen aquí según llegan.',
+    emptyDaysTitle: 'No hay impactos registrados',
+    emptyDaysMessage:
+      'Cada día con rayos dentro del radio de alerta se conserva aquí mientras exista el sitio.',
+  },
+  link: {
+    title: 'Alerta',
+    notFoundTitle: 'Esta alerta no está disponible',
+    notFoundMessage: 'Se envió a otra cuenta o usted ya no tiene acceso a su sitio.',
+    openList: 'Ver mis alertas',
+  },
+  settings: {
+    title: 'Ajustes de alertas',
+    delivery: 'Cómo recibe las alertas',
+    channelsHint: 'Notificación o correo, por tipo',
+    safetyTitle: 'No es un servicio de aviso para la seguridad de las personas',
+    safety:
+      'Las alertas indican qué instalaciones revisar y pueden llegar tarde o no llegar. Si oye truenos, póngase a cubierto.',
+  },
+  radius: {
+    scope: 'Sitios',
+    allSites: 'Todos mis sitios',
+    shared: 'El radio de un sitio se aplica a todas las personas que lo siguen.',
+    mixed: 'Sus sitios tienen radios distintos. Al guardar, todos tendrán los mismos.',
+    save: 'Guardar el radio',
+    confirmTitle: '¿Cambiar {{siteCount, number}} sitios?',
+    confirmMessage:
+      'Se sustituirán el radio de alerta y el radio de inspección de todos los sitios que puede editar.',
+    confirm: 'Cambiar todos',
+    saved_one: 'Radio guardado para {{count, number}} sitio',
+    saved_many: 'Radio guardado para {{count, number}} sitios',
+    saved_other: 'Radio guardado para {{count, number}} sitios',
+  },
+  channels: {
+    title: 'Canales de notificación',
+    push: 'Notificación',
+    email: 'Correo electrónico',
+    pushRule:
+      'Las notificaciones llegan mientras Fulmara está en marcha, como máximo una por minuto.',
+    emailRule: 'Los correos llegan aunque Fulmara esté cerrada, como máximo uno cada 10 minutos.',
+    noDevice: 'Ningún dispositivo permite notificaciones',
+    planTitle: 'Las alertas solo aparecen en la aplicación',
+    planReason: 'Su plan no incluye alertas por notificación ni por correo electrónico.',
+    seePlans: 'Ver planes',
+    refusedTitle: 'Las notificaciones están desactivadas en este teléfono',
+    allow: 'Permitir notificaciones',
+  },
+  test: {
+    send: 'Enviar una alerta de prueba',
+    hint: 'Nadie más la recibe',
+    results: {
+      both: 'Prueba enviada por notificación y por correo',
+      push: 'Prueba enviada por notificación',
+      email: 'Prueba enviada por correo',
+      none: 'No se ha enviado nada. Active antes un canal.',
+    },
+  },
+};

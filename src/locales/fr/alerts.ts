@@ -1,3 +1,152 @@
 import type { Translation } from '../translation';
 
-export const alerts: Translation<'alerts'> = {};
+export const alerts: Translation<'alerts'> = {
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  simulated: 'Simulation',
+  unknownEvent: 'Mettez Fulmara à jour pour voir cet événement',
+  kinds: {
+    strike: 'Foudre',
+    storm: 'Météo',
+    sensor_fault: 'Capteurs',
+    due: 'Vérifications',
+  },
+  rules: {
+    strike: 'Foudre dans le rayon d’alerte d’un site. Une alerte couvre 30 minutes.',
+    storm: 'Orage, grêle ou rafales d’au moins 90 km/h prévus dans les 12 heures.',
+    sensor_fault: 'Un défaut, une résistance de terre trop élevée ou 48 heures sans données.',
+    due: '30 jours avant l’échéance d’une vérification, puis au premier jour de retard.',
+  },
+  list: {
+    title: 'Alertes',
+    filter: 'Type d’alerte',
+    all: 'Toutes',
+    unread: 'Non lue',
+    markAllRead: 'Tout marquer comme lu',
+    emptyTitle: 'Aucune alerte pour l’instant',
+    emptyKindTitle: 'Aucune alerte de ce type',
+    emptyMessage:
+      'La foudre près de vos sites, les intempéries, les défauts de capteur et les vérifications à faire s’affichent ici.',
+  },
+  card: {
+    unread_one: '{{count, number}} alerte non lue',
+    unread_many: '{{count, number}} alertes non lues',
+    unread_other: '{{count, number}} alertes non lues',
+    unreadOverflow: '{{count, number}}+ alertes non lues',
+    nearestStrike: 'Impact le plus proche à {{distance}}',
+  },
+  strikes: {
+    count_one: '{{count, number}} impact',
+    count_many: '{{count, number}} impacts',
+    count_other: '{{count, number}} impacts',
+    flashCount_one: '{{count, number}} éclair',
+    flashCount_many: '{{count, number}} éclairs',
+    flashCount_other: '{{count, number}} éclairs',
+    activity: 'Activité électrique à proximité',
+    nearest: 'Au plus près {{distance}}',
+    peak: 'crête {{current}}',
+    toGround: '{{value, number}} au sol',
+    simulatedCount_one: '{{count, number}} simulé',
+    simulatedCount_many: '{{count, number}} simulés',
+    simulatedCount_other: '{{count, number}} simulés',
+  },
+  storm: {
+    hazards: {
+      thunder: 'Orage',
+      hail: 'Grêle',
+      wind: 'Vent fort',
+    },
+    forecast: 'Début prévu : {{time}}',
+    observed: 'Observation : {{time}}',
+    gusts: 'rafales jusqu’à {{speed}}',
+  },
+  sensor: {
+    faults: {
+      reported: 'Défaut de capteur',
+      earth_resistance: 'Résistance de terre trop élevée',
+      silence: 'Aucune donnée du capteur depuis 48 heures',
+    },
+    counterIncrease: 'Compteur de coups de foudre +{{increase, number}}',
+    counterReading: 'Relevé {{counterReading, number}}',
+  },
+  due: {
+    upcoming: 'Vérification à prévoir',
+    late: 'Vérification en retard',
+    date: 'Échéance le {{date}}',
+  },
+  recent: {
+    period: 'Dernières 24 heures',
+    withinRadius: '{{strikes}} à moins de {{radius}}',
+    latest: 'dernier {{time}}',
+    none: 'Aucun impact détecté à moins de {{radius}}',
+    noData: 'Pas de données de foudre',
+    notLoaded: 'Les impacts récents n’ont pas pu être chargés.',
+    notMonitored: 'Un impact ici peut ne pas être signalé.',
+  },
+  history: {
+    view: 'Affichage',
+    timeline: 'Chronologie',
+    days: 'Impacts par jour',
+    alertRadius: 'Alertes jusqu’à {{radius}}',
+    inspectionRadius: 'Vérification après un impact à moins de {{radius}}',
+    source: 'Source : {{source}}',
+    emptyTimelineTitle: 'Aucun événement enregistré',
+    emptyTimelineMessage:
+      'Les impacts, les prévisions et les relevés de capteurs de ce site s’affichent ici dès leur arrivée.',
+    emptyDaysTitle: 'Aucun impact enregistré',
+    emptyDaysMessage:
+      'Chaque journée de foudre dans le rayon d’alerte est conservée ici tant que le site existe.',
+  },
+  link: {
+    title: 'Alerte',
+    notFoundTitle: 'Cette alerte n’est pas disponible',
+    notFoundMessage: 'Elle a été envoyée à un autre compte, ou vous n’avez plus accès à son site.',
+    openList: 'Voir mes alertes',
+  },
+  settings: {
+    title: 'Réglages des alertes',
+    delivery: 'Réception des alertes',
+    channelsHint: 'Notification ou e-mail, par type',
+    safetyTitle: 'Ce service ne garantit pas la sécurité des personnes',
+    safety:
+      'Les alertes indiquent les installations à vérifier et peuvent arriver en retard ou manquer. Dès que vous entendez le tonnerre, mettez-vous à l’abri.',
+  },
+  radius: {
+    scope: 'Sites',
+    allSites: 'Tous mes sites',
+    shared: 'Le rayon d’un site vaut pour toutes les personnes qui le suivent.',
+    mixed: 'Vos sites ont des rayons différents. Enregistrer leur donne à tous les mêmes.',
+    save: 'Enregistrer le rayon',
+    confirmTitle: 'Modifier {{siteCount, number}} sites ?',
+    confirmMessage:
+      'Le rayon d’alerte et le rayon de vérification de tous les sites que vous pouvez modifier seront remplacés.',
+    confirm: 'Tout modifier',
+    saved_one: 'Rayon enregistré pour {{count, number}} site',
+    saved_many: 'Rayon enregistré pour {{count, number}} sites',
+    saved_other: 'Rayon enregistré pour {{count, number}} sites',
+  },
+  channels: {
+    title: 'Canaux de notification',
+    push: 'Notification',
+    email: 'E-mail',
+    pushRule: 'Les notifications arrivent quand Fulmara est en marche, au plus une par minute.',
+    emailRule:
+      'Les e-mails arrivent même quand Fulmara est fermé, au plus un toutes les 10 minutes.',
+    noDevice: 'Aucun appareil n’autorise les notifications',
+    planTitle: 'Les alertes ne s’affichent que dans l’application',
+    planReason: 'Votre offre ne comprend pas les alertes par notification et par e-mail.',
+    seePlans: 'Voir les offres',
+    refusedTitle: 'Les notifications sont désactivées sur ce téléphone',
+    allow: 'Autoriser les notifications',
+  },
+  test: {
+    send: 'Envoyer une alerte de test',
+    hint: 'Personne d’autre ne la reçoit',
+    results: {
+      both: 'Test envoyé par notification et par e-mail',
+      push: 'Test envoyé par notification',
+      email: 'Test envoyé par e-mail',
+      none: 'Rien n’a été envoyé. Activez d’abord un canal.',
+    },
+  },
+};

@@ -1,3 +1,152 @@
 import type { Translation } from '../translation';
 
-export const alerts: Translation<'alerts'> = {};
+export const alerts: Translation<'alerts'> = {
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  simulated: 'Simulação',
+  unknownEvent: 'Atualize o Fulmara para ver este evento',
+  kinds: {
+    strike: 'Descargas',
+    storm: 'Mau tempo',
+    sensor_fault: 'Sensores',
+    due: 'Inspeções',
+  },
+  rules: {
+    strike: 'Descargas dentro do raio de alerta de um local. Um alerta abrange 30 minutos.',
+    storm: 'Trovoada, granizo ou rajadas a partir de 90 km/h previstos nas próximas 12 horas.',
+    sensor_fault: 'Uma falha, resistência de terra acima do limite ou 48 horas sem dados.',
+    due: '30 dias antes do prazo de uma inspeção e no primeiro dia de atraso.',
+  },
+  list: {
+    title: 'Alertas',
+    filter: 'Tipo de alerta',
+    all: 'Todos',
+    unread: 'Por ler',
+    markAllRead: 'Marcar todos como lidos',
+    emptyTitle: 'Ainda não há alertas',
+    emptyKindTitle: 'Não há alertas deste tipo',
+    emptyMessage:
+      'Aqui aparecem as descargas perto dos seus locais, o mau tempo, as falhas de sensores e as inspeções a realizar.',
+  },
+  card: {
+    unread_one: '{{count, number}} alerta por ler',
+    unread_many: '{{count, number}} alertas por ler',
+    unread_other: '{{count, number}} alertas por ler',
+    unreadOverflow: '{{count, number}}+ alertas por ler',
+    nearestStrike: 'Descarga mais próxima a {{distance}}',
+  },
+  strikes: {
+    count_one: '{{count, number}} descarga',
+    count_many: '{{count, number}} descargas',
+    count_other: '{{count, number}} descargas',
+    flashCount_one: '{{count, number}} relâmpago',
+    flashCount_many: '{{count, number}} relâmpagos',
+    flashCount_other: '{{count, number}} relâmpagos',
+    activity: 'Atividade elétrica nas proximidades',
+    nearest: 'Distância mín. {{distance}}',
+    peak: 'pico {{current}}',
+    toGround: '{{value, number}} no solo',
+    simulatedCount_one: '{{count, number}} em simulação',
+    simulatedCount_many: '{{count, number}} em simulação',
+    simulatedCount_other: '{{count, number}} em simulação',
+  },
+  storm: {
+    hazards: {
+      thunder: 'Trovoada',
+      hail: 'Granizo',
+      wind: 'Vento forte',
+    },
+    forecast: 'Início previsto: {{time}}',
+    observed: 'Observação: {{time}}',
+    gusts: 'rajadas até {{speed}}',
+  },
+  sensor: {
+    faults: {
+      reported: 'Falha de sensor',
+      earth_resistance: 'Resistência de terra acima do limite',
+      silence: 'Sem dados do sensor há 48 horas',
+    },
+    counterIncrease: 'Contador de descargas +{{increase, number}}',
+    counterReading: 'Leitura {{counterReading, number}}',
+  },
+  due: {
+    upcoming: 'Inspeção a realizar',
+    late: 'Inspeção em atraso',
+    date: 'Prazo: {{date}}',
+  },
+  recent: {
+    period: 'Últimas 24 horas',
+    withinRadius: '{{strikes}} a menos de {{radius}}',
+    latest: 'mais recente {{time}}',
+    none: 'Nenhuma descarga detetada a menos de {{radius}}',
+    noData: 'Sem dados de descargas',
+    notLoaded: 'Não foi possível carregar as descargas recentes.',
+    notMonitored: 'Uma descarga aqui pode não ser comunicada.',
+  },
+  history: {
+    view: 'Vista',
+    timeline: 'Cronologia',
+    days: 'Descargas por dia',
+    alertRadius: 'Alertas até {{radius}}',
+    inspectionRadius: 'Inspeção após uma descarga a menos de {{radius}}',
+    source: 'Fonte: {{source}}',
+    emptyTimelineTitle: 'Não há eventos registados',
+    emptyTimelineMessage:
+      'As descargas, as previsões e as leituras de sensores deste local aparecem aqui à medida que chegam.',
+    emptyDaysTitle: 'Não há descargas registadas',
+    emptyDaysMessage:
+      'Cada dia com descargas dentro do raio de alerta fica aqui guardado enquanto o local existir.',
+  },
+  link: {
+    title: 'Alerta',
+    notFoundTitle: 'Este alerta não está disponível',
+    notFoundMessage: 'Foi enviado para outra conta ou já não tem acesso ao respetivo local.',
+    openList: 'Ver os meus alertas',
+  },
+  settings: {
+    title: 'Definições de alertas',
+    delivery: 'Como recebe os alertas',
+    channelsHint: 'Notificação ou e-mail, por tipo',
+    safetyTitle: 'Não é um serviço de aviso para a segurança de pessoas',
+    safety:
+      'Os alertas indicam as instalações a verificar e podem chegar tarde ou falhar. Se ouvir trovões, abrigue-se.',
+  },
+  radius: {
+    scope: 'Locais',
+    allSites: 'Todos os meus locais',
+    shared: 'O raio de um local aplica-se a todas as pessoas que o acompanham.',
+    mixed: 'Os seus locais têm raios diferentes. Ao guardar, ficam todos iguais.',
+    save: 'Guardar o raio',
+    confirmTitle: 'Alterar {{siteCount, number}} locais?',
+    confirmMessage:
+      'O raio de alerta e o raio de inspeção de todos os locais que pode editar serão substituídos.',
+    confirm: 'Alterar todos',
+    saved_one: 'Raio guardado para {{count, number}} local',
+    saved_many: 'Raio guardado para {{count, number}} locais',
+    saved_other: 'Raio guardado para {{count, number}} locais',
+  },
+  channels: {
+    title: 'Canais de notificação',
+    push: 'Notificação',
+    email: 'E-mail',
+    pushRule:
+      'As notificações chegam enquanto o Fulmara está em execução, no máximo uma por minuto.',
+    emailRule: 'Os e-mails chegam mesmo com o Fulmara fechado, no máximo um a cada 10 minutos.',
+    noDevice: 'Nenhum dispositivo permite notificações',
+    planTitle: 'Os alertas só aparecem na aplicação',
+    planReason: 'O seu plano não inclui alertas por notificação nem por e-mail.',
+    seePlans: 'Ver planos',
+    refusedTitle: 'As notificações estão desativadas neste telemóvel',
+    allow: 'Permitir notificações',
+  },
+  test: {
+    send: 'Enviar um alerta de teste',
+    hint: 'Mais ninguém o recebe',
+    results: {
+      both: 'Teste enviado por notificação e por e-mail',
+      push: 'Teste enviado por notificação',
+      email: 'Teste enviado por e-mail',
+      none: 'Nada foi enviado. Ative primeiro um canal.',
+    },
+  },
+};

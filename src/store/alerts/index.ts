@@ -1,7 +1,16 @@
+import type { Schemas } from '../../api/types';
 import type { UserContext } from '../userContext';
+import { createPushDevice, type PushDevice } from './pushDevice';
+import { createUnreadAlerts, type UnreadAlertStore } from './unreadAlerts';
 
-export type AlertStore = object;
+export interface AlertStore {
+  unread: UnreadAlertStore;
+  pushDevice: PushDevice;
+}
 
-export function createAlertStore(_context: UserContext): AlertStore {
-  return {};
+export function createAlertStore(context: UserContext): AlertStore {
+  context.socket.subscribe<Schemas['PushMessage']>('push:new', (message) => {
+    context.services.push.showNotification(message).catch(console.warn);
+  });
+  return { unread: createUnreadAlerts(context), pushDevice: createPushDevice(context) };
 }

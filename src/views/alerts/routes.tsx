@@ -1,4 +1,7 @@
 import type { RouteDefinitions } from '../navigation/types';
+import { AlertLinkScreen } from './AlertLinkScreen';
+import { AlertSettingsScreen } from './AlertSettingsScreen';
+import { NotificationChannelsScreen } from './NotificationChannelsScreen';
 
 export type AlertsParams = {
   AlertSettings: { siteId?: string } | undefined;
@@ -6,4 +9,11 @@ export type AlertsParams = {
   NotificationChannels: undefined;
 };
 
-export const alertsRoutes: Partial<RouteDefinitions<AlertsParams>> = {};
+export const alertsRoutes: RouteDefinitions<AlertsParams> = {
+  AlertSettings: { component: AlertSettingsScreen, titleKey: 'alerts.settings.title' },
+  AlertLink: { component: AlertLinkScreen, titleKey: 'alerts.link.title', path: 'alerts/:alertId' },
+  NotificationChannels: {
+    component: NotificationChannelsScreen,
+    titleKey: 'alerts.channels.title',
+  },
+};
