@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { MultiChipRow } from '../Chips';
 import { RadioGroup, SwitchRow, type ToggleRowProps } from '../ChoiceRows';
 import { SegmentedControl } from '../SegmentedControl';
-import type { Option, OptionValue } from '../types';
+import type { ChoiceProps, Option, OptionValue } from '../types';
 import { DateInput, type DateInputProps } from './DateInput';
 import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { Select, type SelectProps } from './Select';
@@ -15,37 +15,33 @@ interface ChoiceFieldProps<Values extends FieldValues, Output>
   options: readonly Option<OptionValue>[];
 }
 
-export function SegmentedField<Values extends FieldValues, Output>({
+function SingleChoiceField<Values extends FieldValues, Output>({
+  Control,
   form,
   name,
   options,
   ...fieldTexts
-}: ChoiceFieldProps<Values, Output>): ReactElement {
+}: ChoiceFieldProps<Values, Output> & {
+  Control: ComponentType<ChoiceProps<OptionValue>>;
+}): ReactElement {
   const { value, onChange, errorMessage } = useField({ form, name });
   return (
     <FieldFrame {...fieldTexts} errorMessage={errorMessage}>
-      <SegmentedControl
-        label={fieldTexts.label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
+      <Control label={fieldTexts.label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }
 
-export function RadioField<Values extends FieldValues, Output>({
-  form,
-  name,
-  options,
-  ...fieldTexts
-}: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { value, onChange, errorMessage } = useField({ form, name });
-  return (
-    <FieldFrame {...fieldTexts} errorMessage={errorMessage}>
-      <RadioGroup label={fieldTexts.label} options={options} value={value} onChange={onChange} />
-    </FieldFrame>
-  );
+export function SegmentedField<Values extends FieldValues, Output>(
+  props: ChoiceFieldProps<Values, Output>,
+): ReactElement {
+  return <SingleChoiceField Control={SegmentedControl} {...props} />;
+}
+
+export function RadioField<Values extends FieldValues, Output>(
+  props: ChoiceFieldProps<Values, Output>,
+): ReactElement {
+  return <SingleChoiceField Control={RadioGroup} {...props} />;
 }
 
 /** Holds an array of option values. */
