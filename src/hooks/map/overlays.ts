@@ -11,6 +11,8 @@ export interface StrikeCell extends Coordinate {
 export interface StrikeOverlay {
   /** The last 24 hours; `undefined` until the first load succeeds. */
   cells: readonly StrikeCell[] | undefined;
+  /** True while `cells` are still those of the previous bounds. */
+  isPreviousArea?: boolean;
   lastUpdatedAt?: Timestamp;
   isOffline: boolean;
   /** Present when the last load failed. */

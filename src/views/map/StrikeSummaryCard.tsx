@@ -42,7 +42,7 @@ export function StrikeSummaryCard({
   function getHeadline(): string {
     if (hasFailed) return t('map.strikes.failed');
     if (strikes.isOffline) return t('map.strikes.unknown');
-    if (!strikes.cells) return t('map.strikes.loading');
+    if (!strikes.cells || strikes.isPreviousArea) return t('map.strikes.loading');
     if (count > 0) return t('map.strikes.count', { count });
     return t(monitoring?.state === 'live' ? 'map.strikes.none' : 'map.strikes.unknown');
   }
