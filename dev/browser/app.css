@@ -23,6 +23,7 @@
   --map-land: #e6ebe2;
   --map-border: #aab4a6;
   --map-grid: #ffffffb0;
+  --map-text: #566079;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -31,6 +32,7 @@
     --map-land: #212c3f;
     --map-border: #4a5775;
     --map-grid: #ffffff14;
+    --map-text: #a3adc4;
   }
 }
 
@@ -105,4 +107,13 @@ body,
   height: 48px;
   margin: 8px;
   font: 16px Inter-Medium;
+}
+
+.map .leaflet-control-scale-line {
+  border-color: var(--map-text);
+  border-width: 0 1px 1px;
+  background: none;
+  color: var(--map-text);
+  font: 10px Inter-Medium;
+  text-shadow: none;
 }
