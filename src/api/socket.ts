@@ -7,6 +7,7 @@ export interface SocketClient {
   /** Connects now, without waiting for the backoff delay. Does nothing when connected. */
   connect(): void;
   disconnect(): void;
+  isConnected(): boolean;
   /** Listens to a server event, or to `connect`. Returns the function that unsubscribes. */
   subscribe<Payload = unknown>(eventName: string, listener: (payload: Payload) => void): () => void;
   /** Resolves with the acknowledgement's data, or rejects with an ApiError or a NetworkError. */
@@ -72,6 +73,7 @@ export function createSocketClient({
       }
     },
     disconnect,
+    isConnected: () => socket.connected,
     subscribe<Payload>(eventName: string, listener: (payload: Payload) => void) {
       const handleEvent = (payload: unknown): void => listener(payload as Payload);
       socket.on(eventName, handleEvent);

@@ -66,9 +66,8 @@ export function createUserStores(
     siteRefresher.scheduleRefresh(id),
   );
   socket.subscribe('user:changed', profile.refresh);
-  [queue.drain, profile.refresh, siteRefresher.refreshAll, inspectionRules.refreshTask.run].forEach(
-    connection.onResync,
-  );
+  [queue.drain, profile.refresh].forEach(connection.onResync);
+  [siteRefresher.refreshAll, inspectionRules.refreshTask.run].forEach(connection.onFullResync);
 
   const context: UserContext = {
     ...connection,

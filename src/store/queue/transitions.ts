@@ -30,9 +30,12 @@ export function enqueueOperation(
 ): Operation[] {
   const previous = operations.filter((operation) => operation.recordId === added.recordId).at(-1);
   if (previous?.rejection) {
+    // Typing on can fix invalid values, but no other kind of refusal.
+    const staysRejected = isUnsentAutosave(added) && previous.rejection.status !== 422;
+    const rejection = staysRejected ? previous.rejection : undefined;
     // The correction keeps the position, so that it stays ahead of its dependents.
     return operations.map((operation) =>
-      operation === previous ? { ...added, replacesRejected: true } : operation,
+      operation === previous ? { ...added, rejection, replacesRejected: true } : operation,
     );
   }
   if (previous && isUnsentAutosave(previous) && isUnsentAutosave(added)) {

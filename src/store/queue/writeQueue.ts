@@ -160,6 +160,9 @@ export function createWriteQueue({
 
   function discard(recordId: string): void {
     const operations = listOperations(recordId);
+    if (operations.length === 0) {
+      return;
+    }
     const isNew = operations.some(isCreate);
     const removed = isNew ? listWithDependents(queue.getOperations(), recordId) : operations;
     queue.remove(removed);

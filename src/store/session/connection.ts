@@ -11,6 +11,7 @@ import { createEmitter } from '../../utils/emitter';
 import { createThrottle } from '../../utils/timing';
 
 export const PROBE_INTERVAL_MS = 10_000;
+export const FULL_RESYNC_INTERVAL_MS = 5 * 60_000;
 
 /** The clients of one session. They hold its token, so they can never act for another user. */
 export interface Connection {
@@ -23,6 +24,11 @@ export interface Connection {
    * is reachable again, on socket connect and on `sync:required`.
    */
   onResync(listener: () => void): () => void;
+  /**
+   * Like `onResync`, for costly reloads. It skips a foreground soon after the last one if the socket
+   * stayed connected, as after each photo taken with the system camera.
+   */
+  onFullResync(listener: () => void): () => void;
   resync(): void;
   /** Returns the function that closes the connection. */
   open(): () => void;
@@ -48,6 +54,7 @@ export function createConnection({
   const baseUrl = services.configuration.serverUrl;
   const connectivity = createStore(() => ({ isOnline: true }));
   const resyncs = createEmitter();
+  const fullResyncs = createEmitter();
   // The connection can return without any network event, so a failed request starts a probe.
   const probe = createThrottle(async () => {
     if (await verifySession()) {
@@ -55,6 +62,7 @@ export function createConnection({
     }
   }, PROBE_INTERVAL_MS);
   let isOpen = false;
+  let lastFullResyncAt = 0;
 
   const getHeaders = (): Record<string, string> => ({
     Authorization: `Bearer ${token}`,
@@ -90,13 +98,23 @@ export function createConnection({
 
   function resync(): void {
     probe.cancel();
+    lastFullResyncAt = Date.now();
     resyncs.emit();
+    fullResyncs.emit();
   }
 
   function reconnect(): void {
     if (isOpen) {
       socket.connect();
       resync();
+    }
+  }
+
+  function handleForeground(): void {
+    if (socket.isConnected() && Date.now() - lastFullResyncAt < FULL_RESYNC_INTERVAL_MS) {
+      resyncs.emit();
+    } else {
+      reconnect();
     }
   }
 
@@ -113,7 +131,7 @@ export function createConnection({
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
-        reconnect();
+        handleForeground();
       }
     });
     reconnect();
@@ -141,6 +159,7 @@ export function createConnection({
     socket,
     connectivity,
     onResync: resyncs.subscribe,
+    onFullResync: fullResyncs.subscribe,
     resync,
     open,
   };

@@ -7,12 +7,10 @@ import { MoreScreen } from '../more/MoreScreen';
 import { HomeScreen } from '../sites/HomeScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
-import { useNotificationLinks } from './useNotificationLinks';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
-  useNotificationLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -5,11 +5,11 @@ import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fonts, typography, useTheme } from '../../components';
 import { useIsSignedIn } from '../../hooks/useSession';
-import { syncRoutes } from '../sync/routes';
-import { SyncBanner } from '../sync/SyncBanner';
+import { LinkHandler } from './LinkHandler';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { signedInRoutes, signedOutRoutes } from './routes';
+import { SignedInScreenLayout } from './SignedInScreenLayout';
 import type { RootParams, RouteDefinitions } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -69,14 +69,7 @@ export function RootNavigator(): ReactElement {
               component={MainTabs}
               options={{ headerShown: false, title: 'Fulmara' }}
             />
-            <Stack.Group
-              screenLayout={({ route, options, children }) => (
-                <>
-                  {options.headerShown !== false && !(route.name in syncRoutes) && <SyncBanner />}
-                  {children}
-                </>
-              )}
-            >
+            <Stack.Group screenLayout={(props) => <SignedInScreenLayout {...props} />}>
               {renderScreens(signedInRoutes, t)}
             </Stack.Group>
           </>
@@ -84,6 +77,7 @@ export function RootNavigator(): ReactElement {
           renderScreens(signedOutRoutes, t)
         )}
       </Stack.Navigator>
+      <LinkHandler />
     </NavigationContainer>
   );
 }

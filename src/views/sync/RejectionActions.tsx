@@ -25,6 +25,8 @@ function useRemedy({ write, state }: SyncItem): Action | undefined {
       navigation.navigate('InspectionEditor', { installationId: parentId, inspectionId: recordId });
     } else if (kind === 'installation') {
       navigation.navigate('InstallationEditor', { siteId, installationId: recordId });
+    } else if (kind === 'defect') {
+      navigation.navigate('DefectFix', { defectId: recordId });
     } else {
       navigation.navigate('SiteEditor', { siteId });
     }
@@ -51,9 +53,7 @@ function useRemedy({ write, state }: SyncItem): Action | undefined {
   if (kind === 'inspection' && isDraftGone) {
     return { label: t('sync.saveAsNew'), onPress: () => saveAsNew(write) };
   }
-  return kind === 'defect'
-    ? undefined
-    : { label: t('common.actions.edit'), onPress: () => openEditor(write) };
+  return { label: t('common.actions.edit'), onPress: () => openEditor(write) };
 }
 
 export function RejectionActions({

@@ -1,7 +1,10 @@
+import { AppState } from 'react-native';
+
 import {
   MAX_SITE_REFRESH_COUNT,
   SITE_CHANGE_DELAY_MS,
 } from '../../../src/store/records/siteRefresher';
+import { FULL_RESYNC_INTERVAL_MS } from '../../../src/store/session/connection';
 import { flushPromises, installFakeClock } from '../../support/async';
 import { buildPage, buildSite } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
@@ -70,3 +73,18 @@ it.each(['connect', 'sync:required'])('reloads every site after %s', async (even
 
   expect(listVisible('site')).toHaveLength(2);
 });
+
+it.each([
+  { elapsedMs: 0, expectedCount: 0 },
+  { elapsedMs: FULL_RESYNC_INTERVAL_MS, expectedCount: 1 },
+])(
+  'reloads the list $expectedCount times on foreground after $elapsedMs ms connected',
+  async ({ elapsedMs, expectedCount }) => {
+    jest.advanceTimersByTime(elapsedMs);
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+    await flushPromises();
+
+    expect(server.getRequests('GET /sites')).toHaveLength(expectedCount);
+  },
+);
