@@ -6,6 +6,7 @@ import { type AlertStore, createAlertStore } from './alerts';
 import { createCacheStorage, eraseCacheStorage } from './cache/cacheStorage';
 import { createQueryCache } from './cache/queryCache';
 import { createMessagingStore, type MessagingStore } from './messaging';
+import { eraseUnsentMessages } from './messaging/unsentMessages';
 import { createQueueStorage } from './queue/queueStorage';
 import { createQueueStore, type QueueStore } from './queue/queueStore';
 import { createWriteQueue } from './queue/writeQueue';
@@ -102,4 +103,5 @@ export async function eraseCachedData(services: Services, userId: string): Promi
 export function erasePendingWork(services: Services, userId: string): void {
   const queue = openQueueStore(services, userId);
   queue.remove(queue.getOperations());
+  eraseUnsentMessages(services, userId);
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useMessageNotifications } from '../../hooks/messaging/useMessageNotifications';
 import { AlertsScreen } from '../alerts/AlertsScreen';
 import { MapScreen } from '../map/MapScreen';
 import { ConversationsScreen } from '../messaging/ConversationsScreen';
@@ -11,6 +12,7 @@ import type { TabParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
+  useMessageNotifications();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
