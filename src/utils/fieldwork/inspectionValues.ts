@@ -6,7 +6,10 @@ import { createPhotoValues } from './photoFields';
 
 type Item = Schemas['InspectionItem'];
 
-function listChecklistKeys(installation: Installation, rules: InspectionRules): Item['key'][] {
+export function listChecklistKeys(
+  installation: Installation,
+  rules: InspectionRules,
+): Item['key'][] {
   const checklist = rules.checklists.find(
     ({ installationType }) => installationType === installation.type,
   );
