@@ -47,6 +47,7 @@ var exportSections = []exportSection{
 		"id, site_id, inspection_id, item_key, note, severity, state, opened_on, due_on, fixed_on, fix_note",
 		"(assignee_id = @user OR fixed_by_id = @user)" + onReadableSite,
 	},
+	{"studies", "id, site_id, name, kind, calculation, created_at", "author_id = @user" + onReadableSite},
 	{
 		"reports",
 		"id, site_id, state, title, number",

@@ -64,7 +64,11 @@ func (s *Service) ReadLogo(ctx context.Context, actor model.User, companyID uuid
 	if err != nil {
 		return nil, err
 	}
-	if !company.Listed {
+	isListed, err := access.IsListedCompany(db, companyID)
+	if err != nil {
+		return nil, err
+	}
+	if !isListed {
 		if err := access.RequireCompanyReader(db, actor, companyID); err != nil {
 			return nil, err
 		}

@@ -58,10 +58,10 @@ func (s *Service) reassignWork(tx *gorm.DB, member model.User, successorID uuid.
 		return err
 	}
 	// An admin can hold defects on sites to which they are not assigned.
-	siteIDs, err := membership.LockSites(tx.Where(`company_id = ? AND id IN (
+	siteIDs, err := membership.LockSites(tx, `company_id = ? AND id IN (
 		SELECT site_id FROM site_members WHERE user_id = ? AND role = 'professional'
 		UNION SELECT site_id FROM defects WHERE assignee_id = ? AND state = 'open'
-	)`, member.CompanyID, member.ID, member.ID))
+	)`, member.CompanyID, member.ID, member.ID)
 	if err != nil {
 		return err
 	}

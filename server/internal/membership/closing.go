@@ -47,7 +47,7 @@ func CloseAccount(tx *gorm.DB, now time.Time, user model.User) error {
 	if err := releaseSites(tx, "owner_id", user.ID, DetachCustomer); err != nil {
 		return err
 	}
-	memberSiteIDs, err := LockSites(tx.Where("id IN (SELECT site_id FROM site_members WHERE user_id = ?)", user.ID))
+	memberSiteIDs, err := LockSites(tx, "id IN (SELECT site_id FROM site_members WHERE user_id = ?)", user.ID)
 	if err != nil {
 		return err
 	}
@@ -65,11 +65,12 @@ func CloseAccount(tx *gorm.DB, now time.Time, user model.User) error {
 
 // releaseSites detaches a party from the sites that it shares with the other, and closes the rest.
 func releaseSites(tx *gorm.DB, partyColumn string, partyID uuid.UUID, detach func(*gorm.DB, ...uuid.UUID) error) error {
+	if _, err := LockSites(tx, partyColumn+" = ?", partyID); err != nil {
+		return err
+	}
 	var sites []model.Site
-	err := tx.Clauses(rowLock).Select("id", "owner_id", "company_id").Order("id").
-		Find(&sites, partyColumn+" = ?", partyID).Error
-	if err != nil {
-		return fmt.Errorf("lock sites with %s %s: %w", partyColumn, partyID, err)
+	if err := tx.Select("id", "owner_id", "company_id").Find(&sites, partyColumn+" = ?", partyID).Error; err != nil {
+		return fmt.Errorf("load sites with %s %s: %w", partyColumn, partyID, err)
 	}
 	var sharedIDs, unsharedIDs []uuid.UUID
 	for _, site := range sites {

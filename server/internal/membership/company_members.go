@@ -60,9 +60,11 @@ func PublishToMembers(tx *gorm.DB, companyID uuid.UUID) error {
 	return event.PublishToUsers(tx, event.UserChanged, memberIDs...)
 }
 
-// changeMember runs change, which receives the company's sites and can take the member's rights away.
+// changeMember runs change, which can take the member's rights away. It receives the company's
+// sites that the member can read.
 func changeMember(tx *gorm.DB, member model.User, change func(siteIDs []uuid.UUID) error) error {
-	siteIDs, err := LockSites(tx.Where("company_id = ?", member.CompanyID))
+	siteIDs, err := LockSites(tx, "company_id = ? AND id IN (SELECT site_id FROM site_access WHERE user_id = ?)",
+		member.CompanyID, member.ID)
 	if err != nil {
 		return err
 	}

@@ -110,9 +110,12 @@ func (r Redemption) closeUnusedCompany(tx *gorm.DB) error {
 }
 
 func (r Redemption) joinSite(tx *gorm.DB, invitation model.Invitation) error {
+	if _, err := LockSites(tx, "id = ?", invitation.SiteID); err != nil {
+		return err
+	}
 	var site model.Site
-	if err := tx.Clauses(rowLock).Take(&site, "id = ?", invitation.SiteID).Error; err != nil {
-		return fmt.Errorf("lock site %s: %w", invitation.SiteID, err)
+	if err := tx.Take(&site, "id = ?", invitation.SiteID).Error; err != nil {
+		return fmt.Errorf("load site %s: %w", invitation.SiteID, err)
 	}
 	if err := r.consumeCode(tx); err != nil {
 		return err

@@ -14,10 +14,8 @@ import (
 	"fulmara/internal/apperror"
 	"fulmara/internal/model"
 	"fulmara/internal/plan"
+	"fulmara/internal/schedule"
 )
-
-// rowLock does not block the insertion of rows that refer to the locked one.
-var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // LockActor serializes the changes to the actor's company, or to their account when they have none,
 // and returns the actor as they are once the lock is held. Two admins therefore cannot remove each other.
@@ -47,17 +45,24 @@ func LockAdministeredCompany(tx *gorm.DB, actor model.User) (uuid.UUID, error) {
 
 // LockSite is access.RequireSite, after which the site's parties and members stay as they are until tx ends.
 func LockSite(tx *gorm.DB, actor model.User, siteID uuid.UUID, permission access.Permission) (model.Site, error) {
-	if _, err := LockSites(tx.Where("id = ?", siteID)); err != nil {
+	if _, err := LockSites(tx, "id = ?", siteID); err != nil {
 		return model.Site{}, err
 	}
 	return access.RequireSite(tx, actor, siteID, permission)
 }
 
-// LockSites locks the sites that match query and returns their ids. The fixed order prevents deadlocks.
-func LockSites(query *gorm.DB) ([]uuid.UUID, error) {
+// LockSites locks the sites that match the condition and returns their ids.
+// Other transactions can still insert rows that refer to them.
+func LockSites(tx *gorm.DB, condition string, args ...any) ([]uuid.UUID, error) {
+	// An ingest updates sites in no fixed order, so running beside one could deadlock.
+	if err := schedule.LockStrikeDeadlines(tx); err != nil {
+		return nil, err
+	}
 	var siteIDs []uuid.UUID
-	if err := query.Model(&model.Site{}).Clauses(rowLock).Order("id").Pluck("id", &siteIDs).Error; err != nil {
-		return nil, fmt.Errorf("lock sites: %w", err)
+	err := tx.Model(&model.Site{}).Where(condition, args...).
+		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Order("id").Pluck("id", &siteIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock sites where %s: %w", condition, err)
 	}
 	return siteIDs, nil
 }

@@ -16,7 +16,7 @@ import (
 
 // LockCompanySites locks the sites. Unless the company manages every one of them, they are not found.
 func LockCompanySites(tx *gorm.DB, companyID uuid.UUID, siteIDs []uuid.UUID) error {
-	managedIDs, err := LockSites(tx.Where("company_id = ? AND id = ANY(?)", companyID, database.Array(siteIDs)))
+	managedIDs, err := LockSites(tx, "company_id = ? AND id = ANY(?)", companyID, database.Array(siteIDs))
 	if err != nil {
 		return err
 	}

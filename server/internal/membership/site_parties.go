@@ -90,6 +90,9 @@ func closeSites(tx *gorm.DB, siteIDs []uuid.UUID) error {
 
 // DeleteSite removes a site and its records. Its published reports remain for their readers.
 func DeleteSite(tx *gorm.DB, siteID uuid.UUID) error {
+	if _, err := LockSites(tx, "id = ?", siteID); err != nil {
+		return err
+	}
 	if err := event.PublishSiteChanges(tx, siteID); err != nil {
 		return err
 	}

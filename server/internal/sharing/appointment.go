@@ -19,8 +19,7 @@ import (
 // Each appointment e-mails a company that did not ask for it.
 var appointmentRule = ratelimit.Rule{Name: "appointment", MaxCount: 60, Window: time.Hour}
 
-// AppointCompany lets a site's customer give it a managing company. The company is not asked, so it
-// must have offered its services: it is listed, or it already manages another site of this customer.
+// AppointCompany lets a site's customer give it a managing company.
 func (s *Service) AppointCompany(ctx context.Context, actor model.User, siteID, companyID uuid.UUID) error {
 	if err := s.Limiter.ConsumeAttempt(ctx, appointmentRule, actor.ID.String()); err != nil {
 		return err
@@ -40,11 +39,8 @@ func (s *Service) AppointCompany(ctx context.Context, actor model.User, siteID, 
 		if site.CompanyID != nil && *site.CompanyID == companyID {
 			return nil
 		}
-		var company model.Company
-		err = tx.Where("listed OR EXISTS (SELECT FROM sites WHERE company_id = companies.id AND owner_id = ?)", actor.ID).
-			Take(&company, "id = ?", companyID).Error
-		if err != nil {
-			return fmt.Errorf("load company %s: %w", companyID, err)
+		if err := requireAppointable(tx, actor, companyID); err != nil {
+			return err
 		}
 		if err := plan.RequireWritableSite(tx, actor, site); err != nil {
 			return err
@@ -55,6 +51,18 @@ func (s *Service) AppointCompany(ctx context.Context, actor model.User, siteID, 
 		site.CompanyID = &companyID
 		return s.notifyOtherParty(tx, actor, site, "appointed")
 	})
+}
+
+// requireAppointable refuses a company that has not offered its services, since it is not asked:
+// it must be listed, or already manage another site of the customer.
+func requireAppointable(tx *gorm.DB, customer model.User, companyID uuid.UUID) error {
+	if isListed, err := access.IsListedCompany(tx, companyID); err != nil || isListed {
+		return err
+	}
+	if err := tx.Select("id").Take(&model.Site{}, "company_id = ? AND owner_id = ?", companyID, customer.ID).Error; err != nil {
+		return fmt.Errorf("find a site of user %s that company %s manages: %w", customer.ID, companyID, err)
+	}
+	return nil
 }
 
 // EndAppointment leaves a site and its history to its customer. Either party can end it.

@@ -33,16 +33,10 @@ func appointCompany(customer *testserver.Client, siteID uuid.UUID, admin *testse
 	return customer.Put("/sites/"+siteID.String()+"/company", api.AppointmentInput{CompanyID: *admin.User.CompanyID})
 }
 
-func createListedAdmin(server *testserver.Server) *testserver.Client {
-	admin := server.CreateCompanyAdmin(api.PlanIDProSolo)
-	server.ExecuteSQL("UPDATE companies SET listed = true WHERE id = ?", admin.User.CompanyID)
-	return admin
-}
-
 func TestAppointedCompanyManagesTheSiteWithoutUsingItsOwnPlan(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	customer, admin := server.CreateCustomer(api.PlanIDFree), createListedAdmin(server)
+	customer, admin := server.CreateCustomer(api.PlanIDFree), server.CreateListedCompanyAdmin()
 	site := customer.CreateSite()
 
 	appointCompany(customer, site.ID, admin).RequireStatus(http.StatusNoContent)
@@ -63,14 +57,14 @@ func TestAppointmentConflictsWhileAnotherCompanyManagesTheSite(t *testing.T) {
 	t.Parallel()
 	site := createSharedSite(t)
 
-	appointCompany(site.customer, site.ID, createListedAdmin(site.server)).RequireError(http.StatusConflict, "site_has_company")
+	appointCompany(site.customer, site.ID, site.server.CreateListedCompanyAdmin()).RequireError(http.StatusConflict, "site_has_company")
 }
 
 func TestCompanyCannotAppointAnotherCompany(t *testing.T) {
 	t.Parallel()
 	site := createSharedSite(t)
 
-	appointCompany(site.admin, site.ID, createListedAdmin(site.server)).RequireError(http.StatusForbidden, "forbidden")
+	appointCompany(site.admin, site.ID, site.server.CreateListedCompanyAdmin()).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestCompanyAndItsTechniciansLoseTheSiteWhenTheAppointmentEnds(t *testing.T) {
@@ -112,4 +106,13 @@ func TestAppointmentCannotEndWithoutACustomer(t *testing.T) {
 	admin := testserver.Start(t).CreateCompanyAdmin(api.PlanIDFree)
 
 	admin.Delete("/sites/"+admin.CreateSite().ID.String()+"/company").RequireError(http.StatusConflict, "site_has_no_customer")
+}
+
+func TestCompanyCannotBeAppointedOnceItsPlanHasNoListing(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	customer, admin := server.CreateCustomer(api.PlanIDFree), server.CreateListedCompanyAdmin()
+	admin.OrderPlan(api.PlanIDFree)
+
+	appointCompany(customer, customer.CreateSite().ID, admin).RequireError(http.StatusNotFound, "not_found")
 }

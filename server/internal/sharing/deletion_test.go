@@ -24,7 +24,7 @@ func TestCustomerKeepsTheSiteWhenTheCompanyDeletesIt(t *testing.T) {
 func TestCompanyKeepsTheSiteOnItsOwnPlanWhenTheCustomerDeletesIt(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	customer, admin := server.CreateCustomer(api.PlanIDFree), createListedAdmin(server)
+	customer, admin := server.CreateCustomer(api.PlanIDFree), server.CreateListedCompanyAdmin()
 	site := customer.CreateSite()
 	appointCompany(customer, site.ID, admin).RequireStatus(http.StatusNoContent)
 

@@ -1,0 +1,160 @@
+package membership_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"fulmara/internal/api"
+	"fulmara/internal/testserver"
+)
+
+// history is a site shared by a company and its customer, with a technician's work on it.
+type history struct {
+	server                      *testserver.Server
+	admin, technician, customer *testserver.Client
+	site                        api.Site
+	// recordPaths are readable by everyone who can read the site.
+	recordPaths []string
+	studyPath   string
+}
+
+func createHistory(t *testing.T) history {
+	server := testserver.Start(t)
+	admin, customer := server.CreateCompanyAdmin(api.PlanIDProTeam), server.CreateCustomer(api.PlanIDFree)
+	technician := server.CreateTechnician(admin)
+	// The older site is the one that the free plan keeps writable.
+	admin.CreateSite()
+	server.Clock.Advance(time.Minute)
+	site := technician.CreateSite()
+	server.AddSiteMember(site.ID, customer, api.SiteRoleCustomer)
+
+	installation := technician.CreateInstallation(site.ID)
+	inspection := technician.CreateInspection(installation.ID, testserver.WithFailedItem(api.InspectionItemKeyRodHead))
+	defectPath := "/defects/" + technician.ListDefects(site.ID)[0].ID.String()
+	technician.Post(defectPath+"/fix", testserver.JSON{"note": "Replaced"}).RequireStatus(http.StatusOK)
+	recordPaths := []string{
+		"/installations/" + installation.ID.String(),
+		"/inspections/" + inspection.ID.String(),
+		defectPath,
+	}
+	studyPath := "/studies/" + technician.CreateStudy(site.ID, api.StudyKindLevel).ID.String()
+	return history{server, admin, technician, customer, site, recordPaths, studyPath}
+}
+
+// readRecords leaves out the assignments, and the authors' ids: a purge keeps only their names.
+func (h history) readRecords(reader *testserver.Client) []testserver.JSON {
+	paths := h.recordPaths
+	if reader != h.customer {
+		paths = append(paths, h.studyPath)
+	}
+	var records []testserver.JSON
+	for _, path := range paths {
+		record := testserver.Decode[testserver.JSON](reader.Get(path), http.StatusOK)
+		for _, field := range []string{"authorId", "fixedById", "assigneeId", "assigneeName", "assignees"} {
+			delete(record, field)
+		}
+		records = append(records, record)
+	}
+	return records
+}
+
+func (h history) deleteAndPurge(user *testserver.Client, path string) {
+	user.DeleteWithPassword(path).RequireStatus(http.StatusNoContent)
+	h.server.RunJob("purge_deleted_accounts")
+	h.server.RunJob("delete_queued_files")
+}
+
+func TestCustomerLosesNoRecord(t *testing.T) {
+	for name, applyChange := range map[string]func(history){
+		"when the technician is removed": func(h history) {
+			h.admin.Delete(h.technician.GetMemberPath()).RequireStatus(http.StatusNoContent)
+		},
+		"when the technician deletes their account": func(h history) { h.deleteAndPurge(h.technician, "/me") },
+		"when the company downgrades":               func(h history) { h.admin.OrderPlan(api.PlanIDFree) },
+		"when the company deletes the site": func(h history) {
+			h.admin.Delete("/sites/" + h.site.ID.String()).RequireStatus(http.StatusNoContent)
+		},
+		"when the company and all its members are deleted": func(h history) {
+			h.deleteAndPurge(h.technician, "/me")
+			h.deleteAndPurge(h.admin, "/company")
+			h.deleteAndPurge(h.admin, "/me")
+		},
+		"when they end the appointment": func(h history) { h.endAppointment() },
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			history := createHistory(t)
+			expectedRecords := history.readRecords(history.customer)
+
+			applyChange(history)
+
+			assert.Equal(t, expectedRecords, history.readRecords(history.customer))
+		})
+	}
+}
+
+func TestCompanyLosesNoRecord(t *testing.T) {
+	for name, applyChange := range map[string]func(history){
+		"when the technician leaves": func(h history) {
+			h.technician.Delete(h.technician.GetMemberPath()).RequireStatus(http.StatusNoContent)
+		},
+		"when the technician deletes their account": func(h history) { h.deleteAndPurge(h.technician, "/me") },
+		"when it downgrades":                        func(h history) { h.admin.OrderPlan(api.PlanIDFree) },
+		"when the customer deletes the site": func(h history) {
+			h.customer.Delete("/sites/" + h.site.ID.String()).RequireStatus(http.StatusNoContent)
+		},
+		"when the customer deletes their account": func(h history) { h.deleteAndPurge(h.customer, "/me") },
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			history := createHistory(t)
+			expectedRecords := history.readRecords(history.admin)
+
+			applyChange(history)
+
+			assert.Equal(t, expectedRecords, history.readRecords(history.admin))
+		})
+	}
+}
+
+func (h history) endAppointment() {
+	h.customer.Delete("/sites/" + h.site.ID.String() + "/company").RequireStatus(http.StatusNoContent)
+}
+
+func TestNewContractorReadsTheWholeHistory(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	newAdmin := history.server.CreateCompanyAdmin(api.PlanIDProSolo)
+	expectedRecords := history.readRecords(history.admin)
+
+	history.endAppointment()
+	history.customer.ShareSite(history.site.ID, newAdmin, api.InvitationKindSiteCompany)
+
+	assert.Equal(t, expectedRecords, history.readRecords(newAdmin))
+}
+
+func TestRecordsAreRemovedWhenTheLastPartyDeletesTheSite(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	history.endAppointment()
+
+	history.customer.Delete("/sites/" + history.site.ID.String()).RequireStatus(http.StatusNoContent)
+
+	for _, table := range []string{"installations", "inspections", "defects", "studies"} {
+		assert.Zero(t, history.server.CountRows(table, "true"), table)
+	}
+}
+
+func TestRemovedMemberGetsNoNewAlert(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	history.admin.Delete(history.technician.GetMemberPath()).RequireStatus(http.StatusNoContent)
+
+	history.server.IngestEvents(history.server.NewStrike(history.site, 1000))
+
+	assert.Len(t, history.customer.ListAlerts(), 1)
+	assert.Zero(t, history.server.CountRows("alerts", "user_id = ?", history.technician.User.ID))
+}
