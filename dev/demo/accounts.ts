@@ -13,7 +13,7 @@ interface Invitee {
 }
 
 /** Invites someone as the firm's admin, and returns the code of their e-mail. */
-export function fetchInvitationCode(
+function fetchInvitationCode(
   { admin, mailDirectory }: DemoContext,
   { email, kind, site }: Invitee,
 ): Promise<string> {

@@ -1,3 +1,117 @@
 import type { Translation } from '../translation';
 
-export const subscription: Translation<'subscription'> = {};
+export const subscription: Translation<'subscription'> = {
+  limitReached: 'Su plan no lo permite',
+  ownPlan: 'Su plan',
+  companyPlan: 'Plan de {{company}}',
+  managedByAdmin: 'Solo los administradores de su empresa pueden cambiar el plan.',
+  compare: 'Comparar los planes',
+  current: 'Actual',
+  noLimit: 'Sin límite',
+  inAppOnly: 'En la app',
+  restore: 'Restaurar mi compra',
+  restored: 'Al día: su plan es {{plan}}',
+  plans: {
+    free: 'Gratuito',
+    customer: 'Cliente',
+    pro_solo: 'Pro Solo',
+    pro_team: 'Pro Equipo',
+    enterprise: 'Corporativo',
+  },
+  audiences: {
+    free: 'para un edificio',
+    customer: 'para propietarios',
+    pro_solo: 'para autónomos',
+    pro_team: 'para pymes',
+    enterprise: 'para grandes empresas',
+  },
+  columns: {
+    sites: 'Sitios',
+    users: 'Usuarios',
+    alerts: 'Alertas',
+    proTools: 'Uso pro',
+  },
+  usage: {
+    unlimited: '{{used, number}} (sin límite)',
+    readOnly: '{{excess, number}} de solo lectura',
+  },
+  price: {
+    monthly: '{{price}} al mes',
+    none: 'Sin coste',
+    onRequest: 'Precio a consultar',
+  },
+  notes: {
+    alerts:
+      'Las alertas aparecen en la aplicación con todos los planes. Los de pago también las envían por notificación y por correo.',
+    proTools: 'El uso pro incluye estudios, informes y una ficha en el directorio.',
+    sharing: 'Los mensajes y los sitios que otros comparten con usted son gratuitos.',
+    payment:
+      'No se cobra nada en la aplicación. Al elegir un plan de pago se registra un pedido, que se activa una vez pagado.',
+    professionalAccount:
+      'Puede elegir cualquier plan, pero los estudios y los informes requieren además una cuenta profesional.',
+  },
+  purchase: {
+    choose: 'Elija un plan',
+    switch: 'Cambiar a {{plan}}',
+    title: '¿Cambiar a {{plan}}?',
+    immediate: 'El plan se aplica de inmediato.',
+    afterPayment:
+      'Le contactaremos para el pago y activaremos el plan en cuanto esté pagado. Hasta entonces se aplica su plan actual.',
+    order: 'Hacer el pedido',
+    failed: 'La compra no se ha completado',
+    results: {
+      activated: 'Su plan es ahora {{plan}}',
+      pending: 'Se ha registrado su pedido de {{plan}}',
+      cancelled: 'Compra cancelada. No ha cambiado nada.',
+    },
+  },
+  losses: {
+    sites_one: '{{count, number}} sitio pasa a solo lectura:',
+    sites_many: '{{count, number}} sitios pasan a solo lectura:',
+    sites_other: '{{count, number}} sitios pasan a solo lectura:',
+    users_one: '{{count, number}} miembro pasa a solo lectura:',
+    users_many: '{{count, number}} miembros pasan a solo lectura:',
+    users_other: '{{count, number}} miembros pasan a solo lectura:',
+    featureHeading: 'Renuncia a:',
+    nothingDeleted: 'No se elimina nada y la vigilancia continúa.',
+    features: {
+      alerts: 'las alertas por notificación y por correo',
+      studies: 'nuevos estudios',
+      reports: 'nuevos informes',
+      directoryListing: 'la ficha del directorio',
+    },
+  },
+  order: {
+    pending: 'El pedido {{number}} ({{plan}}) está pendiente de activación',
+    declined: 'El pedido {{number}} ({{plan}}) se ha rechazado',
+    cancel: 'Cancelar el pedido',
+    cancelTitle: '¿Cancelar el pedido {{number}} ({{plan}})?',
+    cancelMessage: 'Conserva su plan actual.',
+    cancelConfirm: 'Cancelarlo',
+    keep: 'Mantenerlo',
+  },
+  orders: {
+    section: 'Suscripciones',
+    title: 'Pedidos',
+    description: 'Activar un plan una vez pagado',
+    state: 'Estado de los pedidos',
+    emptyTitle: 'No hay pedidos aquí',
+    emptyMessage: 'Recibirá un correo por cada pedido nuevo.',
+    number: 'Pedido {{number}}',
+    activate: 'Activar',
+    activateTitle: '¿Activar el pedido {{number}}?',
+    activateMessage:
+      '{{holder}} obtiene de inmediato el plan {{plan}}. Compruebe antes que está pagado.',
+    activated: 'Pedido {{number}} activado',
+    decline: 'Rechazar',
+    declineTitle: 'Rechazar el pedido',
+    reason: 'Motivo',
+    reasonHint: 'El comprador lo lee en la aplicación y por correo.',
+    states: {
+      pending: 'Pendientes',
+      activated: 'Activados',
+      declined: 'Rechazados',
+      cancelled: 'Cancelados',
+    },
+  },
+};

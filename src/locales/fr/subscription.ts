@@ -1,3 +1,117 @@
 import type { Translation } from '../translation';
 
-export const subscription: Translation<'subscription'> = {};
+export const subscription: Translation<'subscription'> = {
+  limitReached: 'Votre offre ne le permet pas',
+  ownPlan: 'Votre offre',
+  companyPlan: 'Offre de {{company}}',
+  managedByAdmin: 'Seuls les administrateurs de votre entreprise peuvent changer d’offre.',
+  compare: 'Comparer les offres',
+  current: 'Actuelle',
+  noLimit: 'Illimités',
+  inAppOnly: 'Dans l’app',
+  restore: 'Restaurer mon achat',
+  restored: 'À jour : votre offre est {{plan}}',
+  plans: {
+    free: 'Gratuite',
+    customer: 'Client',
+    pro_solo: 'Pro Solo',
+    pro_team: 'Pro Équipe',
+    enterprise: 'Grand compte',
+  },
+  audiences: {
+    free: 'pour un bâtiment',
+    customer: 'propriétaires',
+    pro_solo: 'indépendants',
+    pro_team: 'PME',
+    enterprise: 'grands parcs',
+  },
+  columns: {
+    sites: 'Sites',
+    users: 'Utilisateurs',
+    alerts: 'Alertes',
+    proTools: 'Outils pro',
+  },
+  usage: {
+    unlimited: '{{used, number}} (sans limite)',
+    readOnly: '{{excess, number}} en lecture seule',
+  },
+  price: {
+    monthly: '{{price}} par mois',
+    none: 'Sans frais',
+    onRequest: 'Prix sur demande',
+  },
+  notes: {
+    alerts:
+      'Les alertes s’affichent dans l’application avec toutes les offres. Les offres payantes les envoient aussi par notification et par e-mail.',
+    proTools: 'Les outils pro sont les études, les rapports et une fiche dans l’annuaire.',
+    sharing: 'Les messages et les sites que d’autres partagent avec vous sont gratuits.',
+    payment:
+      'Aucun paiement n’a lieu dans l’application. Choisir une offre payante enregistre une commande, activée dès son règlement.',
+    professionalAccount:
+      'Vous pouvez choisir toute offre, mais les études et les rapports nécessitent aussi un compte professionnel.',
+  },
+  purchase: {
+    choose: 'Choisissez une offre',
+    switch: 'Passer à l’offre {{plan}}',
+    title: 'Passer à l’offre {{plan}} ?',
+    immediate: 'L’offre s’applique immédiatement.',
+    afterPayment:
+      'Nous vous contactons pour le règlement et activons l’offre dès sa réception. D’ici là, votre offre actuelle s’applique.',
+    order: 'Commander',
+    failed: 'L’achat n’a pas abouti',
+    results: {
+      activated: 'Votre offre est désormais {{plan}}',
+      pending: 'Votre commande de l’offre {{plan}} est enregistrée',
+      cancelled: 'Achat annulé. Rien n’a changé.',
+    },
+  },
+  losses: {
+    sites_one: '{{count, number}} site passe en lecture seule :',
+    sites_many: '{{count, number}} sites passent en lecture seule :',
+    sites_other: '{{count, number}} sites passent en lecture seule :',
+    users_one: '{{count, number}} membre passe en lecture seule :',
+    users_many: '{{count, number}} membres passent en lecture seule :',
+    users_other: '{{count, number}} membres passent en lecture seule :',
+    featureHeading: 'Vous renoncez :',
+    nothingDeleted: 'Rien n’est supprimé et la surveillance continue.',
+    features: {
+      alerts: 'aux alertes par notification et par e-mail',
+      studies: 'aux nouvelles études',
+      reports: 'aux nouveaux rapports',
+      directoryListing: 'à la fiche dans l’annuaire',
+    },
+  },
+  order: {
+    pending: 'La commande {{number}} ({{plan}}) attend son activation',
+    declined: 'La commande {{number}} ({{plan}}) a été refusée',
+    cancel: 'Annuler la commande',
+    cancelTitle: 'Annuler la commande {{number}} ({{plan}}) ?',
+    cancelMessage: 'Vous gardez votre offre actuelle.',
+    cancelConfirm: 'L’annuler',
+    keep: 'La garder',
+  },
+  orders: {
+    section: 'Abonnements',
+    title: 'Commandes',
+    description: 'Activer une offre une fois réglée',
+    state: 'État des commandes',
+    emptyTitle: 'Aucune commande ici',
+    emptyMessage: 'Vous recevez un e-mail à chaque nouvelle commande.',
+    number: 'Commande {{number}}',
+    activate: 'Activer',
+    activateTitle: 'Activer la commande {{number}} ?',
+    activateMessage:
+      '{{holder}} obtient aussitôt l’offre {{plan}}. Vérifiez d’abord qu’elle est réglée.',
+    activated: 'Commande {{number}} activée',
+    decline: 'Refuser',
+    declineTitle: 'Refuser la commande',
+    reason: 'Motif',
+    reasonHint: 'L’acheteur le lit dans l’application et par e-mail.',
+    states: {
+      pending: 'En attente',
+      activated: 'Activées',
+      declined: 'Refusées',
+      cancelled: 'Annulées',
+    },
+  },
+};

@@ -1,3 +1,117 @@
 import type { Translation } from '../translation';
 
-export const subscription: Translation<'subscription'> = {};
+export const subscription: Translation<'subscription'> = {
+  limitReached: 'O seu plano não o permite',
+  ownPlan: 'O seu plano',
+  companyPlan: 'Plano de {{company}}',
+  managedByAdmin: 'Só os administradores da sua empresa podem mudar de plano.',
+  compare: 'Comparar os planos',
+  current: 'Atual',
+  noLimit: 'Sem limite',
+  inAppOnly: 'Na app',
+  restore: 'Restaurar a minha compra',
+  restored: 'Atualizado: o seu plano é {{plan}}',
+  plans: {
+    free: 'Gratuito',
+    customer: 'Cliente',
+    pro_solo: 'Pro Solo',
+    pro_team: 'Pro Equipa',
+    enterprise: 'Empresarial',
+  },
+  audiences: {
+    free: 'para um edifício',
+    customer: 'para proprietários',
+    pro_solo: 'para independentes',
+    pro_team: 'para PME',
+    enterprise: 'para grandes empresas',
+  },
+  columns: {
+    sites: 'Locais',
+    users: 'Utilizadores',
+    alerts: 'Alertas',
+    proTools: 'Uso pro',
+  },
+  usage: {
+    unlimited: '{{used, number}} (sem limite)',
+    readOnly: '{{excess, number}} só de leitura',
+  },
+  price: {
+    monthly: '{{price}} por mês',
+    none: 'Sem custos',
+    onRequest: 'Preço sob consulta',
+  },
+  notes: {
+    alerts:
+      'Os alertas aparecem na aplicação em todos os planos. Os planos pagos também os enviam por notificação e por e-mail.',
+    proTools: 'O uso pro inclui estudos, relatórios e uma ficha no diretório.',
+    sharing: 'As mensagens e os locais que outros partilham consigo são gratuitos.',
+    payment:
+      'Nada é cobrado na aplicação. Escolher um plano pago regista uma encomenda, que é ativada depois de paga.',
+    professionalAccount:
+      'Pode escolher qualquer plano, mas os estudos e os relatórios exigem também uma conta profissional.',
+  },
+  purchase: {
+    choose: 'Escolha um plano',
+    switch: 'Mudar para {{plan}}',
+    title: 'Mudar para {{plan}}?',
+    immediate: 'O plano aplica-se de imediato.',
+    afterPayment:
+      'Entraremos em contacto para o pagamento e ativaremos o plano assim que estiver pago. Até lá, aplica-se o seu plano atual.',
+    order: 'Encomendar',
+    failed: 'A compra não foi concluída',
+    results: {
+      activated: 'O seu plano é agora {{plan}}',
+      pending: 'A sua encomenda de {{plan}} foi registada',
+      cancelled: 'Compra cancelada. Nada mudou.',
+    },
+  },
+  losses: {
+    sites_one: '{{count, number}} local fica só de leitura:',
+    sites_many: '{{count, number}} locais ficam só de leitura:',
+    sites_other: '{{count, number}} locais ficam só de leitura:',
+    users_one: '{{count, number}} membro fica só com leitura:',
+    users_many: '{{count, number}} membros ficam só com leitura:',
+    users_other: '{{count, number}} membros ficam só com leitura:',
+    featureHeading: 'Deixa de ter:',
+    nothingDeleted: 'Nada é eliminado e a monitorização continua.',
+    features: {
+      alerts: 'alertas por notificação e por e-mail',
+      studies: 'novos estudos',
+      reports: 'novos relatórios',
+      directoryListing: 'a ficha no diretório',
+    },
+  },
+  order: {
+    pending: 'A encomenda {{number}} ({{plan}}) aguarda ativação',
+    declined: 'A encomenda {{number}} ({{plan}}) foi recusada',
+    cancel: 'Cancelar a encomenda',
+    cancelTitle: 'Cancelar a encomenda {{number}} ({{plan}})?',
+    cancelMessage: 'Mantém o seu plano atual.',
+    cancelConfirm: 'Cancelá-la',
+    keep: 'Mantê-la',
+  },
+  orders: {
+    section: 'Subscrições',
+    title: 'Encomendas',
+    description: 'Ativar um plano depois de pago',
+    state: 'Estado das encomendas',
+    emptyTitle: 'Não há encomendas aqui',
+    emptyMessage: 'Recebe um e-mail por cada nova encomenda.',
+    number: 'Encomenda {{number}}',
+    activate: 'Ativar',
+    activateTitle: 'Ativar a encomenda {{number}}?',
+    activateMessage:
+      '{{holder}} obtém de imediato o plano {{plan}}. Confirme primeiro que está pago.',
+    activated: 'Encomenda {{number}} ativada',
+    decline: 'Recusar',
+    declineTitle: 'Recusar a encomenda',
+    reason: 'Motivo',
+    reasonHint: 'O comprador lê-o na aplicação e por e-mail.',
+    states: {
+      pending: 'Pendentes',
+      activated: 'Ativadas',
+      declined: 'Recusadas',
+      cancelled: 'Canceladas',
+    },
+  },
+};

@@ -1,0 +1,110 @@
+import { VIEWER_EMAIL } from '../../demo/accounts';
+import { demoEmails } from '../../demo/logins';
+import type { Scene, SceneContext } from '../scene';
+
+type ListControls = (context: SceneContext) => string[];
+
+/** A scene that is reached by pressing controls one after the other. */
+function createScene(name: string, account: string | undefined, listControls: ListControls): Scene {
+  return { name, account, prepare: (context) => pressControls(context, listControls(context)) };
+}
+
+function createMenuScene(name: string, account: string, listControls: ListControls): Scene {
+  return createScene(name, account, (context) => [
+    context.t('navigation.tabs.More'),
+    ...listControls(context),
+  ]);
+}
+
+async function pressControls({ pressControl }: SceneContext, names: string[]): Promise<void> {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
+const { admin, customer, newCustomer, platformAdmin, technician } = demoEmails;
+
+export const scenes: Scene[] = [
+  createMenuScene('company', admin, ({ t }) => [t('navigation.menu.Company')]),
+  createMenuScene('editor', admin, ({ t }) => [
+    t('navigation.menu.Company'),
+    t('accounts.company.edit'),
+  ]),
+  createMenuScene('member', admin, ({ t }) => [t('navigation.menu.Company'), 'Karim']),
+  createMenuScene('assignments', admin, ({ t }) => [
+    t('navigation.menu.Company'),
+    'Karim',
+    t('accounts.assignments.title'),
+  ]),
+  createMenuScene('removal', admin, ({ t }) => [
+    t('navigation.menu.Company'),
+    'Karim',
+    t('accounts.removal.action'),
+  ]),
+  createScene('team', admin, ({ t, demo }) => [
+    demo.sites.warehouse.name,
+    t('sites.detail.tabs.team'),
+  ]),
+  createScene('viewer', VIEWER_EMAIL, ({ t, demo }) => [
+    demo.sites.warehouse.name,
+    t('sites.detail.tabs.team'),
+  ]),
+  createScene('appoint', customer, ({ t, demo }) => [
+    demo.sites.farm.name,
+    t('sites.detail.tabs.team'),
+  ]),
+  createScene('technicians', admin, ({ t, demo }) => [
+    demo.sites.warehouse.name,
+    t('sites.detail.tabs.team'),
+    t('accounts.assignments.assignTechnicians'),
+  ]),
+  createScene('share', admin, ({ t, demo }) => [
+    demo.sites.waterTower.name,
+    t('sites.detail.share'),
+  ]),
+  createMenuScene('subscription', admin, ({ t }) => [t('navigation.menu.Subscription')]),
+  createMenuScene('free', newCustomer, ({ t }) => [
+    t('navigation.menu.Subscription'),
+    t('subscription.plans.customer'),
+  ]),
+  createMenuScene('downgrade', admin, ({ t }) => [
+    t('navigation.menu.Subscription'),
+    t('subscription.plans.free'),
+    t('subscription.purchase.switch', { plan: t('subscription.plans.free') }),
+  ]),
+  createMenuScene('settings', customer, ({ t }) => [t('navigation.menu.Settings')]),
+  createMenuScene('profile', admin, ({ t, demo }) => [
+    t('navigation.menu.Settings'),
+    demo.admin.user.displayName,
+  ]),
+  createMenuScene('password', customer, ({ t }) => [
+    t('navigation.menu.Settings'),
+    t('settings.password.title'),
+  ]),
+  createMenuScene('about', customer, ({ t }) => [
+    t('navigation.menu.Settings'),
+    t('settings.about.title'),
+  ]),
+  createMenuScene('deletion', technician, ({ t }) => [
+    t('navigation.menu.Settings'),
+    t('settings.deletion.title'),
+  ]),
+  createMenuScene('dissolution', admin, ({ t }) => [
+    t('navigation.menu.Company'),
+    t('accounts.company.delete'),
+  ]),
+  createMenuScene('back-office', platformAdmin, ({ t }) => [t('navigation.menu.BackOffice')]),
+  createMenuScene('orders', platformAdmin, ({ t }) => [
+    t('navigation.menu.BackOffice'),
+    t('subscription.orders.title'),
+    t('subscription.orders.states.activated'),
+  ]),
+  {
+    name: 'reset',
+    async prepare({ t, pressControl, fillField }) {
+      await pressControl(t('auth.signIn.forgotPassword'));
+      await fillField(t('auth.email'), newCustomer);
+      await pressControl(t('settings.recovery.hasCode'));
+    },
+  },
+];

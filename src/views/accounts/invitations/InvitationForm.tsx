@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { RadioField, SelectField, TextField, useOverlays, useZodForm } from '../../../components';
+import { useInvitationActions } from '../../../hooks/accounts/useInvitations';
+import { useAction } from '../../../hooks/useAction';
+import { useUser } from '../../../hooks/useSession';
+import { invitationSchema } from '../../../utils/accounts/schemas';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../utils/language';
+import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
+import { FormScreen } from '../FormScreen';
+
+type InvitationKind = Schemas['InvitationKind'];
+
+interface InvitationFormProps {
+  /** Absent for an invitation to the user's company. */
+  siteId?: string;
+  kinds: InvitationKind[];
+  initialKind?: InvitationKind;
+  initialEmail?: string;
+}
+
+export function InvitationForm({
+  siteId,
+  kinds,
+  initialKind,
+  initialEmail = '',
+}: InvitationFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useOverlays();
+  const { language } = useUser();
+  const { sendInvitation } = useInvitationActions();
+  const form = useZodForm(invitationSchema, { kind: initialKind, email: initialEmail, language });
+  const allowLeave = useUnsavedChangesGuard(Boolean(form.formState.dirtyFields.email));
+  const submission = useAction(
+    async (input: Schemas['InvitationInput']) => {
+      await sendInvitation({ ...input, siteId });
+      showToast(t('accounts.invitations.sent', { email: input.email }));
+      allowLeave();
+      navigation.goBack();
+    },
+    { form },
+  );
+
+  return (
+    <FormScreen
+      submission={submission}
+      submitLabel={t('accounts.invitations.send')}
+      onSubmit={form.handleSubmit(submission.run)}
+    >
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        label={t('auth.email')}
+        hint={t('accounts.invitations.emailHint')}
+      />
+      <RadioField
+        form={form}
+        name="kind"
+        label={t('accounts.invitations.role')}
+        options={kinds.map((value) => ({
+          value,
+          label: t(`accounts.invitations.kinds.${value}`),
+          description: t(`accounts.invitations.rights.${value}`),
+        }))}
+      />
+      <SelectField
+        form={form}
+        name="language"
+        label={t('accounts.invitations.language')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+      />
+    </FormScreen>
+  );
+}

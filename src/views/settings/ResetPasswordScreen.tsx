@@ -1,0 +1,57 @@
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, PasswordField, TextField, useZodForm } from '../../components';
+import { usePasswordRecovery } from '../../hooks/settings/usePasswordRecovery';
+import { useAction } from '../../hooks/useAction';
+import { FormScreen } from '../accounts/FormScreen';
+import { useCommand } from '../accounts/useCommand';
+import { MIN_PASSWORD_LENGTH } from '../auth/schemas';
+import type { ScreenProps } from '../navigation/types';
+import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { passwordResetSchema } from './passwordSchemas';
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
+  const { email } = route.params;
+  const { t } = useTranslation();
+  const runCommand = useCommand();
+  const { requestCode, resetPassword } = usePasswordRecovery();
+  const form = useZodForm(passwordResetSchema, { code: '', newPassword: '' });
+  const submission = useAction(resetPassword, { form });
+  useUnsavedChangesGuard(form.formState.isDirty);
+
+  return (
+    <FormScreen
+      submission={submission}
+      submitLabel={t('settings.recovery.submit')}
+      onSubmit={form.handleSubmit((input) => submission.run({ ...input, email }))}
+    >
+      <Notice icon={Mail} message={t('settings.recovery.codeSent', { email })} />
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label={t('settings.recovery.code')}
+        hint={t('accounts.codeHint')}
+        nextName="newPassword"
+      />
+      <PasswordField
+        isNew
+        form={form}
+        name="newPassword"
+        label={t('settings.password.new')}
+        hint={t('auth.signUp.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
+      />
+      <Button
+        variant="text"
+        label={t('settings.recovery.resend')}
+        onPress={() =>
+          runCommand({
+            execute: () => requestCode(email),
+            successMessage: t('settings.recovery.resent'),
+          })
+        }
+      />
+    </FormScreen>
+  );
+}
