@@ -17,6 +17,7 @@ func readEnvironment() map[string]string {
 		"JWT_SECRET":         "development-only-secret-0123456789",
 		"INGEST_API_KEY":     "dev-ingest-key",
 		"BCRYPT_COST":        "8",
+		"PLAN_PRICES":        "customer:9,pro_solo:39,pro_team:129",
 		"DEV_DATA_DIRECTORY": ".data",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
