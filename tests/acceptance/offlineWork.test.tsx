@@ -136,17 +136,27 @@ it('saves answers as a new inspection when their draft was finished elsewhere', 
   ]);
 });
 
-it('keeps the inspection of a deleted installation until the user discards it', async () => {
-  await launchApp();
-  await pressButton('Start inspection');
-  await chooseFirstVerdict('OK');
-  await api.delete('/installations/{id}', buildPath(installation));
-  app.setAirplaneMode(false);
+describe('an inspection of an installation that was deleted meanwhile', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pressButton('Start inspection');
+    await chooseFirstVerdict('Warning');
+    await fillField('Note', 'Loose clamp');
+    await api.delete('/installations/{id}', buildPath(installation));
+    app.setAirplaneMode(false);
+    await pressButton('1 item could not be synced');
+  });
 
-  await pressButton('1 item could not be synced');
-  expect(await screen.findByText('Refused')).toBeVisible();
-  await pressButton('Discard');
-  await pressButton('Discard for good');
+  it('can still be read', async () => {
+    await pressButton('View the answers');
 
-  expect(await screen.findByText('Everything is synced')).toBeVisible();
+    expect(await screen.findByText('Loose clamp')).toBeVisible();
+  });
+
+  it('can be discarded', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard for good');
+
+    expect(await screen.findByText('Everything is synced')).toBeVisible();
+  });
 });

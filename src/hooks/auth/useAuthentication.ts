@@ -11,14 +11,20 @@ interface Authentication {
 
 export function useAuthentication(): Authentication {
   const { publicApi, session, services } = useStores();
+
+  async function startSession(newSession: Schemas['Session']): Promise<void> {
+    await session.start(newSession);
+    // Also after a sign-in, for a new phone. The system shows no prompt once the user has decided.
+    await services.push.requestPermission();
+  }
+
   return {
     expiredEmail: useStore(session.store, (state) => state.expiredEmail),
     async signIn(body) {
-      await session.start(await publicApi.post('/auth/login', { body }));
+      await startSession(await publicApi.post('/auth/login', { body }));
     },
     async signUp(body) {
-      await session.start(await publicApi.post('/auth/signup', { body }));
-      await services.push.requestPermission();
+      await startSession(await publicApi.post('/auth/signup', { body }));
     },
   };
 }

@@ -44,6 +44,7 @@ export const sync = {
   photoCount_other: '{{count, number}} photos',
   blockedNotice: 'This will be sent once its site or installation has been accepted.',
   seePlans: 'See plans',
+  viewAnswers: 'View the answers',
   saveAsNew: 'Save as a new inspection',
   discard: {
     action: 'Discard',

@@ -53,6 +53,7 @@ export const sync: Translation<'sync'> = {
   photoCount_other: '{{count, number}} fotos',
   blockedNotice: 'Se enviará cuando se acepte su sitio o su instalación.',
   seePlans: 'Ver planes',
+  viewAnswers: 'Ver las respuestas',
   saveAsNew: 'Guardar como nueva inspección',
   discard: {
     action: 'Descartar',

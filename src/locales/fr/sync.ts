@@ -53,6 +53,7 @@ export const sync: Translation<'sync'> = {
   photoCount_other: '{{count, number}} photos',
   blockedNotice: 'L’envoi se fera une fois son site ou son installation acceptés.',
   seePlans: 'Voir les offres',
+  viewAnswers: 'Voir les réponses',
   saveAsNew: 'Enregistrer comme nouvelle vérification',
   discard: {
     action: 'Abandonner',

@@ -51,6 +51,7 @@ export const sync: Translation<'sync'> = {
   photoCount_other: '{{count, number}} fotografias',
   blockedNotice: 'Será enviado quando o seu local ou a sua instalação forem aceites.',
   seePlans: 'Ver planos',
+  viewAnswers: 'Ver as respostas',
   saveAsNew: 'Guardar como nova inspeção',
   discard: {
     action: 'Descartar',

@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../api/client';
 import { ApiError, hasStatus, NetworkError } from '../../api/errors';
 import type { TransferClient } from '../../api/transfers';
+import type { FileService } from '../../services/files';
 import { recordDefinitions, type RecordKind } from '../records/kinds';
 import type { RecordStores } from '../records/recordStores';
 import {
@@ -20,7 +21,7 @@ export const MISSING_FILE_CODE = 'missing_local_file';
 interface OperationSenderOptions {
   api: ApiClient;
   transfers: TransferClient;
-  hasFile(file: UploadOperation['file']): Promise<boolean>;
+  files: FileService;
   queue: QueueStore;
   records: RecordStores;
   onAcknowledged(operation: Operation): void;
@@ -30,7 +31,7 @@ interface OperationSenderOptions {
 export function createOperationSender({
   api,
   transfers,
-  hasFile,
+  files,
   queue,
   records,
   onAcknowledged,
@@ -64,7 +65,7 @@ export function createOperationSender({
 
   async function sendUpload(operation: UploadOperation): Promise<() => void> {
     const { recordId: photoId, siteId, file } = operation;
-    if (!(await hasFile(file))) {
+    if (!(await files.hasFile(file))) {
       throw new ApiError({ code: MISSING_FILE_CODE, message: `file ${file.path} does not exist` });
     }
     const onProgress = (progress: number): void =>

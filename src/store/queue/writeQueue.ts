@@ -5,9 +5,8 @@ import type { TransferClient } from '../../api/transfers';
 import type { FileService, LocalFile } from '../../services/files';
 import { createEmitter } from '../../utils/emitter';
 import { createThrottle, waitAtMost } from '../../utils/timing';
-import { NEW_RECORD_VERSION } from '../records/definition';
-import { getSiteId, type InputOf, type RecordKind, type RecordOf } from '../records/kinds';
-import { findAncestorIds, type RecordStores } from '../records/recordStores';
+import { getSiteId, type RecordKind, type RecordOf } from '../records/kinds';
+import type { RecordStores } from '../records/recordStores';
 import {
   getOwnerId,
   isConflict,
@@ -20,19 +19,12 @@ import {
 import { createOperationSender } from './operationSender';
 import type { QueueStore } from './queueStore';
 import { createQueueWorker } from './queueWorker';
+import { createOperationIdentity, createSaveBuilder, type RecordEdit } from './saveBuilder';
 import { enqueueOperation, replaceWithCreate } from './transitions';
 
 /** How long a form waits for the first attempt before it closes with the write pending. */
 export const FIRST_ATTEMPT_TIMEOUT_MS = 8_000;
 export const AUTOSAVE_SEND_DELAY_MS = 3_000;
-
-export interface RecordEdit<Kind extends RecordKind> {
-  kind: Kind;
-  recordId: string;
-  input: InputOf<Kind>;
-  /** The record as it was when the user began editing; absent for a new one. */
-  baseRecord?: RecordOf<Kind>;
-}
 
 export interface PhotoUpload {
   id: string;
@@ -77,71 +69,25 @@ interface WriteQueueOptions {
   onSiteChanged(siteId: string): void;
 }
 
-function createOperationIdentity(): Pick<Operation, 'id' | 'queuedAt'> {
-  return { id: createUuid(), queuedAt: new Date().toISOString() };
-}
-
-export function createWriteQueue({
-  files,
-  onSiteChanged,
-  ...options
-}: WriteQueueOptions): WriteQueue {
+export function createWriteQueue({ onSiteChanged, ...options }: WriteQueueOptions): WriteQueue {
   const { queue, records } = options;
   const resets = createEmitter<string>();
-  // Holds `recordId@version` for each version that this phone replaced. A form that stays open
-  // across its own acknowledged saves must not conflict with them.
-  const replacedVersions = new Set<string>();
+  const { buildSave, recordAcknowledgement } = createSaveBuilder(queue, records);
 
   function onAcknowledged(operation: Operation): void {
     if (operation.type === 'save') {
-      replacedVersions.add(`${operation.recordId}@${operation.baseVersion}`);
+      recordAcknowledgement(operation);
     }
     if (operation.type !== 'save' || !operation.isAutosave) {
       onSiteChanged(operation.siteId);
     }
   }
 
-  const hasFile = (file: LocalFile): Promise<boolean> => files.hasFile(file);
-  const worker = createQueueWorker(
-    queue,
-    createOperationSender({ ...options, hasFile, onAcknowledged }),
-  );
+  const worker = createQueueWorker(queue, createOperationSender({ ...options, onAcknowledged }));
   const autosaveThrottle = createThrottle(worker.drain, AUTOSAVE_SEND_DELAY_MS);
 
   function listOperations(recordId: string): Operation[] {
     return queue.getOperations().filter((operation) => operation.recordId === recordId);
-  }
-
-  function buildSave<Kind extends RecordKind>(edit: RecordEdit<Kind>): SaveOperation<Kind> {
-    let baseVersion = edit.baseRecord?.version ?? NEW_RECORD_VERSION;
-    while (replacedVersions.has(`${edit.recordId}@${baseVersion}`)) {
-      baseVersion++;
-    }
-    return {
-      ...createOperationIdentity(),
-      ...findAncestorIds(records, edit),
-      type: 'save',
-      kind: edit.kind,
-      recordId: edit.recordId,
-      // The copy equals what a restart would load, and the form cannot mutate it.
-      input: JSON.parse(JSON.stringify(edit.input)),
-      baseVersion,
-      baseRecord:
-        baseVersion === NEW_RECORD_VERSION ? undefined : findBaseRecord(edit, baseVersion),
-    };
-  }
-
-  /** The form's copy comes last: it can include pending values, or predate acknowledged saves. */
-  function findBaseRecord<Kind extends RecordKind>(
-    { kind, recordId, baseRecord }: RecordEdit<Kind>,
-    baseVersion: number,
-  ): RecordOf<Kind> | undefined {
-    const confirmed = records[kind].confirmed.store.getState().records.get(recordId);
-    const queuedSave = listOperations(recordId).find(
-      (operation): operation is SaveOperation<Kind> =>
-        operation.type === 'save' && operation.baseVersion === baseVersion,
-    );
-    return confirmed?.version === baseVersion ? confirmed : (queuedSave?.baseRecord ?? baseRecord);
   }
 
   async function submitOperation(operation: RecordOperation): Promise<WriteOutcome> {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Action, Button, Row, Stack, useOverlays } from '../../components';
+import type { SyncItemDetails } from '../../hooks/sync/useSyncItems';
 import { useWriteQueue } from '../../hooks/sync/useWriteQueue';
 import type { SaveOperation } from '../../store/queue/operations';
 import type { SyncItem } from '../../store/queue/syncItems';
@@ -10,11 +11,14 @@ interface RejectionActionsProps {
   item: SyncItem;
   /** Names the item in the confirmation. */
   name: string;
-  dependentCount: number;
+  details: SyncItemDetails;
 }
 
 /** Returns the step most likely to get a rejected save accepted. */
-function useRemedy({ write, state }: SyncItem): Action | undefined {
+function useRemedy(
+  { write, state }: SyncItem,
+  { installation }: SyncItemDetails,
+): Action | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { saveAsNew, resetRecord } = useWriteQueue();
@@ -48,6 +52,12 @@ function useRemedy({ write, state }: SyncItem): Action | undefined {
       onPress: () => navigation.navigate('Subscription', { reason: rejection.message }),
     };
   }
+  if (kind === 'inspection' && !installation) {
+    return {
+      label: t('sync.viewAnswers'),
+      onPress: () => navigation.navigate('InspectionDetail', { inspectionId: recordId }),
+    };
+  }
   const isDraftGone =
     rejection.code === 'inspection_final' || (rejection.status === 404 && write.baseVersion > 0);
   if (kind === 'inspection' && isDraftGone) {
@@ -56,15 +66,12 @@ function useRemedy({ write, state }: SyncItem): Action | undefined {
   return { label: t('common.actions.edit'), onPress: () => openEditor(write) };
 }
 
-export function RejectionActions({
-  item,
-  name,
-  dependentCount,
-}: RejectionActionsProps): ReactElement {
+export function RejectionActions({ item, name, details }: RejectionActionsProps): ReactElement {
   const { t } = useTranslation();
   const { askConfirmation } = useOverlays();
   const { retry, discard } = useWriteQueue();
-  const remedy = useRemedy(item);
+  const remedy = useRemedy(item, details);
+  const { dependentCount } = details;
   const isWriteRejected = item.write?.rejection !== undefined;
   const rejectedPhotos = item.photos.filter((photo) => photo.rejection);
 
@@ -94,11 +101,13 @@ export function RejectionActions({
     <Stack gap="xs">
       {remedy && <Button variant="secondary" {...remedy} />}
       <Row gap="xl" isWrapping>
-        <Button
-          variant="text"
-          label={t('common.actions.retry')}
-          onPress={() => retry(item.recordId)}
-        />
+        {item.state !== 'conflict' && (
+          <Button
+            variant="text"
+            label={t('common.actions.retry')}
+            onPress={() => retry(item.recordId)}
+          />
+        )}
         <Button
           variant="text"
           label={t('sync.discard.action')}

@@ -16,7 +16,7 @@ import { type ResolvableConflict, useConflict } from '../../hooks/sync/useConfli
 import { useAction } from '../../hooks/useAction';
 import type { ConflictSide, FieldDifference } from '../../store/queue/conflicts';
 import type { ScreenProps } from '../navigation/types';
-import { describeField } from './describeField';
+import { describeField } from './conflict/describeField';
 
 const SIDES: ConflictSide[] = ['local', 'server'];
 

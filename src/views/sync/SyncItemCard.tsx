@@ -87,11 +87,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
       {item.state === 'conflict' && <Notice tone="due" message={t('sync.conflict.summary')} />}
       {item.state === 'rejected' && <Notice tone="alert" message={reason} />}
       {item.rejection && (
-        <RejectionActions
-          item={item}
-          name={joinDetails([title, subject])}
-          dependentCount={details.dependentCount}
-        />
+        <RejectionActions item={item} name={joinDetails([title, subject])} details={details} />
       )}
     </Card>
   );

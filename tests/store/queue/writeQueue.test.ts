@@ -129,6 +129,19 @@ describe('autosaves', () => {
     expect(getVisible(inspection)).toMatchObject({ ...inspection.input, note: 'Loose' });
   });
 
+  it.each([
+    { status: 409, expectedState: 'rejected' },
+    { status: 422, expectedState: 'pending' },
+  ])('leave a draft $expectedState after a $status', async ({ status, expectedState }) => {
+    server.setRoutes({ 'POST /inspections': buildErrorResponse(status, 'refused') });
+    queue.autosave(inspection);
+    await queue.drain();
+
+    queue.autosave(buildUpdate(inspection, { note: 'Loose' }));
+
+    expect(listStates()).toEqual([expectedState]);
+  });
+
   it('write no cache key', () => {
     const setItem = jest.spyOn(phone.services.storage, 'setItem');
 

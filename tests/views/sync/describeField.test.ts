@@ -2,7 +2,7 @@ import { createI18n } from '../../../src/locales/createI18n';
 import { listDifferences } from '../../../src/store/queue/conflicts';
 import { recordDefinitions } from '../../../src/store/records/kinds';
 import { getFormatter } from '../../../src/utils/formatter';
-import { describeField } from '../../../src/views/sync/describeField';
+import { describeField } from '../../../src/views/sync/conflict/describeField';
 import { buildUser } from '../../support/builders';
 import { buildVisitEdits } from '../../support/sync/inputs';
 
