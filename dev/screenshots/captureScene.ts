@@ -8,6 +8,7 @@ import type { Scene, SceneContext } from './scene';
 import { createSceneContext } from './sceneContext';
 
 const STEP_TIMEOUT_MS = 15_000;
+const EXPECTED_ERROR_PATTERN = /^Failed to load resource|ERR_INTERNET_DISCONNECTED/;
 const LOAD_TIMEOUT_MS = 60_000;
 
 export interface Variant {
@@ -73,7 +74,7 @@ function collectErrors(page: Page): Set<string> {
   page.on('pageerror', (error) => errors.add(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium also logs the 4xx responses and offline requests that a scene causes on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+    if (message.type() === 'error' && !EXPECTED_ERROR_PATTERN.test(message.text())) {
       errors.add(message.text());
     }
   });

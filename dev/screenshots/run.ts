@@ -12,7 +12,7 @@ import { combineImages } from './combineImages';
 import { loadScenes } from './loadScenes';
 import { buildPreviewBundle, startPreviewServer } from './previewServer';
 import type { Scene } from './scene';
-import { startTemporaryServer } from './temporaryServer';
+import { startTemporaryServer } from '../temporaryServer';
 
 const outputDirectory = join(__dirname, 'output');
 

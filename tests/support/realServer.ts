@@ -1,13 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, openSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
 import { createDemoClient } from '../../dev/demo/users';
-import { databaseUrl, ingestKey, projectDirectory } from '../../dev/environment';
-import { probePort } from '../../dev/ports';
-import { type DevelopmentServer, startServer } from '../../dev/server';
+import { ingestKey, projectDirectory } from '../../dev/environment';
+import { startTemporaryServer, type TemporaryServer } from '../../dev/temporaryServer';
 import type { ApiClient } from '../../src/api/client';
 import type { Transport } from '../../src/api/transport';
 import type { Schemas } from '../../src/api/types';
@@ -22,13 +18,9 @@ export interface TestAccount extends Readonly<Schemas['Session']> {
 
 type AccountOptions = Partial<Schemas['SignUpInput']> & { planId?: Schemas['PlanId'] };
 
-const cacheDirectory = join(projectDirectory, '.cache');
-
 /** The development server with an empty database. Its log is `.cache/<test file>.log`. */
 class RealServer {
-  private process!: DevelopmentServer;
-  private workingDirectory!: string;
-  private readonly databaseUrl = new URL(databaseUrl);
+  private process!: TemporaryServer;
 
   get url() {
     return this.process.url;
@@ -38,28 +30,18 @@ class RealServer {
     return createDemoClient(this.url, ingestKey);
   }
 
-  /** Holds one file for each e-mail sent. */
   get mailDirectory() {
-    return join(this.workingDirectory, '.data', 'mail');
+    return this.process.mailDirectory;
   }
 
   async start() {
-    this.databaseUrl.pathname = `fulmara_acceptance_${randomUUID().slice(0, 8)}`;
-    this.workingDirectory = mkdtempSync(join(tmpdir(), 'fulmara-acceptance-'));
-    this.process = await startServer({
-      port: await probePort(0),
-      databaseUrl: this.databaseUrl.href,
-      workingDirectory: this.workingDirectory,
-      output: openSync(join(cacheDirectory, `${basename(expect.getState().testPath!)}.log`), 'w'),
-    });
+    const logName = `${basename(expect.getState().testPath!)}.log`;
+    this.process = await startTemporaryServer(join(projectDirectory, '.cache', logName));
   }
 
   async stop() {
-    await this.process?.stop();
-    execFileSync(join(cacheDirectory, 'dev-server'), ['drop-database'], {
-      env: { ...process.env, DATABASE_URL: this.databaseUrl.href },
-    });
-    rmSync(this.workingDirectory, { recursive: true });
+    await this.process.stop();
+    this.process.deleteData();
   }
 
   /** Signs up a customer on the `free` plan, unless the options say otherwise. */

@@ -8,7 +8,11 @@ const seeds = Array.from({ length: sequenceCount }, (_, index) => index);
 
 // No timer fires, so the seed alone decides the order of events.
 beforeAll(installFakeClock);
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  // The AppState mock's recorded calls would keep every sequence's stores in memory.
+  jest.clearAllMocks();
+});
 
 it.each(seeds)('stores each record exactly once with seed %i', async (seed) => {
   const { fetch, user } = new FakeServer({ routes: createModelRoutes() });

@@ -95,8 +95,12 @@ class FaultSequence {
 
   private saveRecord(record, changes) {
     const { kind, recordId } = record;
+    const visibleRecord = this.stores.records[kind].visible.getState().get(recordId);
+    if (record.saveCount > 0) {
+      expect(visibleRecord).toMatchObject(record.input);
+    }
     if (!this.openForms.has(recordId) || this.drawIndex(3) === 0) {
-      this.openForms.set(recordId, this.stores.records[kind].visible.getState().get(recordId));
+      this.openForms.set(recordId, visibleRecord);
     }
     record.input = { ...record.input, ...changes };
     record.saveCount++;
@@ -180,6 +184,8 @@ class FaultSequence {
     if (!this.stores) {
       this.openForms.clear();
       await this.session.start(this.backend.session);
+      // Sign-out erased the cache, and a user can only edit a record that has been loaded.
+      await this.stores.siteRefresher.refreshAll();
     }
   }
 
@@ -205,12 +211,10 @@ class FaultSequence {
     const [defects, ...lists] = await Promise.all(
       ['/defects', '/sites', '/installations', '/inspections'].map(fetchList),
     );
-    const records = lists
-      .flat()
-      .map((record) => ({
-        ...record,
-        items: record.items?.filter(({ key }) => key === 'rod_head'),
-      }));
+    const records = lists.flat().map((record) => ({
+      ...record,
+      items: record.items?.filter(({ key }) => key === 'rod_head'),
+    }));
     return {
       records: records.sort((first, second) => first.id.localeCompare(second.id)),
       defectInspectionIds: defects.map((defect) => defect.inspectionId).sort(),
