@@ -18,7 +18,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action && <Button variant="text" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="text" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,4 +49,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   title: { paddingVertical: spacing.sm },
+  // Keeps a header with an action as tall as one without.
+  action: { maxWidth: '100%', marginVertical: -spacing.xs },
 });

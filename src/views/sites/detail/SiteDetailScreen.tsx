@@ -1,8 +1,11 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useNavigation } from '@react-navigation/native';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../api/types';
+import { IconButton } from '../../../components';
 import { SiteTeamTab } from '../../accounts/SiteTeamTab';
 import { SiteEventsTab } from '../../alerts/SiteEventsTab';
 import type { ScreenProps } from '../../navigation/types';
@@ -10,7 +13,6 @@ import { SiteDocumentsTab } from '../../reports/SiteDocumentsTab';
 import type { SiteTab } from '../routes';
 import { SiteLoader } from '../SiteLoader';
 import { OverviewTab } from './OverviewTab';
-import { SiteHeaderButtons } from './SiteHeaderButtons';
 import { SiteTabBar } from './SiteTabBar';
 
 const Tabs = createMaterialTopTabNavigator<Record<SiteTab, undefined>>();
@@ -22,15 +24,23 @@ interface SiteTabsProps {
 }
 
 function SiteTabs({ site, initialTab, onRefresh }: SiteTabsProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'SiteDetail'>['navigation']>();
 
   useLayoutEffect(() => {
+    const shareButton = (
+      <IconButton
+        icon={Share2}
+        label={t('sites.detail.share')}
+        onPress={() => navigation.navigate('ShareSite', { siteId: site.id })}
+      />
+    );
     navigation.setOptions({
       title: site.name,
-      headerRight: () => <SiteHeaderButtons site={site} />,
+      headerRight: site.permissions.canManage ? () => shareButton : undefined,
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, site]);
+  }, [navigation, site, t]);
 
   return (
     <Tabs.Navigator

@@ -15,7 +15,6 @@ export function SiteInfoSection({ site }: { site: Site }): ReactElement {
   }
 
   const rows = [
-    ['address', site.address],
     ['coordinates', isLocated(site) && formatCoordinate(site)],
     ['alertRadiusKm', formatQuantity(site.alertRadiusKm, 'km')],
     ['inspectionRadiusKm', formatOptional(site.inspectionRadiusKm, 'km')],

@@ -19,10 +19,18 @@ export function SiteMiniMap({ site }: { site: LocatedSite }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { MapView } = useServices();
-  const region = computeFittingRegion([site], site.alertRadiusKm * 1000);
+  const radiusM = site.alertRadiusKm * 1000;
+  const region = computeFittingRegion([site], radiusM);
   const bounds = computeVisibleBounds({ ...region, lngDelta: region.lngDelta * MAX_ASPECT_RATIO });
   const { cells = [] } = useStrikeOverlay(bounds);
   const heightM = 2 * computeOffset(site, { lat: bounds.north, lng: site.lng }).northM;
+  const simulatedOffsets = cells
+    .filter((cell) => cell.isSimulated)
+    .map((cell) => computeOffset(site, cell));
+  // The summary under the map already labels simulated strikes within the radius.
+  const needsSimulatedLabel =
+    simulatedOffsets.length > 0 &&
+    simulatedOffsets.every(({ eastM, northM }) => Math.hypot(eastM, northM) > radiusM);
   const { id, coordinate, label, icon, tone } = createSitePoint(site, t);
 
   return (
@@ -46,7 +54,7 @@ export function SiteMiniMap({ site }: { site: LocatedSite }): ReactElement {
         ]}
         style={styles.map}
       />
-      {cells.some((cell) => cell.isSimulated) && (
+      {needsSimulatedLabel && (
         <View style={styles.badge}>
           <Badge label={t('map.simulatedEvent')} />
         </View>

@@ -18,6 +18,7 @@ import {
 import { SiteStrikeSummary } from '../../alerts/SiteStrikeSummary';
 import { isLocated } from '../../map/siteShapes';
 import { hasConditions, SiteConditions } from '../SiteConditions';
+import { SiteAddressRow } from './SiteAddressRow';
 import { SiteMiniMap } from './SiteMiniMap';
 
 export function SiteStatusCard({ site }: { site: Site }): ReactElement {
@@ -54,6 +55,8 @@ export function SiteStatusCard({ site }: { site: Site }): ReactElement {
           />
         </Columns>
       </View>
+      <Divider />
+      <SiteAddressRow site={site} />
     </Card>
   );
 }

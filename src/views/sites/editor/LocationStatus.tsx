@@ -30,7 +30,14 @@ export function LocationStatus({ search, isExact, hasTown }: LocationStatusProps
     const title = town
       ? t('sites.location.town', { town: town.name, country: town.countryName })
       : t('sites.labels.approximate_location');
-    return <Notice icon={MapPin} title={title} message={t('sites.location.approximateMessage')} />;
+    return (
+      <Notice
+        tone="neutral"
+        icon={MapPin}
+        title={title}
+        message={t('sites.location.approximateMessage')}
+      />
+    );
   }
   switch (search.status) {
     case 'idle':
