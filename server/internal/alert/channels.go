@@ -25,13 +25,7 @@ func (s *Service) GetChannels(ctx context.Context, actor model.User) (settings a
 		return settings, fmt.Errorf("load alert channels of user %s: %w", actor.ID, err)
 	}
 	for _, kind := range alertKinds {
-		channels := api.AlertChannels{Kind: kind, IsPushEnabled: true, IsEmailEnabled: true}
-		for _, choice := range choices {
-			if choice.Kind == kind {
-				channels.IsPushEnabled, channels.IsEmailEnabled = choice.IsPushEnabled, choice.IsEmailEnabled
-			}
-		}
-		settings.Channels = append(settings.Channels, channels)
+		settings.Channels = append(settings.Channels, alerting.GetChannels(choices, kind))
 	}
 
 	siteHolderIDs := db.Table("sites").Select("plan_holder_id").Scopes(access.ScopeToSites(actor, "sites.id"))

@@ -3,6 +3,7 @@ package alerting
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,7 +30,7 @@ func Lock(tx *gorm.DB) error {
 }
 
 // CreateAlerts adds the events to their sites' timelines and alerts everyone who can read those
-// sites: live, and on each user's channels. It does not publish site changes.
+// sites: live, and on each user's channels. It also publishes the sites' changes.
 func CreateAlerts(tx *gorm.DB, now time.Time, events []model.SiteEvent) error {
 	if len(events) == 0 {
 		return nil
@@ -37,47 +38,71 @@ func CreateAlerts(tx *gorm.DB, now time.Time, events []model.SiteEvent) error {
 	if err := Lock(tx); err != nil {
 		return err
 	}
-	eventIDs, err := RecordEvents(tx, events)
+	events, err := RecordEvents(tx, events)
 	if err != nil {
 		return err
 	}
-	alerts, err := insertAlerts(tx, now, eventIDs)
+	recipients, err := loadRecipients(tx, events)
 	if err != nil {
 		return err
 	}
-	if err := queueDeliveries(tx, now, listDeliveryRequests(alerts)); err != nil {
+	alerts := buildAlerts(events, recipients, now)
+	if len(alerts) == 0 {
+		return nil
+	}
+	firstSequence, err := insertAlerts(tx, now, alerts)
+	if err != nil {
 		return err
 	}
-	targets := make([]event.Target, len(alerts))
-	for index, alert := range alerts {
-		targets[index] = event.Target{UserID: alert.UserID, RecordID: alert.ID}
+	if err := queueDeliveries(tx, now, listDeliveryRequests(alerts), firstSequence-1); err != nil {
+		return err
 	}
-	return event.Publish(tx, NewEvent, targets)
+	return publishAlerts(tx, alerts, recipients)
 }
 
-// RecordEvents adds the events to their sites' timelines without alerting anyone. It returns the
-// ids that it gave them, leaving out each event whose DeduplicationKey its site already has.
-func RecordEvents(tx *gorm.DB, events []model.SiteEvent) ([]uuid.UUID, error) {
-	var eventIDs []uuid.UUID
-	err := tx.Raw(`
+func publishAlerts(tx *gorm.DB, alerts []newAlert, recipients []recipient) error {
+	alertTargets, siteTargets := make([]event.Target, len(alerts)), make([]event.Target, len(recipients))
+	for index, alert := range alerts {
+		alertTargets[index] = event.Target{UserID: alert.userID, RecordID: alert.id}
+	}
+	for index, recipient := range recipients {
+		siteTargets[index] = event.Target{UserID: recipient.UserID, RecordID: recipient.SiteID}
+	}
+	if err := event.Publish(tx, NewEvent, alertTargets); err != nil {
+		return err
+	}
+	return event.PublishSiteChangesToReaders(tx, siteTargets)
+}
+
+// RecordEvents adds the events to their sites' timelines without alerting anyone. It returns them
+// in time order, with their ids.
+func RecordEvents(tx *gorm.DB, events []model.SiteEvent) ([]model.SiteEvent, error) {
+	events = slices.SortedFunc(slices.Values(events), func(first, second model.SiteEvent) int {
+		return first.OccurredAt.Compare(second.OccurredAt)
+	})
+	for index := range events {
+		events[index].ID = generateOrderedID()
+	}
+	err := tx.Exec(`
 		INSERT INTO site_events
 			(id, site_id, kind, occurred_at, is_simulated, last_weather_event_id, deduplication_key, details)
 		SELECT * FROM unnest(
-			?::uuid[], ?::uuid[], ?::text[], ?::timestamptz[], ?::bool[], ?::bigint[], ?::text[], ?::jsonb[])
-		ON CONFLICT (site_id, deduplication_key) WHERE deduplication_key IS NOT NULL DO NOTHING
-		RETURNING id`,
-		// Time-ordered ids are appended to the indexes, where random ones would rewrite a page each.
-		database.Column(events, func(model.SiteEvent) uuid.UUID { return uuid.Must(uuid.NewV7()) }),
+			?::uuid[], ?::uuid[], ?::text[], ?::timestamptz[], ?::bool[], ?::bigint[], ?::text[], ?::jsonb[])`,
+		database.Column(events, func(event model.SiteEvent) uuid.UUID { return event.ID }),
 		database.Column(events, func(event model.SiteEvent) uuid.UUID { return event.SiteID }),
 		database.Column(events, func(event model.SiteEvent) string { return string(event.Kind) }),
 		database.Column(events, func(event model.SiteEvent) time.Time { return event.OccurredAt }),
 		database.Column(events, func(event model.SiteEvent) bool { return event.IsSimulated }),
 		database.Column(events, func(event model.SiteEvent) int64 { return event.LastWeatherEventID }),
 		database.Column(events, func(event model.SiteEvent) *string { return event.DeduplicationKey }),
-		database.Column(events, func(event model.SiteEvent) api.SiteEventDetails { return event.Details }),
-	).Scan(&eventIDs).Error
+		database.Column(events, func(event model.SiteEvent) api.SiteEventDetails { return event.Details })).Error
 	if err != nil {
 		return nil, fmt.Errorf("insert %d site events: %w", len(events), err)
 	}
-	return eventIDs, nil
+	return events, nil
+}
+
+// generateOrderedID returns an id that is appended to an index, where a random one rewrites a page.
+func generateOrderedID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
 }

@@ -2,6 +2,8 @@ package alerting
 
 import (
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,49 +41,45 @@ func getOutboxKind(channelName string) string {
 	return "alerts:" + channelName
 }
 
-// listDeliveryRequests returns one cursor per user and requested channel. alerts is in sequence order.
-func listDeliveryRequests(alerts []insertedAlert) []deliveryCursor {
-	var requests []deliveryCursor
-	isListed := map[deliveryCursor]bool{}
-	addRequest := func(alert insertedAlert, channel channel) {
-		request := deliveryCursor{UserID: alert.UserID, Channel: channel.name}
-		if !isListed[request] {
-			isListed[request] = true
-			request.LastSequence = alert.Sequence - 1
-			requests = append(requests, request)
-		}
-	}
+type deliveryRequest struct {
+	userID      uuid.UUID
+	channelName string
+}
+
+// listDeliveryRequests returns one request per user and requested channel.
+func listDeliveryRequests(alerts []newAlert) []deliveryRequest {
+	requests := map[deliveryRequest]bool{}
 	for _, alert := range alerts {
-		if alert.IsPushRequested {
-			addRequest(alert, pushChannel)
+		if alert.isPushRequested {
+			requests[deliveryRequest{alert.userID, pushChannel.name}] = true
 		}
-		if alert.IsEmailRequested {
-			addRequest(alert, emailChannel)
+		if alert.isEmailRequested {
+			requests[deliveryRequest{alert.userID, emailChannel.name}] = true
 		}
 	}
-	return requests
+	return slices.Collect(maps.Keys(requests))
 }
 
 // queueDeliveries writes an outbox entry for each request whose user has none queued on the channel.
 // The upsert also locks the cursors that it leaves unchanged. A delivery that finishes meanwhile
 // therefore waits for tx, and then finds the new alerts.
-func queueDeliveries(tx *gorm.DB, now time.Time, requests []deliveryCursor) error {
+func queueDeliveries(tx *gorm.DB, now time.Time, requests []deliveryRequest, afterSequence int64) error {
 	if len(requests) == 0 {
 		return nil
 	}
 	var queuedCursors []deliveryCursor
 	err := tx.Raw(`
-		INSERT INTO alert_delivery_cursors AS stored (next_send_at, outbox_entry_id, user_id, channel, last_sequence)
-		SELECT ?, gen_random_uuid(), * FROM unnest(?::uuid[], ?::text[], ?::bigint[])
+		INSERT INTO alert_delivery_cursors AS stored (next_send_at, last_sequence, outbox_entry_id, user_id, channel)
+		SELECT ?, ?, * FROM unnest(?::uuid[], ?::uuid[], ?::text[])
 		ON CONFLICT (user_id, channel) DO UPDATE SET
 			outbox_entry_id = excluded.outbox_entry_id,
 			last_sequence = CASE WHEN stored.outbox_entry_id IS NULL THEN excluded.last_sequence ELSE stored.last_sequence END
 		WHERE NOT EXISTS (SELECT FROM outbox_entries WHERE id = stored.outbox_entry_id AND failed_at IS NULL)
 		RETURNING user_id, channel, next_send_at, outbox_entry_id`,
-		now,
-		database.Column(requests, func(request deliveryCursor) uuid.UUID { return request.UserID }),
-		database.Column(requests, func(request deliveryCursor) string { return request.Channel }),
-		database.Column(requests, func(request deliveryCursor) int64 { return request.LastSequence }),
+		now, afterSequence,
+		database.Column(requests, func(deliveryRequest) uuid.UUID { return generateOrderedID() }),
+		database.Column(requests, func(request deliveryRequest) uuid.UUID { return request.userID }),
+		database.Column(requests, func(request deliveryRequest) string { return request.channelName }),
 	).Scan(&queuedCursors).Error
 	if err != nil {
 		return fmt.Errorf("queue %d alert deliveries: %w", len(requests), err)
@@ -111,5 +109,5 @@ func finishDelivery(tx *gorm.DB, now time.Time, userID uuid.UUID, channel channe
 	if remainingCount == 0 {
 		return nil
 	}
-	return queueDeliveries(tx, now, []deliveryCursor{{UserID: userID, Channel: channel.name, LastSequence: lastSequence}})
+	return queueDeliveries(tx, now, []deliveryRequest{{userID, channel.name}}, lastSequence)
 }

@@ -7,19 +7,31 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"fulmara/internal/api"
 	"fulmara/internal/database"
+	"fulmara/internal/model"
 	"fulmara/internal/plan"
 )
 
 // A strike older than this is no longer a reason to interrupt someone.
 const maxPushStrikeAge = 30 * time.Minute
 
-type insertedAlert struct {
-	ID               uuid.UUID
-	Sequence         int64
-	UserID           uuid.UUID
-	IsPushRequested  bool
-	IsEmailRequested bool
+// recipient is a user who can read a site.
+type recipient struct {
+	SiteID uuid.UUID
+	UserID uuid.UUID
+	// IsInPlan says whether the site's plan or the user's plan includes push and e-mail.
+	IsInPlan bool
+
+	choices []model.AlertChannel
+}
+
+type newAlert struct {
+	id               uuid.UUID
+	event            *model.SiteEvent
+	userID           uuid.UUID
+	isPushRequested  bool
+	isEmailRequested bool
 }
 
 // ListDeliveringPlanIDs returns the plans that include push and e-mail alerts.
@@ -33,31 +45,87 @@ func ListDeliveringPlanIDs() []string {
 	return planIDs
 }
 
-// insertAlerts creates one alert per event and reader of its site. A channel is requested when the
-// user has it on, and the site's plan or the user's plan includes it.
-func insertAlerts(tx *gorm.DB, now time.Time, eventIDs []uuid.UUID) ([]insertedAlert, error) {
-	var alerts []insertedAlert
-	err := tx.Raw(`
-		INSERT INTO alerts (id, event_id, site_id, user_id, kind, created_at, is_push_requested, is_email_requested)
-		SELECT gen_random_uuid(), events.id, events.site_id, readers.user_id, events.kind, ?,
-			delivery.is_in_plan AND coalesce(channels.is_push_enabled, true)
-				AND (events.kind <> 'strike' OR events.occurred_at >= ?),
-			delivery.is_in_plan AND coalesce(channels.is_email_enabled, true)
-		FROM site_events AS events
-		CROSS JOIN LATERAL (SELECT DISTINCT user_id FROM site_access WHERE site_id = events.site_id) AS readers
-		CROSS JOIN LATERAL (
-			SELECT count(*) > 0 AS is_in_plan FROM plan_holders
-			WHERE plan_id IN ? AND id IN (
-				(SELECT plan_holder_id FROM sites WHERE id = events.site_id),
-				(SELECT coalesce(company_id, id) FROM users WHERE id = readers.user_id))
-		) AS delivery
-		LEFT JOIN alert_channels AS channels ON channels.user_id = readers.user_id AND channels.kind = events.kind
-		WHERE events.id = ANY(?)
-		ORDER BY events.occurred_at, events.id
-		RETURNING id, sequence, user_id, is_push_requested, is_email_requested`,
-		now, now.Add(-maxPushStrikeAge), ListDeliveringPlanIDs(), database.Array(eventIDs)).Scan(&alerts).Error
-	if err != nil {
-		return nil, fmt.Errorf("insert alerts for %d site events: %w", len(eventIDs), err)
+// GetChannels returns the channels of a kind, given a user's choices. Both are on by default.
+func GetChannels(choices []model.AlertChannel, kind api.AlertKind) api.AlertChannels {
+	for _, choice := range choices {
+		if choice.Kind == kind {
+			return api.AlertChannels{Kind: kind, IsPushEnabled: choice.IsPushEnabled, IsEmailEnabled: choice.IsEmailEnabled}
+		}
 	}
-	return alerts, nil
+	return api.AlertChannels{Kind: kind, IsPushEnabled: true, IsEmailEnabled: true}
+}
+
+func loadRecipients(tx *gorm.DB, events []model.SiteEvent) ([]recipient, error) {
+	siteIDs := database.Column(events, func(event model.SiteEvent) uuid.UUID { return event.SiteID })
+	var recipients []recipient
+	err := tx.Raw(`
+		SELECT site_id, user_id, site_plan.plan_id IN ? OR user_plan.plan_id IN ? AS is_in_plan
+		FROM (SELECT DISTINCT site_id, user_id FROM site_access WHERE site_id = ANY(?)) AS readers
+		JOIN sites ON sites.id = site_id AND sites.id = ANY(?)
+		JOIN users ON users.id = user_id
+		JOIN plan_holders AS site_plan ON site_plan.id = sites.plan_holder_id
+		JOIN plan_holders AS user_plan ON user_plan.id = coalesce(users.company_id, users.id)`,
+		ListDeliveringPlanIDs(), ListDeliveringPlanIDs(), siteIDs, siteIDs).Scan(&recipients).Error
+	if err != nil {
+		return nil, fmt.Errorf("list the recipients of %d site events: %w", len(events), err)
+	}
+
+	var choices []model.AlertChannel
+	userIDs := database.Column(recipients, func(recipient recipient) uuid.UUID { return recipient.UserID })
+	if err := tx.Find(&choices, "user_id = ANY(?)", userIDs).Error; err != nil {
+		return nil, fmt.Errorf("load the channels of %d recipients: %w", len(recipients), err)
+	}
+	choicesByUser := map[uuid.UUID][]model.AlertChannel{}
+	for _, choice := range choices {
+		choicesByUser[choice.UserID] = append(choicesByUser[choice.UserID], choice)
+	}
+	for index := range recipients {
+		recipients[index].choices = choicesByUser[recipients[index].UserID]
+	}
+	return recipients, nil
+}
+
+// buildAlerts returns one alert per event and recipient of its site, in the order of events.
+func buildAlerts(events []model.SiteEvent, recipients []recipient, now time.Time) []newAlert {
+	recipientsBySite := map[uuid.UUID][]recipient{}
+	for _, recipient := range recipients {
+		recipientsBySite[recipient.SiteID] = append(recipientsBySite[recipient.SiteID], recipient)
+	}
+	var alerts []newAlert
+	for index, event := range events {
+		isTooOldToPush := event.Kind == api.SiteEventKindStrike && now.Sub(event.OccurredAt) > maxPushStrikeAge
+		for _, recipient := range recipientsBySite[event.SiteID] {
+			channels := GetChannels(recipient.choices, api.AlertKind(event.Kind))
+			alerts = append(alerts, newAlert{
+				id: generateOrderedID(), event: &events[index], userID: recipient.UserID,
+				isPushRequested:  recipient.IsInPlan && channels.IsPushEnabled && !isTooOldToPush,
+				isEmailRequested: recipient.IsInPlan && channels.IsEmailEnabled,
+			})
+		}
+	}
+	return alerts
+}
+
+// insertAlerts returns the sequence of the first alert.
+func insertAlerts(tx *gorm.DB, now time.Time, alerts []newAlert) (int64, error) {
+	var firstSequence int64
+	err := tx.Raw(`
+		WITH inserted AS (
+			INSERT INTO alerts (created_at, id, event_id, site_id, kind, user_id, is_push_requested, is_email_requested)
+			SELECT ?, * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[], ?::text[], ?::uuid[], ?::bool[], ?::bool[])
+			RETURNING sequence)
+		SELECT min(sequence) FROM inserted`,
+		now,
+		database.Column(alerts, func(alert newAlert) uuid.UUID { return alert.id }),
+		database.Column(alerts, func(alert newAlert) uuid.UUID { return alert.event.ID }),
+		database.Column(alerts, func(alert newAlert) uuid.UUID { return alert.event.SiteID }),
+		database.Column(alerts, func(alert newAlert) string { return string(alert.event.Kind) }),
+		database.Column(alerts, func(alert newAlert) uuid.UUID { return alert.userID }),
+		database.Column(alerts, func(alert newAlert) bool { return alert.isPushRequested }),
+		database.Column(alerts, func(alert newAlert) bool { return alert.isEmailRequested }),
+	).Scan(&firstSequence).Error
+	if err != nil {
+		return 0, fmt.Errorf("insert %d alerts: %w", len(alerts), err)
+	}
+	return firstSequence, nil
 }

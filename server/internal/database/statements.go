@@ -3,6 +3,8 @@ package database
 import (
 	"fmt"
 
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -20,6 +22,10 @@ func Lock(tx *gorm.DB, key string) error {
 func Array[T any](values []T) clause.Expression {
 	if values == nil {
 		values = []T{}
+	}
+	// pgx encodes a uuid.UUID by formatting and parsing it, and a pgtype.UUID by copying it.
+	if ids, isUUIDArray := any(values).([]uuid.UUID); isUUIDArray {
+		return Column(ids, func(id uuid.UUID) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} })
 	}
 	return arrayParameter{values: values}
 }

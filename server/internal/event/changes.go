@@ -36,7 +36,12 @@ func PublishSiteChanges(tx *gorm.DB, siteIDs ...uuid.UUID) error {
 	if err != nil {
 		return fmt.Errorf("list readers of %d sites: %w", len(siteIDs), err)
 	}
+	return PublishSiteChangesToReaders(tx, readers)
+}
 
+// PublishSiteChangesToReaders is PublishSiteChanges for a caller that has already listed the
+// readers. Each target names a user and a site.
+func PublishSiteChangesToReaders(tx *gorm.DB, readers []Target) error {
 	targetsByUser := map[uuid.UUID][]Target{}
 	for _, reader := range readers {
 		targetsByUser[reader.UserID] = append(targetsByUser[reader.UserID], reader)
