@@ -18,7 +18,7 @@ func (a *App) wireMessaging() error {
 		ModerationLog: &moderationlog.Service{DB: a.DB},
 	}
 	realtime.RegisterMessaging(a.hub, service)
-	a.Jobs.Add("send-message-reminders", time.Minute, service.SendReminders)
-	a.Jobs.Add("delete-unused-message-photos", time.Hour, service.DeleteUnusedPhotos)
+	a.Jobs.Add("send_message_reminders", time.Minute, service.SendReminders)
+	a.Jobs.Add("delete_unused_message_photos", time.Hour, service.DeleteUnusedPhotos)
 	return nil
 }

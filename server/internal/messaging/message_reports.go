@@ -24,7 +24,7 @@ import (
 // contextMessageCount is how many messages a moderator can read on each side of a reported one.
 const contextMessageCount = 3
 
-var reportRule = ratelimit.Rule{Name: "report-message", MaxCount: 30, Window: time.Hour}
+var reportRule = ratelimit.Rule{Name: "report_message", MaxCount: 30, Window: time.Hour}
 
 type messageReportRow struct {
 	model.MessageReport

@@ -22,7 +22,7 @@ import (
 
 const unusedPhotoRetention = 7 * 24 * time.Hour
 
-var uploadRule = ratelimit.Rule{Name: "upload-message-photo", MaxCount: 200, Window: time.Hour}
+var uploadRule = ratelimit.Rule{Name: "upload_message_photo", MaxCount: 200, Window: time.Hour}
 
 // UploadPhoto stores a photo that only the actor can see until they send a message with it.
 func (s *Service) UploadPhoto(ctx context.Context, actor model.User, conversationID uuid.UUID, form *multipart.Reader) (api.MessagePhoto, error) {

@@ -75,7 +75,7 @@ func TestOnlyUnusedPhotosAreDeletedAfterAWeek(t *testing.T) {
 	unused, sent := c.customer.UploadMessagePhoto(c.id), c.customer.SendPhoto(c.id).Photos[0]
 
 	c.Clock.Advance(8 * 24 * time.Hour)
-	c.RunJob("delete-unused-message-photos")
+	c.RunJob("delete_unused_message_photos")
 
 	c.customer.Get(getPhotoPath(unused)).RequireStatus(http.StatusNotFound)
 	c.customer.Get(getPhotoPath(sent)).RequireStatus(http.StatusOK)

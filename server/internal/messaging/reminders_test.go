@@ -14,7 +14,7 @@ import (
 // listEmailsAfter advances the clock, runs the reminder job, and returns every e-mail that recipient has had.
 func (c chat) listEmailsAfter(delay time.Duration, recipient *testserver.Client) []email.Message {
 	c.Clock.Advance(delay)
-	c.RunJob("send-message-reminders")
+	c.RunJob("send_message_reminders")
 	c.WaitForOutbox()
 	return c.Mail.ListMessages(recipient.User.Email)
 }

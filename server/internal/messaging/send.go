@@ -18,7 +18,7 @@ import (
 	"fulmara/internal/ratelimit"
 )
 
-var sendRule = ratelimit.Rule{Name: "send-message", MaxCount: 60, Window: time.Minute}
+var sendRule = ratelimit.Rule{Name: "send_message", MaxCount: 60, Window: time.Minute}
 
 // SendMessage stores and announces a message, and reports whether it is new and not a repeat.
 // The REST route and the socket event both call it, so they apply the same rules.
