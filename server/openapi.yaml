@@ -2245,6 +2245,10 @@ components:
         siteId: {type: string, format: uuid}
         siteName: {type: string}
         companyId: {type: string, format: uuid}
+        logoListingId:
+          type: string
+          format: uuid
+          description: The listing whose logo stands for the other party
         unreadCount: {type: integer}
         lastSequence: {type: integer, description: The sequence number of the latest message}
         readSequence: {type: integer, description: The highest sequence number that the caller has read}

@@ -155,6 +155,10 @@ components:
         siteId: { type: string, format: uuid }
         siteName: { type: string }
         companyId: { type: string, format: uuid }
+        logoListingId:
+          type: string
+          format: uuid
+          description: The listing whose logo stands for the other party
         unreadCount: { type: integer }
         lastSequence: { type: integer, description: The sequence number of the latest message }
         readSequence:

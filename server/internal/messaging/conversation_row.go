@@ -29,6 +29,7 @@ type conversationRow struct {
 	model.Conversation
 	SiteName      *string
 	CompanyName   string
+	LogoListingID *uuid.UUID
 	Members       []memberState `gorm:"serializer:json"`
 	LastMessageID uuid.UUID
 	LastMessage   *messageRow `gorm:"-"`
@@ -39,6 +40,8 @@ func loadConversations(db *gorm.DB, conversationIDs ...uuid.UUID) (map[uuid.UUID
 	var rows []*conversationRow
 	err := db.Raw(`
 		SELECT conversations.*, sites.name AS site_name, `+companyNameColumn+`,
+			(SELECT id FROM listings WHERE company_id = companies.id AND state = 'approved' AND logo_key IS NOT NULL)
+				AS logo_listing_id,
 			(
 				SELECT jsonb_agg(jsonb_build_object(
 					'id', member_id,
@@ -99,6 +102,9 @@ func (row *conversationRow) toConversation(viewerID uuid.UUID) (api.Conversation
 		if isCounterpart(row.Conversation, viewerID, member.ID) {
 			conversation.OthersReadSequence = max(conversation.OthersReadSequence, member.ReadSequence)
 		}
+	}
+	if row.IsCreatedBy(viewerID) {
+		conversation.LogoListingID = row.LogoListingID
 	}
 	if row.LastMessage != nil {
 		conversation.LastMessage = new(row.LastMessage.toMessage(viewerID))

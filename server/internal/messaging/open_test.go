@@ -116,3 +116,14 @@ func TestCompanyConversationIsTitledWithTheReviewedName(t *testing.T) {
 	assert.Equal(t, "Reviewed name", c.customer.ListConversations().Items[0].Title)
 	assert.Equal(t, c.customer.User.DisplayName, c.admin.ListConversations().Items[0].Title)
 }
+
+func TestCompanysLogoStandsForItOnlyOnTheCustomersSide(t *testing.T) {
+	t.Parallel()
+	c := startCompanyChat(t)
+	c.customer.SendText(c.id, "Hello")
+
+	c.ExecuteSQL("UPDATE listings SET logo_key = 'logo'")
+
+	assert.NotNil(t, c.customer.ListConversations().Items[0].LogoListingID)
+	assert.Nil(t, c.admin.ListConversations().Items[0].LogoListingID)
+}

@@ -38,17 +38,17 @@ export function createMessageSender(
     for (const file of photos.slice(photoIds.length)) {
       const path = `/conversations/${conversation.id}/photos`;
       const photo = await transfers.upload<Schemas['MessagePhoto']>(path, { file });
-      requireSession();
+      requireUnsent(id);
       photoIds = [...photoIds, photo.id];
       unsentMessages.update(id, { uploadedPhotoIds: photoIds });
     }
     return photoIds;
   }
 
-  /** The next session owns the stored messages, so a late reply must not write to them. */
-  function requireSession(): void {
-    if (isStopped) {
-      throw new Error('the session ended during the request');
+  /** During a request the user can delete the message, or sign out and leave it to the next session. */
+  function requireUnsent(messageId: string): void {
+    if (isStopped || !unsentMessages.store.getState().some(({ id }) => id === messageId)) {
+      throw new Error(`message ${messageId} is no longer waiting to be sent`);
     }
   }
 
@@ -81,7 +81,9 @@ export function createMessageSender(
     for (let message = getNextMessage(); message; message = getNextMessage()) {
       try {
         const sentMessage = await deliverMessage(message);
-        requireSession();
+        if (isStopped) {
+          return;
+        }
         retryCount = 0;
         onSent(sentMessage);
       } catch (error) {

@@ -68,10 +68,11 @@ export function hasGap({ messages, syncedSequence }: MessageHistory): boolean {
   return (messages.at(-1)?.sequence ?? 0) !== syncedSequence;
 }
 
-/** A response and a socket event can arrive in either order, and both sequence numbers only grow. */
+/** A response and a socket event can arrive in either order, and sequence numbers only grow. */
 export function selectNewer(held: Conversation | undefined, received: Conversation): Conversation {
   const isStale =
     held &&
     (received.lastSequence < held.lastSequence || received.readSequence < held.readSequence);
-  return isStale ? held : received;
+  const othersReadSequence = Math.max(held?.othersReadSequence ?? 0, received.othersReadSequence);
+  return { ...(isStale ? held : received), othersReadSequence };
 }

@@ -26,6 +26,7 @@ function isSameGroup(earlier: ThreadEntry | undefined, later: ThreadEntry | unde
   return (
     earlier !== undefined &&
     earlier.senderId === later?.senderId &&
+    !later.unsentMessage?.refusal &&
     isSameDay(earlier, later) &&
     toEpochMs(later.time) - toEpochMs(earlier.time) <= MAX_GROUP_INTERVAL_MS
   );

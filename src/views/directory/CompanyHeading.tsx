@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Avatar, Badge, Row, Stack, Text } from '../../components';
-import { useImageSource } from '../../hooks/useImageSource';
+import { useListingLogo } from '../../hooks/directory/useListingLogo';
 
 interface CompanyHeadingProps {
   entry: Schemas['DirectoryEntry'];
@@ -19,7 +19,7 @@ export function CompanyHeading({
   isLarge = false,
 }: CompanyHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const logo = useImageSource(entry.hasLogo ? `/listings/${entry.listingId}/logo` : undefined);
+  const logo = useListingLogo(entry.hasLogo ? entry.listingId : undefined);
   return (
     <Row gap="md">
       <Avatar name={entry.name} source={logo.source} size={isLarge ? 64 : 48} />

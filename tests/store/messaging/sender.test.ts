@@ -78,3 +78,19 @@ it('deletes the copy of a photo once its message is sent', async () => {
 
   await waitFor(async () => expect(await services.files.hasFile(files[0])).toBe(false));
 });
+
+it('does not send a message that is deleted while its photo uploads', async () => {
+  const { server, services, messaging, send, getSentBodies } = await startMessaging();
+  const { store, remove } = messaging.unsentMessages;
+  server.setRoutes({
+    'POST /conversations/{id}/photos': () => {
+      remove(store.getState()[0].id);
+      return { id: 'photo' };
+    },
+  });
+
+  send('Deleted', (await services.photos.takePhoto()).files);
+  send('Next');
+
+  await waitFor(() => expect(getSentBodies()).toEqual(['Next']), { timeout: 10_000 });
+});

@@ -82,6 +82,8 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
         />
         <TextInput
           multiline
+          // The placeholder must not wrap, even with a large font.
+          numberOfLines={draft.body === '' ? 1 : undefined}
           aria-label={t('messaging.composer.label')}
           placeholder={t('messaging.composer.label')}
           placeholderTextColor={colors.textSecondary}

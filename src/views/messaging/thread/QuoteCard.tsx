@@ -29,7 +29,8 @@ function SiteSummary({ site }: { site: Schemas['QuoteSiteSummary'] }): ReactElem
         {joinDetails([
           site.heightM !== undefined &&
             t('messaging.quote.height', { height: formatQuantity(site.heightM, 'm', 1) }),
-          t('messaging.quote.installationCount', { count: site.installationCount }),
+          site.installationCount > 0 &&
+            t('messaging.quote.installationCount', { count: site.installationCount }),
           site.openDefectCount > 0 &&
             t('messaging.quote.defectCount', { count: site.openDefectCount }),
         ])}

@@ -24,6 +24,7 @@ function useThreadHeader(conversation: Schemas['Conversation'] | undefined): voi
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
+      headerShadowVisible: true,
       headerRight: () =>
         conversationId && (
           <IconButton

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, useOverlays } from '../../../components';
@@ -11,10 +12,12 @@ import { MessageBody } from './MessageBody';
 import { MessageColumn, MessageStatus } from './MessageLayout';
 import { useTextActions } from './useMessageMenu';
 
-function Refusal({ message }: { message: UnsentMessage }): ReactElement {
+export function UnsentMessageItem({ message }: { message: UnsentMessage }): ReactElement {
   const { t } = useTranslation();
-  const { askConfirmation } = useOverlays();
+  const isOnline = useIsOnline();
+  const { askConfirmation, showActionSheet } = useOverlays();
   const { retryMessage, deleteMessage } = useUnsentMessageActions();
+  const listTextActions = useTextActions();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -27,44 +30,37 @@ function Refusal({ message }: { message: UnsentMessage }): ReactElement {
       deleteMessage(message.id);
     }
   }
-
-  return (
-    <>
-      <MessageStatus
-        icon={CircleAlert}
-        color="alert"
-        text={joinDetails([t('messaging.message.failed'), message.refusal])}
-      />
-      <Row gap="xl">
-        <Button variant="text" label={t('common.actions.delete')} onPress={confirmDeletion} />
-        <Button
-          variant="text"
-          label={t('common.actions.retry')}
-          onPress={() => retryMessage(message.id)}
-        />
-      </Row>
-    </>
-  );
-}
-
-export function UnsentMessageItem({ message }: { message: UnsentMessage }): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { showActionSheet } = useOverlays();
-  const listTextActions = useTextActions();
+  const deleteAction = { label: t('common.actions.delete'), onPress: confirmDeletion };
 
   function showMenu(): void {
     showActionSheet({
       title: t('messaging.message.actions'),
-      actions: listTextActions(message.body),
+      actions: [
+        ...listTextActions(message.body),
+        { ...deleteAction, icon: Trash, isDestructive: true },
+      ],
     });
   }
 
   return (
     <MessageColumn isOwn>
-      <MessageBody message={message} isOwn onShowMenu={message.body ? showMenu : undefined} />
+      <MessageBody message={message} isOwn onShowMenu={showMenu} />
       {message.refusal ? (
-        <Refusal message={message} />
+        <>
+          <MessageStatus
+            icon={CircleAlert}
+            color="alert"
+            text={joinDetails([t('messaging.message.failed'), message.refusal])}
+          />
+          <Row gap="xl">
+            <Button variant="text" {...deleteAction} />
+            <Button
+              variant="text"
+              label={t('common.actions.retry')}
+              onPress={() => retryMessage(message.id)}
+            />
+          </Row>
+        </>
       ) : (
         <MessageStatus
           icon={Clock}
