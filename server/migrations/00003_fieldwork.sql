@@ -113,6 +113,7 @@ CREATE TABLE photos (
     id                 uuid PRIMARY KEY,
     site_id            uuid        NOT NULL REFERENCES sites ON DELETE CASCADE,
     image_key          text        NOT NULL,
+    print_key          text        NOT NULL,
     thumbnail_key      text        NOT NULL,
     width_px           integer     NOT NULL,
     height_px          integer     NOT NULL,
@@ -122,6 +123,8 @@ CREATE TABLE photos (
 CREATE INDEX photos_site ON photos (site_id);
 CREATE TRIGGER photos_image_deletion AFTER DELETE ON photos
     FOR EACH ROW EXECUTE FUNCTION queue_file_deletion('image_key');
+CREATE TRIGGER photos_print_deletion AFTER DELETE ON photos
+    FOR EACH ROW EXECUTE FUNCTION queue_file_deletion('print_key');
 CREATE TRIGGER photos_thumbnail_deletion AFTER DELETE ON photos
     FOR EACH ROW EXECUTE FUNCTION queue_file_deletion('thumbnail_key');
 

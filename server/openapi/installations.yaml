@@ -71,7 +71,9 @@ paths:
     delete:
       operationId: deleteInstallation
       summary: Deletes an installation with its inspections and defects.
-      description: Once it has a final inspection, only a user who can delete the site may do this.
+      description: >-
+        Once it has a final inspection, only a user who can delete the site may do this, and only
+        while the site has a single party; otherwise 409 `installation_history_shared`.
       tags: [installations]
       responses:
         '204':
@@ -265,8 +267,9 @@ components:
       enum: [manual, inspection, sensor]
     CounterReading:
       type: object
-      required: [readAt, value, source]
+      required: [date, readAt, value, source]
       properties:
+        date: { type: string, format: date, description: The day of `readAt` at the site. }
         readAt: { type: string, format: date-time }
         value: { type: integer }
         source: { $ref: '#/components/schemas/CounterReadingSource' }

@@ -39,7 +39,7 @@ func (s *Service) CreateInspection(ctx context.Context, actor model.User, input 
 			return err
 		}
 		if !isRepeat {
-			if err := s.insert(tx, actor, id, input); err != nil {
+			if err := s.insertInspection(tx, actor, id, input); err != nil {
 				return err
 			}
 		}
@@ -82,7 +82,7 @@ func (s *Service) DeleteDraft(ctx context.Context, actor model.User, id uuid.UUI
 	})
 }
 
-func (s *Service) insert(tx *gorm.DB, actor model.User, id uuid.UUID, input api.InspectionInput) error {
+func (s *Service) insertInspection(tx *gorm.DB, actor model.User, id uuid.UUID, input api.InspectionInput) error {
 	target, err := lockTarget(tx, actor, input)
 	if err != nil {
 		return err

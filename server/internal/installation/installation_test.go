@@ -175,6 +175,18 @@ func TestDeleteIsForbiddenForTechnicianOnceInspected(t *testing.T) {
 	technician.Delete(getPath(installation)).RequireError(http.StatusForbidden, "forbidden")
 }
 
+func TestDeleteConflictsWhenCustomerAndCompanyShareInspections(t *testing.T) {
+	admin, site := startWithSite(t)
+	customer := admin.Server.CreateCustomer(api.PlanIDFree)
+	admin.Server.AddSiteMember(site.ID, customer, api.SiteRoleCustomer)
+	installation := admin.CreateInstallation(site.ID)
+	admin.CreateInspection(installation.ID)
+
+	for _, party := range []*testserver.Client{admin, customer} {
+		party.Delete(getPath(installation)).RequireError(http.StatusConflict, "installation_history_shared")
+	}
+}
+
 func TestListPagesThroughVisibleSitesOnly(t *testing.T) {
 	admin, site := startWithSite(t)
 	expected := []api.Installation{admin.CreateInstallation(site.ID), admin.CreateInstallation(admin.CreateSite().ID)}

@@ -11,6 +11,7 @@ import (
 	"fulmara/internal/api"
 	"fulmara/internal/model"
 	"fulmara/internal/page"
+	"fulmara/internal/schedule"
 )
 
 const historyLimit = 100
@@ -46,18 +47,19 @@ func (s *Service) ListInstallations(ctx context.Context, actor model.User, param
 // GetHistory returns the latest earth resistance and counter readings, oldest first.
 func (s *Service) GetHistory(ctx context.Context, actor model.User, id uuid.UUID) (api.InstallationHistory, error) {
 	db := s.DB.WithContext(ctx)
-	if _, _, err := access.RequireInstallation(db, actor, id, access.Read); err != nil {
+	_, site, err := access.RequireInstallation(db, actor, id, access.Read)
+	if err != nil {
 		return api.InstallationHistory{}, err
 	}
 	var inspections []model.Inspection
-	err := queryFinalInspections(db, id).Select("date", "items").Where("earth_ohm IS NOT NULL").
+	err = queryFinalInspections(db, id).Select("date", "items").Where("earth_ohm IS NOT NULL").
 		Order("date DESC, finished_at DESC").Limit(historyLimit).Find(&inspections).Error
 	if err != nil {
 		return api.InstallationHistory{}, fmt.Errorf("list earth readings of installation %s: %w", id, err)
 	}
-	counterReadings := []api.CounterReading{}
-	err = db.Model(&model.CounterReading{}).Where("installation_id = ?", id).
-		Order("read_at DESC, value DESC").Limit(historyLimit).Find(&counterReadings).Error
+	var counterRows []model.CounterReading
+	err = db.Where("installation_id = ?", id).
+		Order("read_at DESC, value DESC").Limit(historyLimit).Find(&counterRows).Error
 	if err != nil {
 		return api.InstallationHistory{}, fmt.Errorf("list counter readings of installation %s: %w", id, err)
 	}
@@ -66,6 +68,10 @@ func (s *Service) GetHistory(ctx context.Context, actor model.User, id uuid.UUID
 	for _, inspection := range slices.Backward(inspections) {
 		earthReadings = append(earthReadings, inspection.ListEarthReadings()...)
 	}
-	slices.Reverse(counterReadings)
+	counterReadings := []api.CounterReading{}
+	for _, row := range slices.Backward(counterRows) {
+		date := api.Date{Time: schedule.GetToday(row.ReadAt, site.TimeZone)}
+		counterReadings = append(counterReadings, api.CounterReading{Date: date, ReadAt: row.ReadAt, Value: row.Value, Source: row.Source})
+	}
 	return api.InstallationHistory{EarthReadings: earthReadings, CounterReadings: counterReadings}, nil
 }

@@ -12,6 +12,7 @@ type Photo struct {
 	ID           uuid.UUID
 	SiteID       uuid.UUID
 	ImageKey     string
+	PrintKey     string
 	ThumbnailKey string
 	WidthPx      int
 	HeightPx     int

@@ -102,13 +102,13 @@ func TestCleanupKeepsUnreferencedPhotoFor90Days(t *testing.T) {
 	assert.Equal(t, 1, admin.Server.CountRows("photos", "true"))
 }
 
-func TestCleanupQueuesBothFilesOfPhotoUnreferencedFor91Days(t *testing.T) {
+func TestCleanupQueuesEveryFileOfPhotoUnreferencedFor91Days(t *testing.T) {
 	admin, siteID := startWithSite(t)
 	admin.CreatePhoto(siteID)
 
 	runCleanupTwice(admin.Server, 91*day)
 
-	assert.Equal(t, 2, admin.Server.CountRows("file_deletions", "true"))
+	assert.Equal(t, 3, admin.Server.CountRows("file_deletions", "true"))
 }
 
 func TestCleanupKeepsPhotosOfEveryKindOfRecord(t *testing.T) {

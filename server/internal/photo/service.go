@@ -13,6 +13,7 @@ import (
 	"fulmara/internal/access"
 	"fulmara/internal/api"
 	"fulmara/internal/clock"
+	"fulmara/internal/event"
 	"fulmara/internal/idempotency"
 	"fulmara/internal/model"
 	"fulmara/internal/picture"
@@ -54,19 +55,24 @@ func (s *Service) UploadPhoto(ctx context.Context, actor model.User, params api.
 		if err := plan.RequireWritableSite(tx, actor, site); err != nil {
 			return err
 		}
-		return s.store(ctx, tx, id, site.ID, normalized)
+		if err := s.storePhoto(ctx, tx, id, site.ID, normalized); err != nil {
+			return err
+		}
+		// A finished inspection may be waiting for this photo.
+		return event.PublishSiteChanges(tx, site.ID)
 	})
 	result = api.Photo{ID: id, SiteID: site.ID, WidthPx: normalized.Full.WidthPx, HeightPx: normalized.Full.HeightPx}
 	return result, isRepeat, err
 }
 
-// store inserts the row before it writes the files, so that an id in use overwrites nothing, and
+// storePhoto inserts the row before it writes the files, so that an id in use overwrites nothing, and
 // writes them before tx commits, so that a visible photo always has its files.
-func (s *Service) store(ctx context.Context, tx *gorm.DB, id, siteID uuid.UUID, normalized picture.Picture) error {
+func (s *Service) storePhoto(ctx context.Context, tx *gorm.DB, id, siteID uuid.UUID, normalized picture.Picture) error {
 	photo := model.Photo{
 		ID:           id,
 		SiteID:       siteID,
 		ImageKey:     fmt.Sprintf("photos/%s/%s.jpg", siteID, id),
+		PrintKey:     fmt.Sprintf("photos/%s/%s-print.jpg", siteID, id),
 		ThumbnailKey: fmt.Sprintf("photos/%s/%s-thumbnail.jpg", siteID, id),
 		WidthPx:      normalized.Full.WidthPx,
 		HeightPx:     normalized.Full.HeightPx,
@@ -74,7 +80,12 @@ func (s *Service) store(ctx context.Context, tx *gorm.DB, id, siteID uuid.UUID, 
 	if err := tx.Create(&photo).Error; err != nil {
 		return fmt.Errorf("insert photo %s: %w", id, err)
 	}
-	for key, image := range map[string]picture.Image{photo.ImageKey: normalized.Full, photo.ThumbnailKey: normalized.Thumbnail} {
+	imagesByKey := map[string]picture.Image{
+		photo.ImageKey:     normalized.Full,
+		photo.PrintKey:     normalized.Print,
+		photo.ThumbnailKey: normalized.Thumbnail,
+	}
+	for key, image := range imagesByKey {
 		if err := s.Bucket.WriteAll(ctx, key, image.Data, &blob.WriterOptions{ContentType: picture.ContentType}); err != nil {
 			return fmt.Errorf("write file %s: %w", key, err)
 		}

@@ -22,8 +22,10 @@ const ContentType = "image/jpeg"
 const (
 	maxMegapixels      = 50
 	fullSidePx         = 2048
+	printSidePx        = 1000
 	thumbnailSidePx    = 400
-	jpegQuality        = 82
+	screenQuality      = 82
+	printQuality       = 75
 	maxConcurrentCount = 2
 )
 
@@ -37,13 +39,15 @@ type Image struct {
 	HeightPx int
 }
 
-// Picture holds the two sizes of a normalized upload.
+// Picture holds the sizes of a normalized upload.
 type Picture struct {
-	Full      Image
+	Full Image
+	// Print is small enough for a PDF to embed dozens of photos without decoding them.
+	Print     Image
 	Thumbnail Image
 }
 
-// Normalize applies the EXIF orientation of a JPEG or PNG upload and encodes it in both sizes.
+// Normalize applies the EXIF orientation of a JPEG or PNG upload and encodes it in every size.
 // Any other content, or one of more than maxMegapixels, is refused with 422 before it is decoded.
 func Normalize(ctx context.Context, upload []byte) (Picture, error) {
 	if err := validateHeader(upload); err != nil {
@@ -60,13 +64,18 @@ func Normalize(ctx context.Context, upload []byte) (Picture, error) {
 	if err != nil {
 		return Picture{}, apperror.Invalid("photo_unreadable")
 	}
-	fitted := fitWithin(source, fullSidePx)
-	full, err := encodeJPEG(fitted)
+	fullImage := fitWithin(source, fullSidePx)
+	full, err := encodeJPEG(fullImage, screenQuality)
 	if err != nil {
 		return Picture{}, err
 	}
-	thumbnail, err := encodeJPEG(fitWithin(fitted, thumbnailSidePx))
-	return Picture{Full: full, Thumbnail: thumbnail}, err
+	printImage := fitWithin(fullImage, printSidePx)
+	printed, err := encodeJPEG(printImage, printQuality)
+	if err != nil {
+		return Picture{}, err
+	}
+	thumbnail, err := encodeJPEG(fitWithin(printImage, thumbnailSidePx), screenQuality)
+	return Picture{Full: full, Print: printed, Thumbnail: thumbnail}, err
 }
 
 // Resize shrinks a normalized JPEG so that neither side exceeds maxSidePx.
@@ -75,7 +84,7 @@ func Resize(normalized []byte, maxSidePx int) (Image, error) {
 	if err != nil {
 		return Image{}, fmt.Errorf("decode normalized JPEG: %w", err)
 	}
-	return encodeJPEG(fitWithin(source, maxSidePx))
+	return encodeJPEG(fitWithin(source, maxSidePx), screenQuality)
 }
 
 func validateHeader(upload []byte) error {
@@ -98,14 +107,14 @@ func fitWithin(source image.Image, maxSidePx int) image.Image {
 }
 
 // encodeJPEG draws source on white first, because JPEG would turn transparent pixels black.
-func encodeJPEG(source image.Image) (Image, error) {
+func encodeJPEG(source image.Image, quality int) (Image, error) {
 	bounds := source.Bounds()
 	opaque := image.NewRGBA(bounds)
 	draw.Draw(opaque, bounds, image.NewUniform(color.White), image.Point{}, draw.Src)
 	draw.Draw(opaque, bounds, source, bounds.Min, draw.Over)
 
 	var buffer bytes.Buffer
-	if err := jpeg.Encode(&buffer, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
+	if err := jpeg.Encode(&buffer, opaque, &jpeg.Options{Quality: quality}); err != nil {
 		return Image{}, fmt.Errorf("encode %dx%d JPEG: %w", bounds.Dx(), bounds.Dy(), err)
 	}
 	return Image{Data: buffer.Bytes(), WidthPx: bounds.Dx(), HeightPx: bounds.Dy()}, nil

@@ -58,12 +58,13 @@ func TestNormalizeRemovesMetadata(t *testing.T) {
 	assert.NotContains(t, string(result.Full.Data), "Exif")
 }
 
-func TestNormalizeShrinksLargeImageToBothSizes(t *testing.T) {
+func TestNormalizeShrinksLargeImageToEverySize(t *testing.T) {
 	result, err := picture.Normalize(t.Context(), picturetest.CreateJPEG(t, 4096, 256))
 
 	require.NoError(t, err)
 	assert.Equal(t, image.Pt(2048, 128), image.Pt(result.Full.WidthPx, result.Full.HeightPx))
-	assert.Equal(t, image.Pt(400, 25), image.Pt(result.Thumbnail.WidthPx, result.Thumbnail.HeightPx))
+	assert.Equal(t, 1000, result.Print.WidthPx)
+	assert.Equal(t, 400, result.Thumbnail.WidthPx)
 }
 
 func TestNormalizeDrawsTransparentPixelsWhite(t *testing.T) {
