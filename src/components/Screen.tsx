@@ -1,22 +1,19 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from './Button';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { ScrollArea, type ScrollAreaProps } from './ScrollArea';
 import { createStyles, spacing } from './theme';
-import { useRefreshControl } from './useRefreshControl';
 
-interface ScreenProps {
-  children: ReactNode;
+interface ScreenProps extends ScrollAreaProps {
   /** The buttons of the bottom bar, which stays above the keyboard. */
   actions?: ReactNode;
   /** Other content of the bottom bar, above `actions`. */
   footer?: ReactNode;
   /** When false, `children` fill the screen without margins and do their own scrolling. */
   isScrollable?: boolean;
-  onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -29,7 +26,6 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
   const hasBottomBar = Boolean(actions || footer);
   const contentInsets = { ...insets, left: 0, right: 0, bottom: hasBottomBar ? 0 : insets.bottom };
 
@@ -38,17 +34,9 @@ export function Screen({
       <KeyboardAvoidingArea>
         <SafeAreaInsetsContext value={contentInsets}>
           {isScrollable ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: contentInsets.bottom + spacing.xl },
-              ]}
-            >
+            <ScrollArea onRefresh={onRefresh} scrollRef={scrollRef}>
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -67,7 +55,6 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   bottomBar: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

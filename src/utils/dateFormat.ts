@@ -10,6 +10,10 @@ import type { Language } from './language';
 
 dayjs.extend(relativeTime);
 
+// No-break spaces keep a date on one line.
+const DAY_FORMAT = 'D\u00A0MMM';
+const DATE_FORMAT = `${DAY_FORMAT}\u00A0YYYY`;
+
 export interface DateFormatter {
   /** `8 Feb 2027`. A `YYYY-MM-DD` value is the same day in every time zone. */
   formatDate: (value: Timestamp) => string;
@@ -31,12 +35,12 @@ export function createDateFormatter(language: Language): DateFormatter {
   }
 
   function formatDate(value: Timestamp): string {
-    return localizeDate(value).format('D MMM YYYY');
+    return localizeDate(value).format(DATE_FORMAT);
   }
 
   function formatShortDate(value: Timestamp): string {
     const date = localizeDate(value);
-    return date.isSame(Date.now(), 'year') ? date.format('D MMM') : formatDate(value);
+    return date.isSame(Date.now(), 'year') ? date.format(DAY_FORMAT) : formatDate(value);
   }
 
   function formatTime(timestamp: Timestamp): string {

@@ -9,6 +9,7 @@ import {
   SelectField,
   useZodForm,
 } from '../../src/components';
+import { ScrollToViewContext } from '../../src/components/ScrollArea';
 import { optionalChoice, optionalDate, requiredNumber } from '../../src/utils/fieldSchemas';
 import { FakeDatePicker } from '../support/fakes/FakeDatePicker';
 import { renderComponent } from './renderComponent';
@@ -53,6 +54,20 @@ test('an invalid field shows its error in the current language', async () => {
   await submitForm();
 
   expect(screen.getByRole('alert')).toHaveTextContent('Renseignez ce champ.');
+});
+
+test('an invalid select is scrolled into view', async () => {
+  const scrollToView = jest.fn();
+  renderComponent(
+    <ScrollToViewContext value={scrollToView}>
+      <SingleFieldForm Field={SelectField} schema={z.enum(TOWNS)} options={TOWN_OPTIONS} />
+    </ScrollToViewContext>,
+  );
+
+  await submitForm();
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(scrollToView).toHaveBeenCalled();
 });
 
 test('a signed number field opens a keyboard with a minus key on iOS', () => {

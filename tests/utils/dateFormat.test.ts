@@ -9,10 +9,10 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 17, 0) }));
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['en', '8 Feb 2027'],
-  ['fr', '8 févr. 2027'],
-  ['es', '8 feb 2027'],
-  ['pt', '8 fev 2027'],
+  ['en', '8\u00A0Feb\u00A02027'],
+  ['fr', '8\u00A0févr.\u00A02027'],
+  ['es', '8\u00A0feb\u00A02027'],
+  ['pt', '8\u00A0fev\u00A02027'],
 ])('formats a date in %s', (language, expectedText) => {
   expect(createDateFormatter(language).formatDate('2027-02-08')).toBe(expectedText);
 });
@@ -28,16 +28,16 @@ test.each(['Europe/Paris', 'Atlantic/Canary', 'America/Martinique'])(
       encoding: 'utf8',
     });
 
-    expect(output.trim()).toBe('8 Feb 2027');
+    expect(output.trim()).toBe('8\u00A0Feb\u00A02027');
   },
 );
 
 test('omits the year of a short date in the current year', () => {
-  expect(english.formatShortDate('2027-02-08')).toBe('8 Feb');
+  expect(english.formatShortDate('2027-02-08')).toBe('8\u00A0Feb');
 });
 
 test('keeps the year of a short date in another year', () => {
-  expect(english.formatShortDate('2026-05-14')).toBe('14 May 2026');
+  expect(english.formatShortDate('2026-05-14')).toBe('14\u00A0May\u00A02026');
 });
 
 test('shows only the time of a timestamp from today', () => {
@@ -45,7 +45,7 @@ test('shows only the time of a timestamp from today', () => {
 });
 
 test('shows the date of a timestamp from another day', () => {
-  expect(english.formatShortDateTime(new Date(2027, 0, 7, 16, 42))).toBe('7 Jan, 16:42');
+  expect(english.formatShortDateTime(new Date(2027, 0, 7, 16, 42))).toBe('7\u00A0Jan, 16:42');
 });
 
 test('words a relative time in the language', () => {

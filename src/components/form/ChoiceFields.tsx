@@ -24,9 +24,9 @@ function SingleChoiceField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output> & {
   Control: ComponentType<ChoiceProps<OptionValue>>;
 }): ReactElement {
-  const { value, onChange, errorMessage } = useField({ form, name });
+  const { ref, value, onChange, errorMessage } = useField({ form, name });
   return (
-    <FieldFrame {...fieldTexts} errorMessage={errorMessage}>
+    <FieldFrame {...fieldTexts} errorMessage={errorMessage} focusRef={ref}>
       <Control label={fieldTexts.label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
@@ -51,9 +51,9 @@ export function ChipsField<Values extends FieldValues, Output>({
   options,
   ...fieldTexts
 }: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { value, onChange, errorMessage } = useField({ form, name });
+  const { ref, value, onChange, errorMessage } = useField({ form, name });
   return (
-    <FieldFrame {...fieldTexts} errorMessage={errorMessage}>
+    <FieldFrame {...fieldTexts} errorMessage={errorMessage} focusRef={ref}>
       <MultiChipRow
         label={fieldTexts.label}
         options={options}
@@ -70,13 +70,14 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   ...selectProps
 }: FieldBinding<Values, Output> & UnboundProps<SelectProps<OptionValue>>): ReactElement {
-  const { value, onChange, errorMessage } = useField({ form, name });
+  const { ref, value, onChange, errorMessage } = useField({ form, name });
   return (
     <Select
       value={value}
       onChange={onChange}
       onClear={selectProps.isOptional ? () => onChange('') : undefined}
       errorMessage={errorMessage}
+      focusRef={ref}
       {...selectProps}
     />
   );
@@ -87,12 +88,13 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: FieldBinding<Values, Output> & UnboundProps<DateInputProps>): ReactElement {
-  const { value, onChange, errorMessage } = useField({ form, name });
+  const { ref, value, onChange, errorMessage } = useField({ form, name });
   return (
     <DateInput
       value={value ?? ''}
       onChange={onChange}
       errorMessage={errorMessage}
+      focusRef={ref}
       {...inputProps}
     />
   );

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import type { DatePickerProps } from '../../services/datePicker';
 import { useFormat } from '../useFormat';
-import type { FieldTexts } from './FieldFrame';
+import type { FocusableFieldTexts } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
-export interface DateInputProps extends FieldTexts {
+export interface DateInputProps extends FocusableFieldTexts {
   DatePicker: ComponentType<DatePickerProps>;
   /** `YYYY-MM-DD`, or empty. */
   value: string;

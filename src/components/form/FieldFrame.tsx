@@ -1,9 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '../../utils/text';
-import { Stack } from '../Layout';
+import { ScrollToViewContext } from '../ScrollArea';
 import { Text } from '../Text';
+import { spacing } from '../theme';
 
 export interface FieldTexts {
   label: string;
@@ -13,7 +22,12 @@ export interface FieldTexts {
   isOptional?: boolean;
 }
 
-interface FieldFrameProps extends FieldTexts {
+export interface FocusableFieldTexts extends FieldTexts {
+  /** Lets a form scroll to an invalid control that takes no keyboard focus. */
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
+interface FieldFrameProps extends FocusableFieldTexts {
   children: ReactNode;
 }
 
@@ -23,11 +37,18 @@ export function FieldFrame({
   hint,
   errorMessage,
   isOptional,
+  focusRef,
   children,
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
+  const frameRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(focusRef, () => ({
+    focus: () => frameRef.current && scrollToView?.(frameRef.current),
+  }));
+
   return (
-    <Stack gap="xs">
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <Text variant="label" color="textSecondary">
         {joinDetails([label, isOptional && t('common.fields.optional')])}
       </Text>
@@ -42,6 +63,8 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: spacing.xs } });

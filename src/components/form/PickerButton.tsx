@@ -9,10 +9,10 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { spacing, TOUCH_TARGET } from '../theme';
 import { Touchable } from '../Touchable';
-import { FieldFrame, type FieldTexts } from './FieldFrame';
+import { FieldFrame, type FocusableFieldTexts } from './FieldFrame';
 import { useInputStyles } from './inputStyles';
 
-interface PickerButtonProps extends FieldTexts {
+interface PickerButtonProps extends FocusableFieldTexts {
   icon: LucideIcon;
   valueText: string | undefined;
   placeholder: string;

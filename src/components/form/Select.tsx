@@ -5,10 +5,11 @@ import { View } from 'react-native';
 
 import { SelectSheet } from '../overlays/SelectSheet';
 import type { ChoiceProps, OptionValue } from '../types';
-import type { FieldTexts } from './FieldFrame';
+import type { FocusableFieldTexts } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
-export interface SelectProps<Value extends OptionValue> extends FieldTexts, ChoiceProps<Value> {
+export interface SelectProps<Value extends OptionValue>
+  extends FocusableFieldTexts, ChoiceProps<Value> {
   placeholder?: string;
   isDisabled?: boolean;
   /** Adds a button that removes the selection. */

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ScrollToViewContext } from '../ScrollArea';
 import { createStyles } from '../theme';
 
 export interface ModalProps {
@@ -48,7 +49,7 @@ export function ModalLayer({
       <SafeAreaProvider style={styles.layer}>
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           <View aria-modal onAccessibilityEscape={onClose} style={[styles.layer, styles[position]]}>
-            {children}
+            <ScrollToViewContext value={undefined}>{children}</ScrollToViewContext>
           </View>
         </KeyboardAvoidingView>
       </SafeAreaProvider>

@@ -15,7 +15,7 @@ test('names the hazard, its time and that it is simulated', async () => {
   const { result } = await renderScreenHook(() => useForecastLayer([area], 80));
 
   expect(result.current.markers).toMatchObject([
-    { accessibilityLabel: 'Hail forecast · 14 May 2020, 16:00 · Simulated' },
+    { accessibilityLabel: 'Hail forecast · 14\u00A0May\u00A02020, 16:00 · Simulated' },
   ]);
 });
 
