@@ -1,0 +1,44 @@
+import { findLatestLevel, suggestInputs } from '../../../src/utils/studies/suggestedInputs';
+import { buildSite } from '../../support/builders';
+
+const levelStudy = {
+  kind: 'level',
+  level: 'III',
+  flashDensity: 2.5,
+  inputs: { thunderstormDays: 25, flashDensitySource: 'Keraunic map' },
+};
+
+function buildRiskStudy(lpsClass, isTolerable) {
+  return { kind: 'risk', isTolerable, inputs: { lpsClass } };
+}
+
+test.each([
+  ['a design', { kind: 'ese', level: 'II' }, 'II'],
+  ['a study that requires no protection', { kind: 'level', level: 'none' }, 'III'],
+  ['a tolerable risk', buildRiskStudy('I_framework', true), 'I'],
+  ['a risk that is still too high', buildRiskStudy('IV', false), 'III'],
+])(
+  'after a level III study and then %s, the latest level is right',
+  (_description, study, expectedLevel) => {
+    expect(findLatestLevel([study, levelStudy])).toBe(expectedLevel);
+  },
+);
+
+test('the strictest level is suggested when no study has one', () => {
+  expect(suggestInputs(buildSite(), []).level).toBe('I');
+});
+
+test('Ng has no default', () => {
+  expect(suggestInputs(buildSite(), []).flashDensity).toBeUndefined();
+});
+
+test('Ng and its source come from the latest study', () => {
+  expect(suggestInputs(buildSite(), [levelStudy])).toMatchObject(levelStudy.inputs);
+});
+
+test('a different Ng on the site does not inherit the source of a study', () => {
+  const suggested = suggestInputs(buildSite({ flashDensity: 4 }), [levelStudy]);
+
+  expect(suggested.flashDensity).toBe(4);
+  expect(suggested.flashDensitySource).toBeUndefined();
+});
