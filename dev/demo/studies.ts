@@ -31,8 +31,8 @@ function createEseInputs(warehouse: Site): Schemas['EseInputs'] {
     createPoint('North-west corner', -48, 24, 0),
     createPoint('North-east corner', 48, 24, 0),
     createPoint('Dock, north', 48, -4, -4),
-    createPoint('Dock office', 56, -4, -4),
-    createPoint('Loading bay', 56, -24, -4),
+    createPoint('Dock office', 55, -4, -4),
+    createPoint('Loading bay', 55, -24, -4),
     createPoint('South-west corner', -48, -24, 0),
   ];
   return {

@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"fulmara/internal/api"
+	"fulmara/internal/optional"
 )
 
 const (
@@ -76,10 +77,10 @@ func computeSeparation(inputs api.ConventionalInputs, conductorCount int, spacin
 	result := api.SeparationResult{
 		Ki:               classParametersByLevel[inputs.Level].ki,
 		Kc:               computePartitioningCoefficient(conductorCount, spacingM, inputs.HeightM),
-		Km:               kmByMaterial[getValueOr(inputs.SeparationMaterial, api.SeparationMaterialAir)],
-		ConductorLengthM: getValueOr(inputs.ConductorLengthM, inputs.HeightM),
+		Km:               kmByMaterial[optional.GetOr(inputs.SeparationMaterial, api.SeparationMaterialAir)],
+		ConductorLengthM: optional.GetOr(inputs.ConductorLengthM, inputs.HeightM),
 	}
-	if getValueOr(inputs.HasUnevenEarthResistance, false) {
+	if optional.GetOr(inputs.HasUnevenEarthResistance, false) {
 		result.Kc = 1
 	}
 	result.DistanceM = result.Ki * result.Kc * result.ConductorLengthM / result.Km

@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"fulmara/internal/api"
+	"fulmara/internal/optional"
 )
 
 // MinMastHeightM is the least height of an ESE rod's tip above what it protects.
@@ -85,5 +86,5 @@ func inferBuildingHeight(inputs api.EseInputs) float64 {
 		lowestM = min(lowestM, point.ElevationM)
 		highestM = max(highestM, point.ElevationM)
 	}
-	return max(getValueOr(inputs.BuildingHeightM, 0), highestM-lowestM)
+	return max(optional.GetOr(inputs.BuildingHeightM, 0), highestM-lowestM)
 }

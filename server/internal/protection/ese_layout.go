@@ -5,6 +5,7 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/geo"
+	"fulmara/internal/optional"
 )
 
 // eseLayout decides which points a set of masts covers.
@@ -23,7 +24,7 @@ func newEseLayout(inputs api.EseInputs) eseLayout {
 		masts:           inputs.Masts,
 		points:          inputs.Points,
 	}
-	if getValueOr(inputs.IsRadiusReduced, false) {
+	if optional.GetOr(inputs.IsRadiusReduced, false) {
 		layout.reductionFactor = reducedRadiusFactor
 	}
 	for _, point := range inputs.Points {

@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"fulmara/internal/api"
+	"fulmara/internal/optional"
 )
 
 // The range of Ng that the simplified method accepts.
@@ -58,19 +59,19 @@ func ComputeLevel(inputs api.LevelInputs) api.LevelCalculation {
 }
 
 func applyCoefficientMethod(inputs api.LevelInputs, nd float64) api.CoefficientMethodResult {
-	structure := getValueOr(inputs.StructureMaterial, api.BuildingMaterialOrdinary)
-	roof := getValueOr(inputs.RoofMaterial, api.BuildingMaterialOrdinary)
+	structure := optional.GetOr(inputs.StructureMaterial, api.BuildingMaterialOrdinary)
+	roof := optional.GetOr(inputs.RoofMaterial, api.BuildingMaterialOrdinary)
 	result := api.CoefficientMethodResult{
 		C2: c2ByStructureAndRoof[structure][roof],
-		C3: c3ByContents[getValueOr(inputs.Contents, api.BuildingContentsOrdinary)],
-		C4: c4ByOccupancy[getValueOr(inputs.Occupancy, api.BuildingOccupancyOrdinary)],
-		C5: c5ByConsequences[getValueOr(inputs.Consequences, api.StrikeConsequencesOrdinary)],
+		C3: c3ByContents[optional.GetOr(inputs.Contents, api.BuildingContentsOrdinary)],
+		C4: c4ByOccupancy[optional.GetOr(inputs.Occupancy, api.BuildingOccupancyOrdinary)],
+		C5: c5ByConsequences[optional.GetOr(inputs.Consequences, api.StrikeConsequencesOrdinary)],
 	}
 	result.C = result.C2 * result.C3 * result.C4 * result.C5
 	result.Nc = 5.5e-3 / result.C
 	result.Efficiency = computeEfficiency(nd, result.Nc)
 	result.Level = coefficientThresholds.selectLevel(result.Efficiency)
-	result.NeedsAdditionalMeasures = getValueOr(result.Efficiency, 0) > levelIEfficiency
+	result.NeedsAdditionalMeasures = optional.GetOr(result.Efficiency, 0) > levelIEfficiency
 	return result
 }
 

@@ -42,10 +42,3 @@ func computeCollectionArea(lengthM, widthM, heightM float64) float64 {
 func computeStrikeFrequency(flashDensity, areaM2, factor float64) float64 {
 	return flashDensity * areaM2 * squareKmPerSquareM * factor
 }
-
-func getValueOr[T any](optional *T, fallback T) T {
-	if optional == nil {
-		return fallback
-	}
-	return *optional
-}

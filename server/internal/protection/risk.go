@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"fulmara/internal/api"
+	"fulmara/internal/optional"
 )
 
 const (
@@ -40,7 +41,7 @@ func assessStructure(inputs api.RiskInputs) api.RiskCalculation {
 	ng, origin := ResolveFlashDensity(inputs.FlashDensity, inputs.ThunderstormDays)
 	ad := max(
 		computeCollectionArea(inputs.LengthM, inputs.WidthM, inputs.HeightM),
-		computeCollectionArea(0, 0, getValueOr(inputs.ProtrusionHeightM, 0)),
+		computeCollectionArea(0, 0, optional.GetOr(inputs.ProtrusionHeightM, 0)),
 	)
 	am := 2*nearStrikeDistanceM*(inputs.LengthM+inputs.WidthM) + math.Pi*nearStrikeDistanceM*nearStrikeDistanceM
 	bondingSpdLevel := bondingSpdByLpsClass[inputs.LpsClass]

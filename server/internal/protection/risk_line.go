@@ -1,6 +1,9 @@
 package protection
 
-import "fulmara/internal/api"
+import (
+	"fulmara/internal/api"
+	"fulmara/internal/optional"
+)
 
 const (
 	// The widths of the strips in which a strike hits a line, and induces a surge in it.
@@ -11,7 +14,7 @@ const (
 )
 
 func assessLine(line api.RiskLine, flashDensity float64) api.RiskLineResult {
-	shield := factorsByShielding[getValueOr(line.Shielding, api.LineShieldingUnshielded)]
+	shield := factorsByShielding[optional.GetOr(line.Shielding, api.LineShieldingUnshielded)]
 	result := api.RiskLineResult{
 		Name: line.Name,
 		Al:   directStrikeWidthM * line.LengthM,
@@ -29,7 +32,7 @@ func assessLine(line api.RiskLine, flashDensity float64) api.RiskLineResult {
 	if line.Routing == api.LineRoutingOverhead {
 		result.Cli = shield.overheadCli
 	}
-	if getValueOr(line.HasTransformer, false) {
+	if optional.GetOr(line.HasTransformer, false) {
 		result.Ct = transformerCt
 	}
 
@@ -44,5 +47,5 @@ func assessLine(line api.RiskLine, flashDensity float64) api.RiskLineResult {
 }
 
 func getInternalWiring(line api.RiskLine) api.InternalWiring {
-	return getValueOr(line.InternalWiring, api.InternalWiringLargeLoops)
+	return optional.GetOr(line.InternalWiring, api.InternalWiringLargeLoops)
 }

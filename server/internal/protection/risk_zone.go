@@ -1,6 +1,9 @@
 package protection
 
-import "fulmara/internal/api"
+import (
+	"fulmara/internal/api"
+	"fulmara/internal/optional"
+)
 
 const (
 	hoursPerYear = 8760
@@ -34,7 +37,7 @@ func computeZoneLosses(zone api.RiskZone, totalPersonCount int) api.RiskZoneResu
 		Presence: float64(zone.PersonCount) / float64(totalPersonCount) * zone.HoursPerYear / hoursPerYear,
 		Rt:       rtBySurface[zone.SurfaceType],
 		Pta:      ptaByProtection[zone.TouchProtection],
-		Ptu:      ptuByProtection[getValueOr(zone.LineTouchProtection, api.LineTouchProtectionNone)],
+		Ptu:      ptuByProtection[optional.GetOr(zone.LineTouchProtection, api.LineTouchProtectionNone)],
 		Rp:       rp,
 		Rf:       fire.rf,
 		Hz:       hzByPanicLevel[zone.PanicLevel],

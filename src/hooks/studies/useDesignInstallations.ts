@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasStatus } from '../../api/errors';
+import type { Schemas } from '../../api/types';
 import { listDesignInstallations } from '../../utils/studies/designInstallations';
 import type { Study } from '../../utils/studies/types';
 import { useRecords } from '../records/useRecords';
@@ -9,7 +10,7 @@ import { useUserStores } from '../useStores';
 
 interface DesignInstallations {
   totalCount: number;
-  missingCount: number;
+  missingTypes: Schemas['InstallationType'][];
   /**
    * Queues the installations that the site lacks. One that was created earlier and then deleted
    * stays deleted, and is counted in `deletedCount`.
@@ -36,5 +37,9 @@ export function useDesignInstallations(study: Study): DesignInstallations {
     return { deletedCount: failures.length };
   }
 
-  return { totalCount: designed.length, missingCount: missing.length, createMissing };
+  return {
+    totalCount: designed.length,
+    missingTypes: missing.map(({ input }) => input.type),
+    createMissing,
+  };
 }

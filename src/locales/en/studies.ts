@@ -45,6 +45,8 @@ export const studies = {
     incomplete: 'Fill in the fields to see the result.',
     offline: 'The result needs a connection. Your entries are kept on this phone.',
     latestLevel: 'The site’s latest study has level {{level}}.',
+    noLatestLevel: 'No study of this site sets the level yet.',
+    invalidFields: 'Some fields are missing or need to be corrected.',
   },
   draft: {
     badge: 'Draft',
@@ -71,6 +73,7 @@ export const studies = {
   installations: {
     title: 'From design to upkeep',
     hint: 'Once it is built, add this design to the site’s installations so that its inspections are scheduled.',
+    type: 'Type of installation',
     create_one: 'Create {{count, number}} installation',
     create_other: 'Create {{count, number}} installations',
     created_one: 'The site has {{count, number}} installation from this design.',
@@ -110,6 +113,7 @@ export const studies = {
   },
   conventional: {
     rodHeight: 'Rod height above roof',
+    conditions: 'Soil and separation',
     soilResistivity: 'Soil resistivity',
     separation: 'Separation distance',
     conductorLength: 'Conductor length ℓ',

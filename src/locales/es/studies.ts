@@ -13,7 +13,7 @@ export const studies: Translation<'studies'> = {
   downConductorCount_other: '{{count, number}} bajantes',
   earthResistance: 'Resistencia de puesta a tierra',
   kinds: {
-    level: 'Estudio del nivel de protección',
+    level: 'Nivel de protección',
     risk: 'Evaluación del riesgo',
     ese: 'Diseño de pararrayos PDC',
     conventional: 'Diseño convencional',
@@ -47,6 +47,8 @@ export const studies: Translation<'studies'> = {
     incomplete: 'Complete los campos para ver el resultado.',
     offline: 'El resultado necesita conexión. Sus datos se conservan en este teléfono.',
     latestLevel: 'El último estudio del sitio indica el nivel {{level}}.',
+    noLatestLevel: 'Ningún estudio de este sitio fija aún el nivel.',
+    invalidFields: 'Hay campos vacíos o que deben corregirse.',
   },
   draft: {
     badge: 'Borrador',
@@ -73,6 +75,7 @@ export const studies: Translation<'studies'> = {
   installations: {
     title: 'Del diseño al mantenimiento',
     hint: 'Una vez ejecutado, añada este diseño a las instalaciones del sitio para programar sus inspecciones.',
+    type: 'Tipo de instalación',
     create_one: 'Crear {{count, number}} instalación',
     create_many: 'Crear {{count, number}} instalaciones',
     create_other: 'Crear {{count, number}} instalaciones',
@@ -115,6 +118,7 @@ export const studies: Translation<'studies'> = {
   },
   conventional: {
     rodHeight: 'Altura de la punta sobre la cubierta',
+    conditions: 'Terreno y separación',
     soilResistivity: 'Resistividad del terreno',
     separation: 'Distancia de separación',
     conductorLength: 'Longitud de conductor ℓ',

@@ -11,7 +11,7 @@ export const ese: Translation<'studies'>['ese'] = {
     'La posición del sitio es aproximada y el mapa puede no mostrar el edificio. Fije su marcador en la ficha del sitio.',
   noPosition:
     'Este diseño no tiene posición en el mapa. Los desplazamientos en metros dan el mismo resultado.',
-  radius: 'Radio protegido Rp',
+  radius: 'Radio de protección',
   radiusOf: 'Rp de {{name}}',
   pointsCovered: 'Puntos cubiertos',
   deltaT: 'Avance en el cebado ΔT',

@@ -13,7 +13,7 @@ export const studies: Translation<'studies'> = {
   downConductorCount_other: '{{count, number}} descentes',
   earthResistance: 'Résistance de la prise de terre',
   kinds: {
-    level: 'Étude du niveau de protection',
+    level: 'Niveau de protection',
     risk: 'Analyse du risque foudre',
     ese: 'Implantation de PDA',
     conventional: 'Protection conventionnelle',
@@ -47,6 +47,8 @@ export const studies: Translation<'studies'> = {
     incomplete: 'Complétez les champs pour voir le résultat.',
     offline: 'Le résultat nécessite une connexion. Votre saisie est conservée sur ce téléphone.',
     latestLevel: 'La dernière étude du site retient le niveau {{level}}.',
+    noLatestLevel: 'Aucune étude de ce site ne fixe encore le niveau.',
+    invalidFields: 'Certains champs sont vides ou à corriger.',
   },
   draft: {
     badge: 'Brouillon',
@@ -73,6 +75,7 @@ export const studies: Translation<'studies'> = {
   installations: {
     title: 'De l’étude à l’entretien',
     hint: 'Une fois les travaux réalisés, ajoutez cette protection aux installations du site pour planifier ses vérifications.',
+    type: 'Type d’installation',
     create_one: 'Créer {{count, number}} installation',
     create_many: 'Créer {{count, number}} installations',
     create_other: 'Créer {{count, number}} installations',
@@ -116,6 +119,7 @@ export const studies: Translation<'studies'> = {
   },
   conventional: {
     rodHeight: 'Hauteur de la tige au-dessus du toit',
+    conditions: 'Sol et séparation',
     soilResistivity: 'Résistivité du sol',
     separation: 'Distance de séparation',
     conductorLength: 'Longueur de conducteur ℓ',

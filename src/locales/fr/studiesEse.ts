@@ -11,7 +11,7 @@ export const ese: Translation<'studies'>['ese'] = {
     'La position du site est approximative : la carte peut ne pas montrer le bâtiment. Placez son repère dans la fiche du site.',
   noPosition:
     'Cette étude n’a pas de position sur la carte. Les décalages en mètres donnent le même résultat.',
-  radius: 'Rayon protégé Rp',
+  radius: 'Rayon de protection',
   radiusOf: 'Rp de {{name}}',
   pointsCovered: 'Points couverts',
   deltaT: 'Avance à l’amorçage ΔT',

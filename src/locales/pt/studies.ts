@@ -13,7 +13,7 @@ export const studies: Translation<'studies'> = {
   downConductorCount_other: '{{count, number}} baixadas',
   earthResistance: 'Resistência de terra',
   kinds: {
-    level: 'Estudo do nível de proteção',
+    level: 'Nível de proteção',
     risk: 'Análise de risco',
     ese: 'Projeto de para-raios PDI',
     conventional: 'Projeto convencional',
@@ -46,6 +46,8 @@ export const studies: Translation<'studies'> = {
     incomplete: 'Preencha os campos para ver o resultado.',
     offline: 'O resultado precisa de ligação. Os seus dados ficam guardados neste telemóvel.',
     latestLevel: 'O último estudo do local indica o nível {{level}}.',
+    noLatestLevel: 'Nenhum estudo deste local define ainda o nível.',
+    invalidFields: 'Há campos em falta ou a corrigir.',
   },
   draft: {
     badge: 'Rascunho',
@@ -72,6 +74,7 @@ export const studies: Translation<'studies'> = {
   installations: {
     title: 'Do projeto à manutenção',
     hint: 'Depois de executado, adicione este projeto às instalações do local para agendar as inspeções.',
+    type: 'Tipo de instalação',
     create_one: 'Criar {{count, number}} instalação',
     create_many: 'Criar {{count, number}} instalações',
     create_other: 'Criar {{count, number}} instalações',
@@ -115,6 +118,7 @@ export const studies: Translation<'studies'> = {
   },
   conventional: {
     rodHeight: 'Altura da haste acima da cobertura',
+    conditions: 'Solo e separação',
     soilResistivity: 'Resistividade do solo',
     separation: 'Distância de separação',
     conductorLength: 'Comprimento de condutor ℓ',

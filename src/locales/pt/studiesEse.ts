@@ -10,7 +10,7 @@ export const ese: Translation<'studies'>['ese'] = {
   approximateHint:
     'A posição do local é aproximada e o mapa pode não mostrar o edifício. Defina o marcador na ficha do local.',
   noPosition: 'Este projeto não tem posição no mapa. Os desvios em metros dão o mesmo resultado.',
-  radius: 'Raio protegido Rp',
+  radius: 'Raio de proteção',
   radiusOf: 'Rp de {{name}}',
   pointsCovered: 'Pontos cobertos',
   deltaT: 'Tempo de avanço ΔT',

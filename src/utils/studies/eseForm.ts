@@ -151,3 +151,14 @@ export function createEseValues(
     })),
   };
 }
+
+/** A design that was made without a position moves to the site's, if it has one by now. */
+export function duplicateEseValues(
+  site: Site,
+  inputs: Schemas['EseInputs'],
+  format: Formatter,
+  t: TFunction,
+): EseValues {
+  const values = createEseValues(inputs, format, t);
+  return values.origin.isGeoreferenced ? values : { ...values, origin: getSiteOrigin(site) };
+}

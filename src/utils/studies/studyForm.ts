@@ -5,7 +5,7 @@ import type { Site } from '../../api/types';
 import { optionalText, withMessage } from '../fieldSchemas';
 import type { Formatter } from '../formatter';
 import { conventionalSchema, createConventionalValues } from './conventionalForm';
-import { createEseValues, createInitialEseValues, eseSchema } from './eseForm';
+import { createInitialEseValues, duplicateEseValues, eseSchema } from './eseForm';
 import { createLevelValues, levelSchema } from './levelForm';
 import { createRiskValues, riskSchema } from './riskForm';
 import { MAX_NAME_LENGTH } from './sharedFields';
@@ -71,7 +71,7 @@ export function createStudyValues(
         name,
         inputs:
           source?.kind === kind
-            ? createEseValues(source.inputs, format, t)
+            ? duplicateEseValues(site, source.inputs, format, t)
             : createInitialEseValues(site, suggested.level, format, t),
       };
   }

@@ -80,12 +80,10 @@ function StudyContent({ study }: { study: Study }): ReactElement {
           {study.name ?? kindLabel}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails([
-            study.name && kindLabel,
-            site?.name,
-            study.authorName,
-            formatDate(study.createdAt),
-          ])}
+          {joinDetails([study.name && kindLabel, site?.name])}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([study.authorName, formatDate(study.createdAt)])}
         </Text>
       </Stack>
       {study.hasSiteChanged && (

@@ -13,16 +13,13 @@ function buildRiskStudy(lpsClass, isTolerable) {
 }
 
 test.each([
-  ['a design', { kind: 'ese', level: 'II' }, 'II'],
-  ['a study that requires no protection', { kind: 'level', level: 'none' }, 'III'],
-  ['a tolerable risk', buildRiskStudy('I_framework', true), 'I'],
-  ['a risk that is still too high', buildRiskStudy('IV', false), 'III'],
-])(
-  'after a level III study and then %s, the latest level is right',
-  (_description, study, expectedLevel) => {
-    expect(findLatestLevel([study, levelStudy])).toBe(expectedLevel);
-  },
-);
+  ['is that of a later design', { kind: 'ese', level: 'II' }, 'II'],
+  ['skips a study that requires no protection', { kind: 'level', level: 'none' }, 'III'],
+  ['is the class that made a risk tolerable', buildRiskStudy('I_framework', true), 'I'],
+  ['skips a risk that is still too high', buildRiskStudy('IV', false), 'III'],
+])('the latest level %s', (_description, study, expectedLevel) => {
+  expect(findLatestLevel([study, levelStudy])).toBe(expectedLevel);
+});
 
 test('the strictest level is suggested when no study has one', () => {
   expect(suggestInputs(buildSite(), []).level).toBe('I');

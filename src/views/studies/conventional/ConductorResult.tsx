@@ -13,6 +13,9 @@ export function ConductorResult({
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormat();
   const formatLength = (lengthM: number): string => formatQuantity(lengthM, 'm', 1);
+  // A required length is rounded up to the centimeter. The millimeter step drops float noise.
+  const formatMinimum = (lengthM: number): string =>
+    formatQuantity(Math.ceil(Math.round(lengthM * 1000) / 10) / 100, 'm');
   const { separation, electrode } = calculation;
   const factors = [separation.ki, separation.kc, separation.conductorLengthM].map((factor) =>
     formatNumber(factor),
@@ -38,7 +41,7 @@ export function ConductorResult({
           <FormulaRow
             label={t('studies.conventional.separation')}
             formula={`s = ki × kc × ℓ / km = ${factors.join(' × ')} / ${formatNumber(separation.km)}`}
-            value={formatQuantity(separation.distanceM, 'm', 3)}
+            value={formatMinimum(separation.distanceM)}
           />
         </ListGroup>
       </Section>
@@ -49,13 +52,13 @@ export function ConductorResult({
             formula={
               electrode
                 ? t('studies.conventional.electrodeVertical', {
-                    length: formatLength(electrode.verticalLengthM),
+                    length: formatMinimum(electrode.verticalLengthM),
                   })
                 : t('studies.conventional.resistivityNeeded')
             }
             value={
               electrode
-                ? formatLength(electrode.horizontalLengthM)
+                ? formatMinimum(electrode.horizontalLengthM)
                 : t('studies.conventional.notComputed')
             }
           />
@@ -65,7 +68,7 @@ export function ConductorResult({
               formula={
                 electrode.ringExtensionM > 0
                   ? t('studies.conventional.ringExtension', {
-                      length: formatLength(electrode.ringExtensionM),
+                      length: formatMinimum(electrode.ringExtensionM),
                     })
                   : t('studies.conventional.ringSufficient')
               }

@@ -25,18 +25,21 @@ export function ConventionalEditor({ editor }: EditorProps): ReactElement {
       <NumberField
         form={form}
         name="inputs.rodHeightM"
-        nextName="inputs.soilResistivityOhmM"
         label={t('studies.conventional.rodHeight')}
         unit="m"
       />
-      <NumberField
-        form={form}
-        name="inputs.soilResistivityOhmM"
-        label={t('studies.conventional.soilResistivity')}
-        unit="Ω·m"
-        isOptional
-      />
-      <Section title={t('studies.conventional.separation')}>
+      <PreviewArea preview={preview}>
+        {calculation && <AirTerminationResult calculation={calculation} />}
+      </PreviewArea>
+      <Section title={t('studies.conventional.conditions')}>
+        <NumberField
+          form={form}
+          name="inputs.soilResistivityOhmM"
+          nextName="inputs.conductorLengthM"
+          label={t('studies.conventional.soilResistivity')}
+          unit="Ω·m"
+          isOptional
+        />
         <NumberField
           form={form}
           name="inputs.conductorLengthM"
@@ -55,10 +58,11 @@ export function ConventionalEditor({ editor }: EditorProps): ReactElement {
           />
         </ListGroup>
       </Section>
-      <PreviewArea preview={preview}>
-        {calculation && <AirTerminationResult calculation={calculation} />}
-        {calculation && <ConductorResult calculation={calculation} />}
-      </PreviewArea>
+      {calculation && (
+        <PreviewArea preview={preview}>
+          <ConductorResult calculation={calculation} />
+        </PreviewArea>
+      )}
       <StudyNameField />
       <MethodSection method="iec_62305_3_2010" />
     </EditorFrame>

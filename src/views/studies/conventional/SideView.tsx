@@ -51,11 +51,17 @@ export function SideView({ calculation }: { calculation: ConventionalCalculation
           color="primary"
           text={`α = ${formatNumber(angleDeg, 1)}°`}
         />
+        <Path
+          d={`M${CENTER_X} ${roofY + 3} v4 h${reach} v-4`}
+          fill="none"
+          stroke={colors.primary}
+        />
         <DrawingLabel
-          x={CENTER_X + 4}
-          y={roofY + 16}
+          x={CENTER_X + reach / 2}
+          y={roofY + 20}
+          anchor="middle"
           color="primary"
-          text={`r = ${formatQuantity(radiusM, 'm', 1)}`}
+          text={formatQuantity(reach / unitsPerMeter, 'm', 1)}
         />
       </>
     );

@@ -88,16 +88,15 @@ export function LevelField({ studies }: { studies: readonly Study[] }): ReactEle
   const form = useFormContext();
   const level = useWatch({ name: 'inputs.level' });
   const latestLevel = findLatestLevel(studies);
+  const hint = latestLevel
+    ? t('studies.editor.latestLevel', { level: latestLevel })
+    : t('studies.editor.noLatestLevel');
   return (
     <SegmentedField
       form={form}
       name="inputs.level"
       label={t('common.protectionLevel')}
-      hint={
-        latestLevel && latestLevel !== level
-          ? t('studies.editor.latestLevel', { level: latestLevel })
-          : undefined
-      }
+      hint={level === latestLevel ? undefined : hint}
       options={PROTECTION_LEVELS.map((value) => ({ value, label: value }))}
     />
   );

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { type FieldPath, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat, useZodForm, type ZodForm } from '../../../components';
+import { useFormat, useOverlays, useZodForm, type ZodForm } from '../../../components';
 import { useStudyActions } from '../../../hooks/studies/useStudies';
 import { useStudyDraft } from '../../../hooks/studies/useStudyDraft';
 import { type StudyPreview, useStudyPreview } from '../../../hooks/studies/useStudyPreview';
@@ -38,6 +38,7 @@ export function useStudyEditor(context: StudyContext): { form: StudyForm; editor
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { showToast } = useOverlays();
   const { createStudy } = useStudyActions();
 
   const draft = useStudyDraft({ siteId: site.id, kind, sourceStudyId: source?.id });
@@ -62,8 +63,11 @@ export function useStudyEditor(context: StudyContext): { form: StudyForm; editor
   useEffect(clearError, [clearError, values]);
 
   async function save(): Promise<boolean> {
-    const isValid = await form.trigger(undefined, { shouldFocus: true });
-    return isValid && run(studySchema.parse(form.getValues()));
+    if (!(await form.trigger(undefined, { shouldFocus: true }))) {
+      showToast(t('studies.editor.invalidFields'), 'alert');
+      return false;
+    }
+    return run(studySchema.parse(form.getValues()));
   }
 
   return {

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   ListGroup,
+  Notice,
   NumberField,
   Section,
   SwitchField,
@@ -40,7 +41,9 @@ export function EseEditor({ editor }: EditorProps): ReactElement {
   const selections = { masts: useItemSelection(), points: useItemSelection() };
   const { preview, site } = editor;
   const calculation = preview.calculation?.kind === 'ese' ? preview.calculation : undefined;
-  const layout = buildEseLayout(useWatch({ control: form.control, name: 'inputs' }), calculation);
+  const values = useWatch({ control: form.control, name: 'inputs' });
+  const layout = useMemo(() => buildEseLayout(values, calculation), [values, calculation]);
+  const pointListError = errors.inputs?.points?.message;
 
   function addRod(): void {
     layoutEditor.addMast(suggestMastOffset(layout));
@@ -109,6 +112,11 @@ export function EseEditor({ editor }: EditorProps): ReactElement {
       <LevelField studies={editor.studies} />
       {layout.masts.length === 1 && <RodSizeFields index={0} />}
       {calculation && <RemedyChips calculation={calculation} onApply={layoutEditor.raiseMasts} />}
+      <RodList
+        layout={layout}
+        onSelect={selections.masts.open}
+        isInvalid={(index) => Boolean(errors.inputs?.masts?.[index])}
+      />
       <ListGroup>
         <SwitchField
           form={form}
@@ -125,11 +133,6 @@ export function EseEditor({ editor }: EditorProps): ReactElement {
         isOptional
       />
 
-      <RodList
-        layout={layout}
-        onSelect={selections.masts.open}
-        isInvalid={(index) => Boolean(errors.inputs?.masts?.[index])}
-      />
       <Section
         title={t('studies.ese.points')}
         action={
@@ -145,6 +148,7 @@ export function EseEditor({ editor }: EditorProps): ReactElement {
             isInvalid={(index) => Boolean(errors.inputs?.points?.[index])}
           />
         )}
+        {pointListError ? <Notice tone="alert" message={pointListError} /> : null}
         <OutlineButton site={site} onApply={layoutEditor.replaceCorners} />
         {!layout.origin.isGeoreferenced && (
           <Text variant="caption" color="textSecondary">

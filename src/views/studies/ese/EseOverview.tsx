@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Columns, Metric, spacing, Stack, Text, useFormat } from '../../../components';
+import { Card, Chip, Metric, Row, spacing, Stack, Text, useFormat } from '../../../components';
 import type { EseLayout } from '../../../utils/studies/eseLayout';
 import type { EseCalculation } from '../../../utils/studies/types';
 import { previewStyles } from '../editor/PreviewArea';
@@ -50,37 +50,42 @@ export function EseOverview({
             {mapHint}
           </Text>
         ) : null}
-        <Columns minColumnWidth={120}>
-          <Metric
-            isLarge
-            label={
-              layout.masts.length > 1
-                ? t('studies.ese.radiusOf', { name: firstMast.name })
-                : t('studies.ese.radius')
-            }
-            value={calculation ? formatQuantity(calculation.rpM, 'm', 1) : NO_VALUE}
-          />
-          {layout.points.length > 0 && (
+        <Row isWrapping gap="md">
+          <View style={styles.metric}>
             <Metric
               isLarge
-              label={t('studies.ese.pointsCovered')}
-              value={
-                calculation
-                  ? t('common.progress', {
-                      current: calculation.coveredPointCount,
-                      total: calculation.points.length,
-                    })
-                  : NO_VALUE
+              label={
+                layout.masts.length > 1
+                  ? t('studies.ese.radiusOf', { name: firstMast.name })
+                  : t('studies.ese.radius')
               }
+              value={calculation ? formatQuantity(calculation.rpM, 'm', 1) : NO_VALUE}
             />
+          </View>
+          {layout.points.length > 0 && (
+            <View style={styles.metric}>
+              <Metric
+                isLarge
+                label={t('studies.ese.pointsCovered')}
+                value={
+                  calculation
+                    ? t('common.progress', {
+                        current: calculation.coveredPointCount,
+                        total: calculation.points.length,
+                      })
+                    : NO_VALUE
+                }
+              />
+            </View>
           )}
-        </Columns>
+        </Row>
       </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  metric: { flexGrow: 1, flexShrink: 1 },
   toggle: { position: 'absolute', top: spacing.xs, right: spacing.sm },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

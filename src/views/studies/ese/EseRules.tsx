@@ -34,8 +34,8 @@ export function EseRules({ calculation }: { calculation: EseCalculation }): Reac
       </Section>
       <Section title={t('studies.working')}>
         <Card>
-          <Text variant="label">h ≥ 5 m: Rp = √(h(2r − h) + Δ(2r + Δ))</Text>
-          <Text variant="label">{'2 m ≤ h < 5 m: Rp = h × Rp(5) / 5'}</Text>
+          <Text variant="label">Rp = √(h(2r − h) + Δ(2r + Δ)), h ≥ 5 m</Text>
+          <Text variant="label">{'Rp = h × Rp(5) / 5, 2 m ≤ h < 5 m'}</Text>
           <Text variant="caption" color="textSecondary">
             {t('studies.ese.symbols', {
               radius: formatQuantity(calculation.sphereRadiusM, 'm'),

@@ -13,7 +13,9 @@ const COLLAPSED_ROW_COUNT = 10;
 export function PointList({ layout, onSelect, isInvalid }: LayoutListProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const points = isExpanded ? layout.points : layout.points.slice(0, COLLAPSED_ROW_COUNT);
+  const hasInvalidPoint = layout.points.some((_point, index) => isInvalid?.(index));
+  const points =
+    isExpanded || hasInvalidPoint ? layout.points : layout.points.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <>
       <ListGroup>

@@ -6,14 +6,14 @@ import { Card, Row, Section, spacing, Stack, Text, useFormat } from '../../../co
 import type { RiskCalculation } from '../../../utils/studies/types';
 
 const FORMULAS = [
-  'RA = ND × PTA × PB × LA',
-  'RB = ND × PB × LB',
-  'RC = ND × PC × LC',
-  'RM = NM × PM × LC',
-  'RU = (NL + NDJ) × PTU × PEB × PLD × CLD × LA',
-  'RV = (NL + NDJ) × PEB × PLD × CLD × LB',
-  'RW = (NL + NDJ) × PSPD × PLD × CLD × LC',
-  'RZ = NI × PSPD × PLI × CLI × LC',
+  'RA = ND·PTA·PB·LA',
+  'RB = ND·PB·LB',
+  'RC = ND·PC·LC',
+  'RM = NM·PM·LC',
+  'RU = (NL + NDJ)·PTU·PEB·PLD·CLD·LA',
+  'RV = (NL + NDJ)·PEB·PLD·CLD·LB',
+  'RW = (NL + NDJ)·PSPD·PLD·CLD·LC',
+  'RZ = NI·PSPD·PLI·CLI·LC',
 ];
 
 // A result's field is its symbol in lower case.
