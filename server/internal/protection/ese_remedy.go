@@ -1,6 +1,7 @@
 package protection
 
 import (
+	"math"
 	"slices"
 
 	"fulmara/internal/api"
@@ -19,7 +20,13 @@ func (layout eseLayout) findMinimumDeltaT() *float64 {
 // findMinimumMastHeight returns the smallest height, in tenths of a metre, that covers every point
 // when no mast is lower.
 func (layout eseLayout) findMinimumMastHeight() *float64 {
-	return layout.findMinimum(maxMastHeightM, 10, func(mast *api.EseMast, heightM float64) {
+	// Once a tip is a sphere radius above every point, more height only shrinks each radius.
+	var usefulHeightM float64
+	for _, point := range layout.points {
+		usefulHeightM = max(usefulHeightM, point.ElevationM+layout.sphereRadiusM)
+	}
+	limit := min(maxMastHeightM, int(math.Ceil(usefulHeightM)))
+	return layout.findMinimum(limit, 10, func(mast *api.EseMast, heightM float64) {
 		mast.HeightM = max(mast.HeightM, heightM)
 	})
 }

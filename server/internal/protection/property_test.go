@@ -111,15 +111,33 @@ func TestStricterLevelNeverEnlargesTheRadius(t *testing.T) {
 	}
 }
 
-func TestEseRemedyCoversEveryPointAndOneStepLessDoesNot(t *testing.T) {
-	coversAllPoints := func(inputs api.EseInputs, minDeltaTUs, minHeightM float64) bool {
-		inputs.Masts = slices.Clone(inputs.Masts)
-		for index, mast := range inputs.Masts {
-			inputs.Masts[index].DeltaTUs = max(mast.DeltaTUs, minDeltaTUs)
-			inputs.Masts[index].HeightM = max(mast.HeightM, minHeightM)
-		}
-		return ComputeEse(inputs).CoveredPointCount == len(inputs.Points)
+func coversAllPoints(inputs api.EseInputs, minDeltaTUs, minHeightM float64) bool {
+	inputs.Masts = slices.Clone(inputs.Masts)
+	for index, mast := range inputs.Masts {
+		inputs.Masts[index].DeltaTUs = max(mast.DeltaTUs, minDeltaTUs)
+		inputs.Masts[index].HeightM = max(mast.HeightM, minHeightM)
 	}
+	return newEseLayout(inputs).findUncoveredPoint(0) < 0
+}
+
+func TestAnotherRodIsNeededOnlyWhenNoDeltaTAndNoHeightCoversEveryPoint(t *testing.T) {
+	g := newGenerator()
+	checkedCount := 0
+	for range caseCount {
+		inputs := g.drawEseInputs()
+		if !ComputeEse(inputs).NeedsAnotherRod {
+			continue
+		}
+		checkedCount++
+		require.False(t, coversAllPoints(inputs, 200, 0), "%+v", inputs)
+		for heightM := range 301 {
+			require.False(t, coversAllPoints(inputs, 0, float64(heightM)), "%+v", inputs)
+		}
+	}
+	require.Positive(t, checkedCount)
+}
+
+func TestEseRemedyCoversEveryPointAndOneStepLessDoesNot(t *testing.T) {
 	g := newGenerator()
 	remedyCount := 0
 	for range caseCount {

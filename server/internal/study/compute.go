@@ -1,6 +1,8 @@
 package study
 
 import (
+	"encoding/json"
+	"errors"
 	"fmt"
 
 	"fulmara/internal/api"
@@ -21,17 +23,26 @@ func computeStudy(input request) (api.StudyCalculation, error) {
 	if err := validateDefinition(definition); err != nil {
 		return calculation, err
 	}
+	document, err := computeDocument(definition)
+	if err != nil {
+		return calculation, fmt.Errorf("compute %T: %w", definition, err)
+	}
+	// The generated From… methods would decode and encode the document again, only to set its kind.
+	err = calculation.UnmarshalJSON(document)
+	return calculation, err
+}
+
+func computeDocument(definition any) ([]byte, error) {
 	switch definition := definition.(type) {
 	case api.LevelDefinition:
-		err = calculation.FromLevelCalculation(protection.ComputeLevel(definition.Inputs))
+		return json.Marshal(protection.ComputeLevel(definition.Inputs))
 	case api.EseDefinition:
-		err = calculation.FromEseCalculation(protection.ComputeEse(definition.Inputs))
+		return json.Marshal(protection.ComputeEse(definition.Inputs))
 	case api.ConventionalDefinition:
-		err = calculation.FromConventionalCalculation(protection.ComputeConventional(definition.Inputs))
+		return json.Marshal(protection.ComputeConventional(definition.Inputs))
 	case api.RiskDefinition:
-		err = calculation.FromRiskCalculation(protection.ComputeRisk(definition.Inputs))
+		return json.Marshal(protection.ComputeRisk(definition.Inputs))
 	default:
-		err = fmt.Errorf("no calculation for definition type %T", definition)
+		return nil, errors.ErrUnsupported
 	}
-	return calculation, err
 }

@@ -64,6 +64,18 @@ test.each([
   });
 });
 
+test('a duplicate of a design without a position moves to the position of its site', () => {
+  const origin = { lat: 0, lng: 0, isGeoreferenced: false };
+  const values = createDuplicateValues('ese', {
+    ...ESE_INPUTS,
+    origin,
+    masts: [{ ...ESE_INPUTS.masts[0], lat: 0, lng: 0 }],
+  });
+
+  const { lat, lng } = buildSite();
+  expect(definitionSchema.parse(values).inputs.masts[0]).toMatchObject({ lat, lng });
+});
+
 test('an adjacent structure is omitted once its switch is off', () => {
   const values = createDuplicateValues('risk', riskInputs);
 
