@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ListRow } from '../../../src/components';
 import { HomeScreen } from '../../../src/views/sites/HomeScreen';
-import { buildCustomer, buildSite } from '../../support/builders';
+import { buildCustomer, buildPage, buildSite } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
 import { renderScreen } from '../../support/render';
 import { createPhoneWithFakeServer } from '../../support/testPhone';
@@ -111,7 +111,7 @@ test('loads the sites on retry after a failure', async () => {
   const replies = [buildErrorResponse(429, 'rate_limited')];
   await renderScreen(HomeScreen, { routes: { 'GET /sites': () => replies.at(-1) } });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  replies.push({ items: sites, nextCursor: null });
+  replies.push(buildPage(sites));
 
   fireEvent.press(retryButton);
 
@@ -162,6 +162,11 @@ describe('with the last site of the plan created offline', () => {
 });
 
 describe('with 5,000 cached sites and no reply to the list request', () => {
+  const pendingReplies = [];
+
+  // An unanswered request would leave its timeout running.
+  afterEach(() => pendingReplies.splice(0).forEach((resolve) => resolve(buildPage([]))));
+
   async function renderFromCache() {
     const manySites = Array.from({ length: 5000 }, (_, index) =>
       buildSite({ name: `Site ${1000 + index}` }),
@@ -171,7 +176,7 @@ describe('with 5,000 cached sites and no reply to the list request', () => {
     await stores.siteRefresher.refreshAll();
     stores.session.suspend();
 
-    const routes = { 'GET /sites': () => new Promise(() => {}) };
+    const routes = { 'GET /sites': () => new Promise((resolve) => pendingReplies.push(resolve)) };
     return renderHome({ services, user: server.user, sites: manySites, routes });
   }
 
