@@ -202,6 +202,8 @@ class FaultSequence {
     }
     const result = { actual: await this.fetchActualState(), expected: this.buildExpectedState() };
     this.session.suspend();
+    // Each held write has a timeout that would keep Jest running.
+    this.network.heldWrites.forEach(({ reject }) => reject(new Error('the sequence has ended')));
     return result;
   }
 
