@@ -1,4 +1,10 @@
-import type { FileLocation, FileService, TransferResponse, UploadRequest } from '../services/files';
+import type {
+  FileLocation,
+  FileService,
+  StorageArea,
+  TransferResponse,
+  UploadRequest,
+} from '../services/files';
 import { createResponseError, hasStatus, NetworkError } from './errors';
 
 export type UploadOptions = Pick<UploadRequest, 'file' | 'fields' | 'onProgress' | 'signal'> & {
@@ -10,18 +16,25 @@ export type UploadOptions = Pick<UploadRequest, 'file' | 'fields' | 'onProgress'
 export interface TransferClient {
   /** Resolves with the JSON response body. */
   upload<Data>(path: string, options: UploadOptions): Promise<Data>;
-  /** Downloads to `fileName` in the user's cache directory, which is erased at sign-out. */
-  download(path: string, fileName: string): Promise<FileLocation>;
+  /** Downloads to `fileName` in the user's directory (of `cache` by default), erased at sign-out. */
+  download(path: string, fileName: string, area?: StorageArea): Promise<FileLocation>;
   /** Like `download`, but reuses an existing file. For content that never changes. */
-  downloadOnce(path: string, fileName: string): Promise<FileLocation>;
+  downloadOnce(path: string, fileName: string, area?: StorageArea): Promise<FileLocation>;
+  /** Deletes a downloaded file or directory from both storage areas. */
+  deleteDownloads(name: string): Promise<void>;
 }
 
 interface TransferClientOptions {
   baseUrl: string;
   files: FileService;
-  downloadDirectory: FileLocation;
+  downloadDirectory: string;
   getHeaders(): Record<string, string>;
   onUnauthorized(): void;
+}
+
+export async function deleteFromAllAreas(files: FileService, path: string): Promise<void> {
+  await files.deleteFile({ area: 'durable', path });
+  await files.deleteFile({ area: 'cache', path });
 }
 
 function parseBody(body: string): unknown {
@@ -55,21 +68,26 @@ export function createTransferClient({
     throw error;
   }
 
-  function getDestination(fileName: string): FileLocation {
-    return { ...downloadDirectory, path: `${downloadDirectory.path}/${fileName}` };
+  function getDestination(fileName: string, area: StorageArea = 'cache'): FileLocation {
+    return { area, path: `${downloadDirectory}/${fileName}` };
   }
 
-  async function download(path: string, fileName: string): Promise<FileLocation> {
-    const destination = getDestination(fileName);
-    if (!activeDownloads.has(fileName)) {
+  async function download(
+    path: string,
+    fileName: string,
+    area?: StorageArea,
+  ): Promise<FileLocation> {
+    const destination = getDestination(fileName, area);
+    const key = `${destination.area}/${fileName}`;
+    if (!activeDownloads.has(key)) {
       const request = { url: baseUrl + path, headers: getHeaders(), destination };
       const response = readResponse(path, files.downloadFile(request));
       activeDownloads.set(
-        fileName,
-        response.finally(() => activeDownloads.delete(fileName)),
+        key,
+        response.finally(() => activeDownloads.delete(key)),
       );
     }
-    await activeDownloads.get(fileName);
+    await activeDownloads.get(key);
     return destination;
   }
 
@@ -79,9 +97,10 @@ export function createTransferClient({
       return readResponse(path, files.uploadFile(request)) as Promise<Data>;
     },
     download,
-    async downloadOnce(path, fileName) {
-      const destination = getDestination(fileName);
-      return (await files.hasFile(destination)) ? destination : download(path, fileName);
+    async downloadOnce(path, fileName, area) {
+      const destination = getDestination(fileName, area);
+      return (await files.hasFile(destination)) ? destination : download(path, fileName, area);
     },
+    deleteDownloads: (name) => deleteFromAllAreas(files, `${downloadDirectory}/${name}`),
   };
 }

@@ -1,6 +1,6 @@
+import { deleteFromAllAreas } from '../api/transfers';
 import type { Schemas, User } from '../api/types';
 import type { Services } from '../services';
-import type { FileLocation } from '../services/files';
 import { createEmitter } from '../utils/emitter';
 import { type AlertStore, createAlertStore } from './alerts';
 import { createCacheStorage, eraseCacheStorage } from './cache/cacheStorage';
@@ -23,8 +23,8 @@ export interface UserStores extends UserContext {
   dispose(): void;
 }
 
-function getDownloadDirectory(userId: string): FileLocation {
-  return { area: 'cache', path: `users/${userId}` };
+function getDownloadDirectory(userId: string): string {
+  return `users/${userId}`;
 }
 
 function openQueueStore(services: Services, userId: string): QueueStore {
@@ -97,7 +97,7 @@ export function createUserStores(
 /** Erases what the server can restore. Pending work stays. */
 export async function eraseCachedData(services: Services, userId: string): Promise<void> {
   await eraseCacheStorage(services.storage, userId);
-  await services.files.deleteFile(getDownloadDirectory(userId));
+  await deleteFromAllAreas(services.files, getDownloadDirectory(userId));
 }
 
 export function erasePendingWork(services: Services, userId: string): void {

@@ -6,7 +6,6 @@ import { createSocketClient, type SocketClient } from '../../api/socket';
 import { createTransferClient, type TransferClient } from '../../api/transfers';
 import type { Transport } from '../../api/transport';
 import type { Services } from '../../services';
-import type { FileLocation } from '../../services/files';
 import { createEmitter } from '../../utils/emitter';
 import { createThrottle } from '../../utils/timing';
 
@@ -38,7 +37,7 @@ export interface ConnectionOptions {
   services: Services;
   transport: Transport;
   token: string;
-  downloadDirectory: FileLocation;
+  downloadDirectory: string;
   getLanguage(): string;
   onUnauthorized(): void;
 }

@@ -28,6 +28,16 @@ it('leaves only the language in storage after sign-out', async () => {
   expect(await services.storage.listKeys()).toEqual(['session/language']);
 });
 
+it.each(['cache', 'durable'])('erases a download from the %s area at sign-out', async (area) => {
+  server.setRoutes({ 'GET /photos/1': new Response('jpeg') });
+  const file = await stores.transfers.download('/photos/1', 'photo.jpg', area);
+  expect(file.area).toBe(area);
+
+  await stores.session.signOut();
+
+  expect(await services.files.hasFile(file)).toBe(false);
+});
+
 it('does not store a reply that arrives after sign-out', async () => {
   const reply = holdReply('GET /sites');
   const refresh = stores.siteRefresher.refreshAll();
