@@ -2,10 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, Screen, Stack, Text } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { type DirectoryFilters, useDirectory } from '../../hooks/directory/useDirectory';
 import { useCountries } from '../../hooks/messaging/useCountries';
 import { joinDetails } from '../../utils/text';
-import { QueryList } from '../messaging/QueryList';
 import type { ScreenProps } from '../navigation/types';
 import { CompanyHeading } from './CompanyHeading';
 import { DirectoryFilterBar } from './DirectoryFilterBar';
@@ -33,6 +33,7 @@ export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>)
     <Screen isScrollable={false}>
       <QueryList
         query={useDirectory(filters)}
+        getKey={({ id }) => id}
         isGrouped={false}
         header={
           <DirectoryFilterBar filters={filters} countries={countries} onChange={setFilters} />

@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useCompanyListings, useListingActions } from '../../hooks/directory/useCompanyListings';
 import { useAction } from '../../hooks/useAction';
+import { useUser } from '../../hooks/useSession';
 import { listingSchema, toListingValues } from '../../utils/directory/listingForm';
 import { getSkillOptions } from '../../utils/directory/skills';
 import type { ScreenProps } from '../navigation/types';
@@ -120,11 +121,17 @@ function ListingForm({ listings, onEditIdentity }: ListingFormProps): ReactEleme
 }
 
 export function ListingEditorScreen({ navigation }: ScreenProps<'ListingEditor'>): ReactElement {
+  const { companyId } = useUser();
   const { data, errorMessage, refresh } = useCompanyListings();
   return (
     <AsyncContent data={data} errorMessage={errorMessage} onRetry={refresh}>
       {(listings) => (
-        <ListingForm listings={listings} onEditIdentity={() => navigation.navigate('Company')} />
+        <ListingForm
+          listings={listings}
+          onEditIdentity={() =>
+            navigation.navigate('CompanyEditor', companyId ? { companyId } : undefined)
+          }
+        />
       )}
     </AsyncContent>
   );

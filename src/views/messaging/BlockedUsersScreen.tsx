@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, EmptyState, ListRow, Screen, useFormat } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useBlockedUsers } from '../../hooks/messaging/useMembers';
-import { QueryList } from './QueryList';
 import { useBlockPrompts } from './useBlockPrompts';
 
 export function BlockedUsersScreen(): ReactElement {
@@ -14,6 +14,7 @@ export function BlockedUsersScreen(): ReactElement {
     <Screen isScrollable={false}>
       <QueryList
         query={useBlockedUsers()}
+        getKey={({ id }) => id}
         renderItem={(person) => (
           <ListRow
             leading={<Avatar name={person.displayName} />}

@@ -4,9 +4,9 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, TabScreen } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useConversations } from '../../hooks/messaging/useConversations';
 import { ConversationRow } from './ConversationRow';
-import { QueryList } from './QueryList';
 
 export function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +15,7 @@ export function ConversationsScreen(): ReactElement {
     <TabScreen title={t('messaging.list.title')}>
       <QueryList
         query={useConversations()}
+        getKey={({ id }) => id}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
         empty={
           <EmptyState

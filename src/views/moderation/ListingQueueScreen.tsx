@@ -11,10 +11,10 @@ import {
   useFormat,
   ValueRow,
 } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useCountries } from '../../hooks/messaging/useCountries';
 import { useListings } from '../../hooks/moderation/useModeration';
 import { CompanyHeading } from '../directory/CompanyHeading';
-import { QueryList } from '../messaging/QueryList';
 import type { ScreenProps } from '../navigation/types';
 
 const STATES = ['pending', 'approved', 'rejected'] as const;
@@ -29,6 +29,7 @@ export function ListingQueueScreen({ navigation }: ScreenProps<'ListingQueue'>):
     <Screen isScrollable={false}>
       <QueryList
         query={useListings(state, searchText)}
+        getKey={({ id }) => id}
         isGrouped={false}
         header={
           <>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
@@ -10,7 +9,6 @@ import {
   Screen,
   SwitchRow,
   useFormat,
-  useOverlays,
   ValueRow,
 } from '../../components';
 import { useListing, useModerationActions } from '../../hooks/moderation/useModeration';
@@ -18,24 +16,22 @@ import { useAction } from '../../hooks/useAction';
 import { CompanyProfile } from '../directory/CompanyProfile';
 import type { ScreenProps } from '../navigation/types';
 import { ReasonDialog } from './ReasonDialog';
+import { useFinishReview } from './useFinishReview';
 
 function ListingReview({ listing }: { listing: Schemas['Listing'] }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const navigation = useNavigation();
-  const { showToast } = useOverlays();
+  const finishReview = useFinishReview();
   const { reviewListing } = useModerationActions();
   const isPublished = listing.state === 'approved';
   // A new submission can change the name or the certifications, so it is verified anew.
   const [isVerified = isPublished && listing.entry.verified, setIsVerified] = useState<boolean>();
   const [isRejecting, setIsRejecting] = useState(false);
 
-  async function submitReview(input: Schemas['ListingReviewInput']): Promise<void> {
-    await reviewListing(listing.id, input);
-    showToast(t('messaging.moderation.decided'));
-    navigation.goBack();
-  }
-  const approval = useAction(() => submitReview({ decision: isVerified ? 'verify' : 'approve' }));
+  const approval = useAction(async () => {
+    await reviewListing(listing.id, { decision: isVerified ? 'verify' : 'approve' });
+    finishReview();
+  });
   const rejectLabel = t(isPublished ? 'directory.review.takeDown' : 'directory.review.reject');
 
   return (
@@ -80,7 +76,8 @@ function ListingReview({ listing }: { listing: Schemas['Listing'] }): ReactEleme
         isVisible={isRejecting}
         title={rejectLabel}
         message={t('directory.review.rejectMessage')}
-        onConfirm={(reason) => submitReview({ decision: 'reject', reason })}
+        onConfirm={(reason) => reviewListing(listing.id, { decision: 'reject', reason })}
+        onConfirmed={finishReview}
         onClose={() => setIsRejecting(false)}
       />
     </Screen>

@@ -2,9 +2,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, Screen, useFormat } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useMessageReports } from '../../hooks/moderation/useModeration';
 import { joinDetails } from '../../utils/text';
-import { QueryList } from '../messaging/QueryList';
 import type { ScreenProps } from '../navigation/types';
 
 export function MessageReportQueueScreen({
@@ -16,6 +16,7 @@ export function MessageReportQueueScreen({
     <Screen isScrollable={false}>
       <QueryList
         query={useMessageReports()}
+        getKey={({ id }) => id}
         renderItem={(report) => (
           <ListRow
             icon={Flag}

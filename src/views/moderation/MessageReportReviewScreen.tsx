@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,20 +16,15 @@ import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../navigation/types';
 import { ReasonDialog } from './ReasonDialog';
 import { ReportedContext } from './ReportedContext';
+import { useFinishReview } from './useFinishReview';
 
 function MessageReportReview({ report, messages }: Schemas['MessageReportDetail']): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { askConfirmation, showToast } = useOverlays();
+  const finishReview = useFinishReview();
+  const { askConfirmation } = useOverlays();
   const { decideReport } = useModerationActions();
   const [isUpholding, setIsUpholding] = useState(false);
   const names = { sender: report.senderName, reporter: report.reporterName };
-
-  async function submitDecision(input: Schemas['MessageReportDecisionInput']): Promise<void> {
-    await decideReport(report.id, input);
-    showToast(t('messaging.moderation.decided'));
-    navigation.goBack();
-  }
 
   const dismissal = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -39,7 +33,8 @@ function MessageReportReview({ report, messages }: Schemas['MessageReportDetail'
       confirmLabel: t('common.actions.confirm'),
     });
     if (isConfirmed) {
-      await submitDecision({ decision: 'dismiss' });
+      await decideReport(report.id, { decision: 'dismiss' });
+      finishReview();
     }
   });
 
@@ -76,7 +71,8 @@ function MessageReportReview({ report, messages }: Schemas['MessageReportDetail'
         isVisible={isUpholding}
         title={t('messaging.moderation.uphold')}
         message={t('messaging.moderation.upholdMessage', names)}
-        onConfirm={(reason) => submitDecision({ decision: 'uphold', reason })}
+        onConfirm={(reason) => decideReport(report.id, { decision: 'uphold', reason })}
+        onConfirmed={finishReview}
         onClose={() => setIsUpholding(false)}
       />
     </Screen>

@@ -2,9 +2,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, Screen, useFormat } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useModerationLog } from '../../hooks/moderation/useModeration';
 import { joinDetails } from '../../utils/text';
-import { QueryList } from '../messaging/QueryList';
 
 export function ModerationLogScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +13,7 @@ export function ModerationLogScreen(): ReactElement {
     <Screen isScrollable={false}>
       <QueryList
         query={useModerationLog()}
+        getKey={({ id }) => id}
         renderItem={(entry) => (
           <ListRow
             title={t(`messaging.moderation.actions.${entry.action}`)}

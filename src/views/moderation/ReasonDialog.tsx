@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Dialog, Notice, TextField, useZodForm } from '../../components';
@@ -12,21 +12,35 @@ interface ReasonDialogProps {
   title: string;
   /** States the consequence. */
   message: string;
-  /** A rejection is shown in the dialog, which keeps the reason. */
-  onConfirm: (reason: string) => Promise<void>;
+  /** A failure is shown in the dialog, which keeps the reason. */
+  onConfirm: (reason: string) => Promise<unknown>;
+  /** Called once the dialog has closed after a successful `onConfirm`. */
+  onConfirmed: () => void;
   onClose: () => void;
 }
 
 /** Asks a moderator for the reason of a refusal. */
-export function ReasonDialog({ onConfirm, ...dialogProps }: ReasonDialogProps): ReactElement {
+export function ReasonDialog({
+  onConfirm,
+  onConfirmed,
+  ...dialogProps
+}: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(schema, { reason: '' });
-  const confirmation = useAction(({ reason }: z.output<typeof schema>) => onConfirm(reason), {
-    form,
-  });
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const confirmation = useAction(
+    async ({ reason }: z.output<typeof schema>) => {
+      await onConfirm(reason);
+      setIsConfirmed(true);
+      dialogProps.onClose();
+    },
+    { form },
+  );
+
   return (
     <Dialog
       {...dialogProps}
+      onHidden={isConfirmed ? onConfirmed : undefined}
       actions={
         <>
           <Button

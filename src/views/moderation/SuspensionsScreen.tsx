@@ -11,9 +11,9 @@ import {
   useFormat,
   useOverlays,
 } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useModerationActions, useSuspensions } from '../../hooks/moderation/useModeration';
 import { useAction } from '../../hooks/useAction';
-import { QueryList } from '../messaging/QueryList';
 
 export function SuspensionsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +41,7 @@ export function SuspensionsScreen(): ReactElement {
     <Screen isScrollable={false}>
       <QueryList
         query={query}
+        getKey={({ id }) => id}
         renderItem={(suspension) => (
           <ListRow
             leading={<Avatar name={suspension.displayName} />}

@@ -83,6 +83,16 @@ describe('a reported message', () => {
     expect(await findRequestBody(server, DECISION_ROUTE)).toEqual({ decision: 'dismiss' });
   });
 
+  it('leaves the screen once it is removed', async () => {
+    const { isScreenOpen } = await renderReview();
+
+    await pressButton('Remove and suspend');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Advertising');
+    await pressButton('Confirm');
+
+    await waitFor(() => expect(isScreenOpen()).toBe(false));
+  });
+
   it('is not removed without a reason', async () => {
     const { server } = await renderReview();
 
