@@ -832,6 +832,76 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /documents:
+    parameters:
+      - name: siteId
+        in: query
+        required: true
+        schema: {type: string, format: uuid}
+    get:
+      operationId: listDocuments
+      summary: Lists the PDFs attached to a site, newest first.
+      tags: [documents]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of documents
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DocumentPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: uploadDocument
+      summary: Attaches a PDF to a site, for all its members to read.
+      tags: [documents]
+      x-max-body-bytes: 25100000
+      parameters:
+        - name: id
+          in: query
+          schema: {type: string, format: uuid}
+        - name: name
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Name'}
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/DocumentUpload'}
+      responses:
+        '200':
+          description: The document that an identical request created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Document'}
+        '201':
+          description: The new document
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Document'}
+        default: {$ref: '#/components/responses/Error'}
+  /documents/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    delete:
+      operationId: deleteDocument
+      summary: Deletes a document.
+      tags: [documents]
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
+  /documents/{id}/pdf:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: downloadDocument
+      summary: Downloads a document, which never changes.
+      tags: [documents]
+      responses:
+        '200': {$ref: '#/components/responses/PdfFile'}
+        default: {$ref: '#/components/responses/Error'}
   /geocode:
     get:
       operationId: geocodeAddress
@@ -1443,6 +1513,207 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /reports/{id}/recipients:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listReportRecipients
+      summary: Lists a report's recipients, with the site's other members and the company's admins.
+      tags: [reports]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of people, by name
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReportRecipientPage'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: setReportRecipients
+      summary: Replaces the recipients of a published report and notifies the new ones.
+      description: Each user who gains or loses the report gets the socket event `report:changed`.
+      tags: [reports]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportRecipientsInput'}
+      responses:
+        '200':
+          description: The report
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
+  /verify/{code}:
+    get:
+      operationId: getVerificationPage
+      summary: Serves the public page that a report's QR code opens.
+      tags: [reports]
+      security: []
+      parameters:
+        - name: code
+          in: path
+          required: true
+          schema: {type: string, maxLength: 100}
+      responses:
+        '200':
+          description: The issuer, number, date and SHA-256 of the report, and whether it is superseded
+          content:
+            text/html:
+              schema: {type: string}
+        '404':
+          description: No report has this code
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /report-sources:
+    get:
+      operationId: listReportSources
+      summary: Lists the studies and final inspections of a site, newest first.
+      tags: [reports]
+      parameters:
+        - name: siteId
+          in: query
+          required: true
+          schema: {type: string, format: uuid}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of sources
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReportSourcePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /report-sources/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getReportSource
+      summary: Returns a study or final inspection with the photos that a report can take from it.
+      tags: [reports]
+      responses:
+        '200':
+          description: The source
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReportSourceDetail'}
+        default: {$ref: '#/components/responses/Error'}
+  /reports:
+    get:
+      operationId: listReports
+      summary: Lists the reports that the caller manages or received, newest first.
+      tags: [reports]
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - name: category
+          in: query
+          schema: {$ref: '#/components/schemas/ReportCategory'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of reports, without their conclusions and photos
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReportPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createReport
+      summary: Creates a draft on a study or a final inspection.
+      tags: [reports]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportInput'}
+      responses:
+        '200':
+          description: The report that an identical request created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        '201':
+          description: The new draft
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getReport
+      summary: Returns a report to its author or a recipient.
+      tags: [reports]
+      responses:
+        '200':
+          description: The report
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateReport
+      summary: Replaces the content of a draft.
+      description: A published report answers 409 `report_published`; create a draft with `previousId` instead.
+      tags: [reports]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportInput'}
+      responses:
+        '200':
+          description: The draft
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteReport
+      summary: Deletes a draft.
+      tags: [reports]
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/{id}/publish:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: publishReport
+      summary: Numbers a draft, stores its PDF and notifies its recipients.
+      description: >-
+        Publishing again changes nothing. While one of the report's photos is not uploaded, the answer is 409 `report_photos_missing`.
+      tags: [reports]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportPublicationInput'}
+      responses:
+        '200':
+          description: The published report
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/{id}/pdf:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: downloadReport
+      summary: Downloads the stored PDF of a published report, or a watermarked preview of a draft.
+      tags: [reports]
+      responses:
+        '200': {$ref: '#/components/responses/PdfFile'}
+        default: {$ref: '#/components/responses/Error'}
   /sites/{id}:
     delete:
       operationId: deleteSite
@@ -1886,6 +2157,15 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/Error'}
+    PdfFile:
+      description: The PDF
+      headers:
+        Content-Disposition:
+          required: true
+          schema: {type: string}
+      content:
+        application/pdf:
+          schema: {type: string, format: binary}
   schemas:
     Error:
       type: object
@@ -2498,6 +2778,31 @@ components:
       properties:
         published: {$ref: '#/components/schemas/Listing'}
         submitted: {$ref: '#/components/schemas/Listing'}
+    DocumentUpload:
+      type: object
+      required: [file]
+      properties:
+        file: {type: string, format: binary, description: A PDF of at most 25 MB.}
+    Document:
+      type: object
+      required: [id, siteId, name, fileName, sizeBytes, uploaderName, canDelete, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        name: {type: string}
+        fileName: {type: string}
+        sizeBytes: {type: integer, format: int64}
+        uploaderName: {type: string}
+        canDelete: {type: boolean, description: The caller attached it or manages the site.}
+        createdAt: {type: string, format: date-time}
+    DocumentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Document'}
+        nextCursor: {type: string, nullable: true}
     Locality:
       type: object
       required: [name, country, countryName, lat, lng]
@@ -3205,6 +3510,178 @@ components:
         title: {type: string}
         body: {type: string}
         link: {type: string, description: 'The fulmara:// link that a tap opens.'}
+    ReportRecipientIds:
+      type: array
+      description: Ids of users, who need not be members of the site.
+      maxItems: 500
+      items: {type: string, format: uuid}
+    ReportRecipientsInput:
+      type: object
+      additionalProperties: false
+      required: [sharedWith]
+      properties:
+        sharedWith: {$ref: '#/components/schemas/ReportRecipientIds'}
+    ReportRecipient:
+      type: object
+      required: [userId, displayName, isSelected]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        siteRole: {$ref: '#/components/schemas/SiteRole'}
+        isSelected:
+          type: boolean
+          description: >-
+            A recipient of a published report. For a draft, a preselected person: the site's customer, the company's admins and the recipients of the previous revision.
+    ReportRecipientPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/ReportRecipient'}
+        nextCursor: {type: string, nullable: true}
+    ReportSource:
+      type: object
+      required: [id, kind, title, date, authorName]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ReportKind'}
+        title: {type: string, description: In the caller's language.}
+        date: {type: string, format: date}
+        authorName: {type: string}
+    ReportSourcePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/ReportSource'}
+        nextCursor: {type: string, nullable: true}
+    ReportSourcePhoto:
+      type: object
+      required: [id, subject, isPreselected, isUploaded]
+      properties:
+        id: {type: string, format: uuid}
+        caption: {type: string}
+        subject: {type: string, description: 'Its checklist item, defect, repair or installation.'}
+        isPreselected: {type: boolean, description: It belongs to the inspection or to a repair.}
+        isUploaded: {type: boolean}
+    ReportSourceDetail:
+      type: object
+      required: [source, photos]
+      properties:
+        source: {$ref: '#/components/schemas/ReportSource'}
+        photos:
+          type: array
+          items: {$ref: '#/components/schemas/ReportSourcePhoto'}
+    ReportKind:
+      type: string
+      description: An inspection, or the kind of a study.
+      enum: [inspection, level, ese, conventional, risk]
+    ReportState:
+      type: string
+      enum: [draft, published]
+    ReportCategory:
+      type: string
+      description: The first two select reports that the caller manages.
+      enum: [draft, published, received]
+    ReportInput:
+      type: object
+      additionalProperties: false
+      required: [siteId, sourceId]
+      properties:
+        id: {type: string, format: uuid, description: Read by a create only.}
+        version: {type: integer, minimum: 1, description: Required by an update.}
+        siteId: {type: string, format: uuid, description: An update cannot change it.}
+        sourceId: {type: string, format: uuid, description: A study or final inspection of the site.}
+        previousId:
+          type: string
+          format: uuid
+          description: Read by a create only. The published report, of the same kind, that this one revises.
+        language: {$ref: '#/components/schemas/Language'}
+        conclusion: {type: string, maxLength: 4000}
+        photos:
+          type: array
+          maxItems: 300
+          description: Photos of the site, which can be uploaded later. When absent, the source's first 300 preselected ones.
+          items: {$ref: '#/components/schemas/PhotoReference'}
+    ReportPublicationInput:
+      type: object
+      additionalProperties: false
+      required: [sharedWith]
+      properties:
+        sharedWith: {$ref: '#/components/schemas/ReportRecipientIds'}
+        version:
+          type: integer
+          minimum: 1
+          description: The version that was previewed. A draft with another one answers 409.
+    Report:
+      type: object
+      required:
+        - id
+        - version
+        - sourceId
+        - kind
+        - state
+        - title
+        - siteName
+        - issuerName
+        - authorName
+        - language
+        - revision
+        - fileName
+        - pdfUrl
+        - sharedWith
+        - canManage
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        siteId: {type: string, format: uuid, description: Absent once the site is deleted.}
+        sourceId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ReportKind'}
+        state: {$ref: '#/components/schemas/ReportState'}
+        title: {type: string, description: In the report's language.}
+        siteName: {type: string}
+        issuerName: {type: string}
+        authorId: {type: string, format: uuid}
+        authorName: {type: string}
+        language: {$ref: '#/components/schemas/Language'}
+        conclusion: {type: string}
+        photos:
+          type: array
+          items: {$ref: '#/components/schemas/PhotoReference'}
+        number: {type: string, example: 2027-0042}
+        revision: {type: integer}
+        previousId: {type: string, format: uuid}
+        nextId:
+          type: string
+          format: uuid
+          description: The next revision, when the caller can read it. It is a draft until `supersededAt` is set.
+        fileName: {type: string}
+        pdfUrl: {type: string, description: Needs the caller's token.}
+        sha256: {type: string}
+        sizeBytes: {type: integer, format: int64}
+        verificationUrl: {type: string}
+        sharedWith:
+          type: array
+          description: A recipient sees only their own id.
+          items: {type: string, format: uuid}
+        canManage:
+          type: boolean
+          description: The caller is the author or, once the author has left the company, one of its admins.
+        createdAt: {type: string, format: date-time}
+        publishedAt: {type: string, format: date-time}
+        publishedOn: {type: string, format: date, description: The date that the PDF carries.}
+        supersededAt: {type: string, format: date-time}
+    ReportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Report'}
+        nextCursor: {type: string, nullable: true}
     AppointmentInput:
       type: object
       additionalProperties: false

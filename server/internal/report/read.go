@@ -1,0 +1,67 @@
+package report
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"fulmara/internal/access"
+	"fulmara/internal/api"
+	"fulmara/internal/model"
+	"fulmara/internal/page"
+)
+
+type sortKey struct {
+	ListedAt time.Time
+	ID       uuid.UUID
+}
+
+// GetReport returns a report that the actor manages or received.
+func (s *Service) GetReport(ctx context.Context, actor model.User, reportID uuid.UUID) (api.Report, error) {
+	db := s.db.WithContext(ctx)
+	report, err := access.RequireReport(db, actor, reportID)
+	if err != nil {
+		return api.Report{}, err
+	}
+	responses, err := s.buildResponses(db, actor, []model.Report{report})
+	if err != nil {
+		return api.Report{}, err
+	}
+	response := responses[0]
+	response.Conclusion, response.Photos = report.Conclusion, &report.Photos
+	return response, nil
+}
+
+// ListReports returns the reports that the actor manages or received, newest first.
+func (s *Service) ListReports(ctx context.Context, actor model.User, params api.ListReportsParams) (api.ReportPage, error) {
+	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	if err != nil {
+		return api.ReportPage{}, err
+	}
+	db := s.db.WithContext(ctx)
+	grants := db.Table("report_grants").Select("report_id").Order("listed_at DESC, report_id DESC").Limit(request.QueryLimit())
+	if params.SiteID != nil {
+		if _, err := access.RequireSite(db, actor, *params.SiteID, access.Read); err != nil {
+			return api.ReportPage{}, err
+		}
+		grants = grants.Where("report_id = ANY(ARRAY(SELECT id FROM reports WHERE site_id = ?))", *params.SiteID)
+	}
+	if params.Category != nil {
+		grants = grants.Where("category = ?", *params.Category)
+	}
+	if after := request.After; after != nil {
+		grants = grants.Where("(listed_at, report_id) < (?, ?)", after.ListedAt, after.ID)
+	}
+
+	var reports []model.Report
+	err = db.Omit("conclusion", "photos").Order("listed_at DESC, id DESC").Limit(request.QueryLimit()).
+		Find(&reports, "id = ANY(ARRAY(?))", access.QueryReportGrants(db, actor, grants).Select("report_id")).Error
+	if err != nil {
+		return api.ReportPage{}, fmt.Errorf("list reports of user %s: %w", actor.ID, err)
+	}
+	reports, nextCursor := page.Trim(request, reports, func(report model.Report) sortKey { return sortKey{report.ListedAt, report.ID} })
+	items, err := s.buildResponses(db, actor, reports)
+	return api.ReportPage{Items: items, NextCursor: nextCursor}, err
+}
