@@ -29,6 +29,7 @@ linters:
             - { pkg: fulmara/internal/company$, desc: *feature }
             - { pkg: fulmara/internal/defect$, desc: *feature }
             - { pkg: fulmara/internal/directory$, desc: *feature }
+            - { pkg: fulmara/internal/document$, desc: *feature }
             - { pkg: fulmara/internal/inspection$, desc: *feature }
             - { pkg: fulmara/internal/installation$, desc: *feature }
             - { pkg: fulmara/internal/invitation$, desc: *feature }
