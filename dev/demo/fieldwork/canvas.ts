@@ -42,7 +42,7 @@ function paintLayer(rows: Buffer, [getDistance, color]: Layer): void {
 }
 
 /** Paints `layers` in order and returns an 8-bit RGB PNG file. */
-export function renderPng(layers: readonly Layer[]): Uint8Array<ArrayBuffer> {
+export function renderPng(layers: readonly Layer[]): Buffer<ArrayBuffer> {
   const rows = Buffer.alloc(ROW_LENGTH * HEIGHT);
   layers.forEach((layer) => paintLayer(rows, layer));
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 2, 0, 0, 0]);

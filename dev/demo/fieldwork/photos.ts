@@ -59,6 +59,10 @@ const DRAWINGS = {
   surgeProtector: drawSurgeProtector(),
 } satisfies Record<string, Layer[]>;
 
+export function renderDrawing(name: keyof typeof DRAWINGS): Buffer<ArrayBuffer> {
+  return renderPng(DRAWINGS[name]);
+}
+
 export async function uploadDrawing(
   { serverUrl, admin }: DemoContext,
   siteId: string,
@@ -66,7 +70,7 @@ export async function uploadDrawing(
   caption: string,
 ): Promise<Schemas['PhotoReference']> {
   const body = new FormData();
-  body.append('file', new Blob([renderPng(DRAWINGS[name])]), `${name}.png`);
+  body.append('file', new Blob([renderDrawing(name)]), `${name}.png`);
   const response = await fetch(`${serverUrl}/photos?siteId=${siteId}`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${admin.token}` },

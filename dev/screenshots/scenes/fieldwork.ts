@@ -1,4 +1,5 @@
 import { demoInstallations } from '../../demo/fieldwork/installations';
+import { renderDrawing } from '../../demo/fieldwork/photos';
 import { demoEmails } from '../../demo/logins';
 import type { Scene, SceneContext } from '../scene';
 
@@ -33,11 +34,17 @@ async function fillInspection(context: SceneContext): Promise<void> {
   await fillField('North pit', '6.4');
   await chooseOk(context, 'down_conductors');
   await pressControl(t('inspections.kind.complete'));
+  await page.getByRole('button', { name: t('sync.banner.offlinePending', { count: 1 }) }).waitFor();
 }
 
 async function openDefect({ t, demo, pressControl }: SceneContext): Promise<void> {
   await pressControl(demo.sites.school.name);
   await pressControl(t('inspections.item.earth_resistance.title'));
+}
+
+async function openPhoto(context: SceneContext): Promise<void> {
+  await openInstallation(context, 'warehouseRod');
+  await context.pressControl(context.t('photos.position', { current: 1, total: 2 }));
 }
 
 const preparations: Record<string, Scene['prepare']> = {
@@ -47,11 +54,25 @@ const preparations: Record<string, Scene['prepare']> = {
     await openInstallation(context, 'warehouseRod');
     await context.pressControl(context.t('common.actions.edit'));
   },
-  async photo(context) {
-    await openInstallation(context, 'warehouseRod');
-    await context.pressControl(context.t('photos.position', { current: 1, total: 2 }));
+  photo: openPhoto,
+  async zoom(context) {
+    await openPhoto(context);
+    await context.page.getByRole('dialog').dblclick();
   },
   checklist: fillInspection,
+  async findings(context) {
+    const { page, t, pressControl } = context;
+    await fillInspection(context);
+    await pressControl(t('inspections.defects.add'));
+    await pressControl(t('photos.add'));
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressControl(t('photos.choose'));
+    await (
+      await fileChooser
+    ).setFiles({ name: 'pit.png', mimeType: 'image/png', buffer: renderDrawing('pit') });
+    await context.fillField(t('photos.caption', { position: 1 }), 'South pit');
+    await pressControl(t('inspections.finish'));
+  },
   async review(context) {
     await fillInspection(context);
     await chooseOk(context, 'rod_head');

@@ -8,9 +8,13 @@ import type { QueryResult } from '../useQuery';
 export function useTasks(): QueryResult<Task[]> {
   const defects = useRecords('defect');
   const installations = useRecords('installation');
+  const inspections = useRecords('inspection');
   const data = useMemo(
-    () => defects.data && installations.data && buildTasks(defects.data, installations.data),
-    [defects.data, installations.data],
+    () =>
+      defects.data &&
+      installations.data &&
+      buildTasks(defects.data, installations.data, inspections.data ?? []),
+    [defects.data, installations.data, inspections.data],
   );
   return { ...(defects.error ? defects : installations), data };
 }

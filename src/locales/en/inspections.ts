@@ -112,11 +112,12 @@ export const inspections = {
     title: 'Review',
     edit: 'Edit answers',
     confirm: 'Confirm and finish',
+    answers: 'Checklist',
     immutable: 'A finished inspection can no longer be changed.',
     noDefect: 'No defect found.',
     defects_one: '{{count, number}} defect will be listed in Tasks.',
     defects_other: '{{count, number}} defects will be listed in Tasks.',
-    pastDate: 'This is not today. Strikes on or after this date will still need a check.',
+    pastDate: 'The visit is dated {{date}}. Strikes on or after that day will still need a check.',
   },
   partialNotice: 'This inspection is partial: an item was not checked, so it moves no due date.',
   pendingNotice:

@@ -8,10 +8,9 @@ export const tasks = {
   unassigned: 'Unassigned',
   period: {
     overdue: 'Overdue',
-    soon: 'Next 30 days',
+    soon: 'Within a month',
     later: 'Later',
   },
-  periodicInspection: 'Periodic inspection',
   strikeInspection: 'Check after a strike',
   dueOn: 'Due {{date}}',
   daysLate_one: '{{count, number}} day late',

@@ -7,9 +7,9 @@ export const inspections: Translation<'inspections'> = {
   start: 'Inspeccionar',
   resume: 'Reanudar',
   chooseInstallation: '¿Qué instalación?',
-  saveDraft: 'Guardar borrador',
+  saveDraft: 'Guardar',
   draftSaved: 'Borrador guardado',
-  finish: 'Finalizar inspección',
+  finish: 'Finalizar',
   createReport: 'Crear informe',
   kind: {
     complete: 'Completa',
@@ -117,13 +117,15 @@ export const inspections: Translation<'inspections'> = {
   review: {
     title: 'Resumen',
     edit: 'Modificar',
-    confirm: 'Confirmar',
+    confirm: 'Confirmar y finalizar',
+    answers: 'Puntos de control',
     immutable: 'Una inspección finalizada ya no se puede modificar.',
     noDefect: 'No se ha encontrado ningún defecto.',
     defects_one: '{{count, number}} defecto figurará en Tareas.',
     defects_many: '{{count, number}} defectos figurarán en Tareas.',
     defects_other: '{{count, number}} defectos figurarán en Tareas.',
-    pastDate: 'No es hoy. Los impactos a partir de esta fecha seguirán necesitando revisión.',
+    pastDate:
+      'La visita tiene fecha del {{date}}. Los impactos a partir de ese día seguirán necesitando revisión.',
   },
   partialNotice:
     'Esta inspección es parcial: un punto no se revisó, por lo que no cambia ningún vencimiento.',

@@ -10,10 +10,9 @@ export const tasks: Translation<'tasks'> = {
   unassigned: 'Sin asignar',
   period: {
     overdue: 'Vencidas',
-    soon: 'Próximos 30 días',
+    soon: 'En el plazo de un mes',
     later: 'Más adelante',
   },
-  periodicInspection: 'Inspección periódica',
   strikeInspection: 'Revisión tras un impacto',
   dueOn: 'Vence el {{date}}',
   daysLate_one: '{{count, number}} día de retraso',

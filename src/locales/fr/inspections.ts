@@ -7,9 +7,9 @@ export const inspections: Translation<'inspections'> = {
   start: 'Vérifier',
   resume: 'Reprendre',
   chooseInstallation: 'Quelle installation ?',
-  saveDraft: 'Enregistrer le brouillon',
+  saveDraft: 'Enregistrer',
   draftSaved: 'Brouillon enregistré',
-  finish: 'Terminer la vérification',
+  finish: 'Terminer',
   createReport: 'Créer un rapport',
   kind: {
     complete: 'Complète',
@@ -117,14 +117,15 @@ export const inspections: Translation<'inspections'> = {
   review: {
     title: 'Récapitulatif',
     edit: 'Modifier',
-    confirm: 'Confirmer',
+    confirm: 'Confirmer et terminer',
+    answers: 'Points de contrôle',
     immutable: 'Une vérification terminée ne peut plus être modifiée.',
     noDefect: 'Aucun défaut constaté.',
     defects_one: '{{count, number}} défaut figurera dans les tâches.',
     defects_many: '{{count, number}} défauts figureront dans les tâches.',
     defects_other: '{{count, number}} défauts figureront dans les tâches.',
     pastDate:
-      'Ce n’est pas aujourd’hui. Les impacts survenus à partir de cette date resteront à vérifier.',
+      'La visite est datée du {{date}}. Les impacts survenus à partir de ce jour resteront à vérifier.',
   },
   partialNotice:
     'Cette vérification est partielle : un point n’a pas été vérifié, elle ne reporte donc aucune échéance.',

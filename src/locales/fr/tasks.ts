@@ -10,10 +10,9 @@ export const tasks: Translation<'tasks'> = {
   unassigned: 'Sans responsable',
   period: {
     overdue: 'En retard',
-    soon: '30 prochains jours',
+    soon: 'D’ici un mois',
     later: 'Plus tard',
   },
-  periodicInspection: 'Vérification périodique',
   strikeInspection: 'Vérification après impact',
   dueOn: 'Pour le {{date}}',
   daysLate_one: '{{count, number}} jour de retard',

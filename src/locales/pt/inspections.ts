@@ -7,9 +7,9 @@ export const inspections: Translation<'inspections'> = {
   start: 'Inspecionar',
   resume: 'Retomar',
   chooseInstallation: 'Qual instalação?',
-  saveDraft: 'Guardar rascunho',
+  saveDraft: 'Guardar',
   draftSaved: 'Rascunho guardado',
-  finish: 'Concluir inspeção',
+  finish: 'Concluir',
   createReport: 'Criar relatório',
   kind: {
     complete: 'Completa',
@@ -117,13 +117,15 @@ export const inspections: Translation<'inspections'> = {
   review: {
     title: 'Resumo',
     edit: 'Alterar',
-    confirm: 'Confirmar',
+    confirm: 'Confirmar e concluir',
+    answers: 'Pontos de controlo',
     immutable: 'Uma inspeção concluída já não pode ser alterada.',
     noDefect: 'Nenhuma deficiência encontrada.',
     defects_one: '{{count, number}} deficiência ficará nas Tarefas.',
     defects_many: '{{count, number}} deficiências ficarão nas Tarefas.',
     defects_other: '{{count, number}} deficiências ficarão nas Tarefas.',
-    pastDate: 'Não é hoje. As descargas a partir desta data continuam a exigir verificação.',
+    pastDate:
+      'A visita tem a data de {{date}}. As descargas a partir desse dia continuam a exigir verificação.',
   },
   partialNotice:
     'Esta inspeção é parcial: um ponto não foi verificado, pelo que não altera nenhum prazo.',

@@ -10,10 +10,9 @@ export const tasks: Translation<'tasks'> = {
   unassigned: 'Sem responsável',
   period: {
     overdue: 'Em atraso',
-    soon: 'Próximos 30 dias',
+    soon: 'No prazo de um mês',
     later: 'Mais tarde',
   },
-  periodicInspection: 'Inspeção periódica',
   strikeInspection: 'Verificação após descarga',
   dueOn: 'Até {{date}}',
   daysLate_one: '{{count, number}} dia de atraso',

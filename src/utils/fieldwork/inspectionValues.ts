@@ -58,6 +58,11 @@ function createItemValues(
   };
 }
 
+/** A post-strike inspection needs no measurement, so it is not preset when the periodic one is due first. */
+function getDefaultKind({ strikeDueOn, periodicDueOn }: Installation): Inspection['kind'] {
+  return strikeDueOn && strikeDueOn < periodicDueOn ? 'post_strike' : 'complete';
+}
+
 /** Fills the checklist from `draft`, keeping every answer even if the installation has changed. */
 export function createInspectionFormValues(
   draft: Inspection | undefined,
@@ -75,7 +80,7 @@ export function createInspectionFormValues(
   const keys = [...new Set([...listChecklistKeys(installation, rules), ...answeredKeys])];
   const items = keys.map((key) => savedItems.find((item) => item.key === key) ?? { key });
   return {
-    kind: draft?.kind ?? (installation.strikeDueOn ? 'post_strike' : 'complete'),
+    kind: draft?.kind ?? getDefaultKind(installation),
     date: draft?.date ?? getToday(),
     items: items.map((item) => createItemValues(item, installation, formatter)),
     defects: (draft?.defects ?? []).map((defect) => ({

@@ -1,4 +1,4 @@
-import type { Defect, Installation, Schemas } from '../../api/types';
+import type { Defect, Inspection, Installation, Schemas } from '../../api/types';
 import { countDaysBetween } from '../dates';
 
 type Assignee = Schemas['Assignee'];
@@ -10,7 +10,10 @@ interface TaskBase {
 }
 
 export type Task = TaskBase &
-  ({ kind: 'defect'; defect: Defect } | { kind: 'inspection'; installation: Installation });
+  (
+    | { kind: 'defect'; defect: Defect }
+    | { kind: 'inspection'; installation: Installation; ongoingInspection?: Inspection }
+  );
 
 export type DuePeriod = 'overdue' | 'soon' | 'later';
 
@@ -18,7 +21,8 @@ export type DuePeriod = 'overdue' | 'soon' | 'later';
 export const ANY_ASSIGNEE = 'any';
 export const NO_ASSIGNEE = 'none';
 
-const SOON_DAY_COUNT = 30;
+// The longest month, so that a check after a strike is never listed as `later`.
+const SOON_DAY_COUNT = 31;
 
 function createDefectTask(defect: Defect): Task {
   const { id, dueOn, assigneeId, assigneeName } = defect;
@@ -27,12 +31,19 @@ function createDefectTask(defect: Defect): Task {
   return { kind: 'defect', id, dueOn, assignees, defect };
 }
 
-function createInspectionTask(installation: Installation): Task {
+function createInspectionTask(installation: Installation, ongoingInspection?: Inspection): Task {
   const { id, nextInspectionOn, assignees } = installation;
-  return { kind: 'inspection', id, dueOn: nextInspectionOn, assignees, installation };
+  return {
+    kind: 'inspection',
+    id,
+    dueOn: nextInspectionOn,
+    assignees,
+    installation,
+    ongoingInspection,
+  };
 }
 
-/** Compares without `localeCompare`, which is too slow on Hermes for thousands of tasks. */
+/** `YYYY-MM-DD` strings sort in date order. */
 export function compareDueDates(
   first: { id: string; dueOn: string },
   second: { id: string; dueOn: string },
@@ -46,11 +57,19 @@ export function compareDueDates(
 export function buildTasks(
   defects: readonly Defect[],
   installations: readonly Installation[],
+  inspections: readonly Inspection[],
 ): Task[] {
   const openDefects = defects.filter(({ state }) => state === 'open');
-  return [...openDefects.map(createDefectTask), ...installations.map(createInspectionTask)].sort(
-    compareDueDates,
+  // Drafts and unsynced inspections are the ones without a verdict.
+  const ongoingByInstallation = new Map(
+    inspections
+      .filter(({ verdict }) => !verdict)
+      .map((inspection) => [inspection.installationId, inspection]),
   );
+  const inspectionTasks = installations.map((installation) =>
+    createInspectionTask(installation, ongoingByInstallation.get(installation.id)),
+  );
+  return [...openDefects.map(createDefectTask), ...inspectionTasks].sort(compareDueDates);
 }
 
 export function filterByAssignee(tasks: readonly Task[], filter: string): readonly Task[] {

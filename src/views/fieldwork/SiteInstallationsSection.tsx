@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '../../components';
-import { useCachedRecord } from '../../hooks/records/useRecord';
+import { useWritePermissions } from '../../hooks/fieldwork/useWritePermissions';
 import { useRecords } from '../../hooks/records/useRecords';
 import { toEpochMs } from '../../utils/dates';
 import { OpenDefectsSection } from './defects/OpenDefectsSection';
@@ -14,7 +14,7 @@ import { QueryContent } from './QueryContent';
 export function SiteInstallationsSection({ siteId }: { siteId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCachedRecord('site', siteId)?.permissions.canEdit;
+  const { canEdit } = useWritePermissions(siteId);
   const query = useRecords('installation', siteId);
   const addInstallation = (): void => navigation.navigate('InstallationEditor', { siteId });
   if (!canEdit && query.data?.length === 0) {

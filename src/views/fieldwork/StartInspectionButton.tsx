@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useOverlays } from '../../components';
+import { useWritePermissions } from '../../hooks/fieldwork/useWritePermissions';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useUser } from '../../hooks/useSession';
 import { findOwnDraft } from '../../utils/fieldwork/inspectionLists';
@@ -24,6 +25,7 @@ export function StartInspectionButton({
   const navigation = useNavigation();
   const { showActionSheet } = useOverlays();
   const user = useUser();
+  const { canWork } = useWritePermissions(siteId);
   const { data: installations = [] } = useRecords('installation', siteId);
   const { data: inspections = [] } = useRecords('inspection', siteId);
 
@@ -44,7 +46,7 @@ export function StartInspectionButton({
       };
     });
 
-  if (choices.length === 0) {
+  if (!canWork || choices.length === 0) {
     return null;
   }
   if (choices.length === 1) {

@@ -41,9 +41,15 @@ describe('createInspectionFormValues', () => {
     expect(createValues(fields).items.map(({ key }) => key)).toEqual(expectedKeys);
   });
 
-  test('presets the post-strike kind while a strike deadline runs', () => {
-    expect(createValues({ strikeDueOn: '2027-02-08' }).kind).toBe('post_strike');
-  });
+  test.each([
+    ['post_strike', '2027-05-14'],
+    ['complete', '2027-01-20'],
+  ])(
+    'presets %s after a strike when the periodic inspection is due on %s',
+    (expectedKind, periodicDueOn) => {
+      expect(createValues({ strikeDueOn: '2027-02-08', periodicDueOn }).kind).toBe(expectedKind);
+    },
+  );
 
   test('keeps the reading of a test point that was removed after the draft', () => {
     const measurements = [{ testPointId: southPit.id, name: 'South pit', valueOhm: 8.9 }];

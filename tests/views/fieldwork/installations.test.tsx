@@ -175,6 +175,14 @@ describe('InstallationDetailScreen', () => {
     expect(screen.queryByRole('button', { name: 'Start inspection' })).toBeNull();
   });
 
+  test('offers no inspection on a read-only site', async () => {
+    await renderDetail({ sites: [{ ...site, isReadOnly: true }] });
+
+    await screen.findByText(site.name);
+
+    expect(screen.queryByRole('button', { name: 'Start inspection' })).toBeNull();
+  });
+
   test('deletes the installation after naming it', async () => {
     const { server } = await renderDetail();
 

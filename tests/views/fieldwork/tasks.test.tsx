@@ -6,6 +6,7 @@ import { TasksScreen } from '../../../src/views/fieldwork/tasks/TasksScreen';
 import { buildPage } from '../../support/builders';
 import {
   buildDefect,
+  buildInspection,
   customerSite,
   fillField,
   pressButton,
@@ -26,18 +27,18 @@ describe('TasksScreen', () => {
   });
   const listTitles = () =>
     screen
-      .getAllByText(/^(Guard missing|Pit cover cracked|Periodic inspection)$/)
-      .map(({ props }) => props.children);
+      .getAllByText(/^(Guard missing|Pit cover cracked|Inspection) · /)
+      .map(({ props }) => props.children.split(' · ')[0]);
 
   async function renderTasks() {
     await renderFieldworkScreen(TasksScreen, { defects: [defect, assignedDefect] });
-    await screen.findByText('Guard missing');
+    await screen.findByText(/Guard missing/);
   }
 
   test('lists defects and inspections by due date', async () => {
     await renderTasks();
 
-    expect(listTitles()).toEqual(['Guard missing', 'Pit cover cracked', 'Periodic inspection']);
+    expect(listTitles()).toEqual(['Guard missing', 'Pit cover cracked', 'Inspection']);
   });
 
   test('lists only the tasks of the chosen assignee', async () => {
@@ -46,6 +47,14 @@ describe('TasksScreen', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Karim Benali' }));
 
     expect(listTitles()).toEqual(['Guard missing']);
+  });
+
+  test('marks an inspection that has a draft', async () => {
+    await renderFieldworkScreen(TasksScreen, {
+      inspections: [buildInspection({ state: 'draft', verdict: undefined })],
+    });
+
+    expect(await screen.findByText('Draft')).toBeOnTheScreen();
   });
 
   test('names the next step when there is no task', async () => {

@@ -17,6 +17,7 @@ import {
   Text,
   useFormat,
 } from '../../../components';
+import { useWritePermissions } from '../../../hooks/fieldwork/useWritePermissions';
 import { useCachedRecord, useRecord } from '../../../hooks/records/useRecord';
 import { useSyncState } from '../../../hooks/sync/useWriteQueue';
 import { getDefectTitle } from '../../../utils/fieldwork/names';
@@ -52,7 +53,7 @@ function DefectDetail({ defect, onRefresh }: DefectDetailProps): ReactElement {
   const installation = useCachedRecord('installation', defect.installationId);
   const { isPending, rejection } = useSyncState(defectId);
   const isOpen = defect.state === 'open';
-  const canWork = site?.permissions.canWork;
+  const { canWork } = useWritePermissions(siteId);
   const mainAction = canWork
     ? {
         label: t('tasks.fix.action'),

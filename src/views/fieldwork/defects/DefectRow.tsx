@@ -11,7 +11,7 @@ import { DueLine } from '../tasks/DueLine';
 
 interface DefectRowProps {
   defect: Defect;
-  /** For a list that spans several sites. */
+  /** Leads with the site's name, for a list that spans several sites. */
   hasSiteName?: boolean;
 }
 
@@ -22,16 +22,15 @@ export function DefectRow({ defect, hasSiteName = false }: DefectRowProps): Reac
   const site = useCachedRecord('site', defect.siteId);
   const installation = useCachedRecord('installation', defect.installationId);
   const { fixedOn } = defect;
+  const title = getDefectTitle(defect, installation?.type, t);
+  const siteName = hasSiteName ? site?.name : undefined;
   const status = fixedOn ? 'ok' : 'defect';
   return (
     <ListRow
       icon={STATUS_ICONS[status]}
       iconTone={status}
-      title={getDefectTitle(defect, installation?.type, t)}
-      subtitle={joinDetails([
-        hasSiteName && site?.name,
-        t(`tasks.defect.severity.${defect.severity}`),
-      ])}
+      title={siteName ?? title}
+      subtitle={joinDetails([siteName && title, t(`tasks.defect.severity.${defect.severity}`)])}
       detail={fixedOn && t('tasks.defect.fixedOn', { date: formatDate(fixedOn) })}
       onPress={() => navigation.navigate('DefectDetail', { defectId: defect.id })}
     >

@@ -68,7 +68,9 @@ function InspectionDetail({ inspection, onRefresh }: InspectionDetailProps): Rea
         {installation && <InstallationRow installation={installation} subtitle={site?.name} />}
       </ListGroup>
       <StateNotices inspection={inspection} />
+      {/* The key retries the download of a photo that has just been uploaded. */}
       <Findings
+        key={inspection.missingPhotoIds.length}
         items={inspection.items}
         defects={inspection.defects}
         installationType={installation?.type}

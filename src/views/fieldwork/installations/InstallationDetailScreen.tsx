@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Installation } from '../../../api/types';
 import { Button, Screen, Section } from '../../../components';
+import { useInstallationInspections } from '../../../hooks/fieldwork/useInstallationRecords';
+import { useWritePermissions } from '../../../hooks/fieldwork/useWritePermissions';
 import { useCachedRecord, useRecord } from '../../../hooks/records/useRecord';
 import { useWriteQueue } from '../../../hooks/sync/useWriteQueue';
-import { useInstallationInspections } from '../../../hooks/fieldwork/useInstallationRecords';
 import { useQueryCache } from '../../../hooks/useQuery';
 import { getInstallationName } from '../../../utils/fieldwork/names';
 import { InstallationSensorSection } from '../../monitoring/InstallationSensorSection';
@@ -47,9 +48,14 @@ function InstallationDetail({ installation, onRefresh }: InstallationDetailProps
   const navigation = useNavigation();
   const { deleteRecord } = useWriteQueue();
   const { id: installationId, siteId } = installation;
-  const { canEdit, canWork, canManage } = useCachedRecord('site', siteId)?.permissions ?? {};
+  const site = useCachedRecord('site', siteId);
+  const { canEdit } = useWritePermissions(siteId);
   const inspections = useInstallationInspections(installation);
   const isInspected = inspections.data?.some(({ state }) => state === 'final');
+  const isShared = site?.ownerId !== undefined && site.companyId !== undefined;
+  const canDelete = isInspected
+    ? site?.permissions.canManage && !isShared
+    : site?.permissions.canEdit;
   const name = getInstallationName(installation, t);
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
 
@@ -69,7 +75,7 @@ function InstallationDetail({ installation, onRefresh }: InstallationDetailProps
               label={t('common.actions.edit')}
               onPress={() => navigation.navigate('InstallationEditor', { siteId, installationId })}
             />
-            {canWork && <StartInspectionButton siteId={siteId} installationId={installationId} />}
+            <StartInspectionButton siteId={siteId} installationId={installationId} />
           </>
         )
       }
@@ -87,7 +93,7 @@ function InstallationDetail({ installation, onRefresh }: InstallationDetailProps
         </Section>
       )}
       <DescriptionSections installation={installation} />
-      {(isInspected ? canManage : canEdit) && (
+      {canDelete && (
         <DeleteRecordButton
           label={t('installations.deletion.action')}
           confirmationTitle={t('installations.deletion.title', { name })}

@@ -83,10 +83,10 @@ function CounterHistory({
       action={changes.length > visibleCount ? showAll : undefined}
     >
       <ListGroup>
-        {changes.slice(0, visibleCount).map(({ readAt, value, source }) => (
+        {changes.slice(0, visibleCount).map(({ date, readAt, value, source }) => (
           <ValueRow
             key={`${readAt}/${value}`}
-            label={joinDetails([formatDate(readAt), t(`installations.history.source.${source}`)])}
+            label={joinDetails([formatDate(date), t(`installations.history.source.${source}`)])}
             value={formatNumber(value)}
           />
         ))}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Text, useFormat } from '../../../components';
 import { countDaysBetween, getToday } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 
 interface DueLineProps {
   dueOn: string;
@@ -19,8 +18,11 @@ export function DueLine({ dueOn, assigneeName }: DueLineProps): ReactElement {
     ? t('tasks.daysLate', { count: lateDayCount })
     : t('tasks.dueOn', { date: formatShortDate(dueOn) });
   return (
-    <Text variant={isLate ? 'captionStrong' : 'caption'} color={isLate ? 'due' : 'text'}>
-      {joinDetails([deadline, assigneeName])}
+    <Text variant="caption" color="textSecondary">
+      <Text variant={isLate ? 'captionStrong' : 'caption'} color={isLate ? 'due' : 'text'}>
+        {deadline}
+      </Text>
+      {assigneeName ? ` · ${assigneeName}` : null}
     </Text>
   );
 }

@@ -2,15 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Installation } from '../../../api/types';
+import type { Inspection, Installation } from '../../../api/types';
 import { ListRow, STATUS_ICONS } from '../../../components';
 import { useCachedRecord } from '../../../hooks/records/useRecord';
 import { getToday } from '../../../utils/dates';
 import { getInstallationName } from '../../../utils/fieldwork/names';
 import { joinDetails } from '../../../utils/text';
+import { InspectionResultBadge } from '../inspections/InspectionResultBadge';
 import { DueLine } from './DueLine';
 
-export function InspectionTaskRow({ installation }: { installation: Installation }): ReactElement {
+interface InspectionTaskRowProps {
+  installation: Installation;
+  /** A draft, or a finished inspection that has not moved the due date yet. */
+  ongoingInspection?: Inspection;
+}
+
+export function InspectionTaskRow({
+  installation,
+  ongoingInspection,
+}: InspectionTaskRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const site = useCachedRecord('site', installation.siteId);
@@ -20,14 +30,18 @@ export function InspectionTaskRow({ installation }: { installation: Installation
     <ListRow
       icon={strikeDueOn ? STATUS_ICONS.alert : STATUS_ICONS.due}
       iconTone={strikeDueOn || nextInspectionOn < getToday() ? 'due' : 'primary'}
-      title={t(strikeDueOn ? 'tasks.strikeInspection' : 'tasks.periodicInspection')}
-      subtitle={joinDetails([site?.name, name])}
+      title={site?.name ?? name}
+      subtitle={joinDetails([
+        t(strikeDueOn ? 'tasks.strikeInspection' : 'inspections.title'),
+        name,
+      ])}
       onPress={() => navigation.navigate('InstallationDetail', { installationId })}
     >
       <DueLine
         dueOn={nextInspectionOn}
         assigneeName={assignees.map(({ displayName }) => displayName).join(', ')}
       />
+      {ongoingInspection && <InspectionResultBadge inspection={ongoingInspection} />}
     </ListRow>
   );
 }

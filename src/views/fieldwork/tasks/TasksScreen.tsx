@@ -23,7 +23,10 @@ function renderTask(task: Task): ReactElement {
   return task.kind === 'defect' ? (
     <DefectRow defect={task.defect} hasSiteName />
   ) : (
-    <InspectionTaskRow installation={task.installation} />
+    <InspectionTaskRow
+      installation={task.installation}
+      ongoingInspection={task.ongoingInspection}
+    />
   );
 }
 

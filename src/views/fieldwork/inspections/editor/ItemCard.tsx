@@ -1,15 +1,18 @@
+import Camera from 'lucide-react-native/icons/camera';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { type ReactElement, useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Defect, Schemas } from '../../../../api/types';
 import {
-  Button,
   Card,
+  IconButton,
   Notice,
+  Row,
   SegmentedControl,
+  spacing,
   Text,
   TextField,
   useFormat,
@@ -18,7 +21,8 @@ import { ITEM_VERDICTS } from '../../../../utils/fieldwork/inspectionForm';
 import { getItemTextKey } from '../../../../utils/fieldwork/names';
 import { MAX_NOTE_LENGTH } from '../../../../utils/fieldwork/sharedFields';
 import { joinDetails } from '../../../../utils/text';
-import { PhotosField } from '../../../photos/PhotosField';
+import { PhotoCaptionList } from '../../../photos/PhotoCaptionList';
+import { usePhotosField } from '../../../photos/usePhotosField';
 import { VERDICT_TONES } from '../verdictTones';
 import { CounterFields } from './CounterFields';
 import { EarthFields } from './EarthFields';
@@ -43,20 +47,40 @@ export function ItemCard({ lastItem, openDefect, ...itemProps }: ItemCardProps):
   const needsExplanation = verdict.value !== '' && verdict.value !== 'ok';
   const hasNoteField =
     needsExplanation || isNoteRequested || Boolean(note || errors.items?.[index]?.note);
+  const photosField = usePhotosField({ control, name: `items.${index}.photos`, onAddPhoto });
   const textKey = getItemTextKey(key, installation.type);
   const title = t(`inspections.item.${textKey}.title`);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View>
-        <Text variant="bodyStrong" role="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
+        <Row>
+          <Text variant="bodyStrong" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.actions}>
+            {!hasNoteField && (
+              <IconButton
+                icon={MessageSquarePlus}
+                color="primary"
+                label={t('inspections.addNote')}
+                onPress={() => setIsNoteRequested(true)}
+              />
+            )}
+            <IconButton
+              icon={Camera}
+              color="primary"
+              label={t('photos.add')}
+              isDisabled={photosField.isFull}
+              onPress={photosField.pickPhotos}
+            />
+          </View>
+        </Row>
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
           {t(`inspections.item.${textKey}.hint`)}
         </Text>
-        {lastItem?.verdict && (
-          <Text variant="caption" color={lastItem.verdict === 'ok' ? 'textSecondary' : 'due'}>
+        {lastItem?.verdict && lastItem.verdict !== 'ok' && (
+          <Text variant="caption" color="due">
             {joinDetails([
               t('inspections.lastVerdict', {
                 verdict: t(`inspections.verdict.${lastItem.verdict}`),
@@ -105,16 +129,15 @@ export function ItemCard({ lastItem, openDefect, ...itemProps }: ItemCardProps):
         />
       )}
       {verdict.value === 'fail' && <SeverityField form={form} name={`items.${index}.severity`} />}
-      <PhotosField control={control} name={`items.${index}.photos`} onAddPhoto={onAddPhoto}>
-        {!hasNoteField && (
-          <Button
-            variant="text"
-            icon={MessageSquarePlus}
-            label={t('inspections.addNote')}
-            onPress={() => setIsNoteRequested(true)}
-          />
-        )}
-      </PhotosField>
+      <PhotoCaptionList {...photosField} />
     </Card>
   );
 }
+
+// The 48-point buttons of the title row take the place of padding.
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row', marginRight: -spacing.md },
+  hint: { marginTop: -spacing.xs },
+});

@@ -2,8 +2,20 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, DateField, Notice, Screen, TextField } from '../../../../components';
+import {
+  Button,
+  Card,
+  DateField,
+  Notice,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useFormat,
+} from '../../../../components';
+import { useCachedRecord } from '../../../../hooks/records/useRecord';
 import { useAction } from '../../../../hooks/useAction';
 import { useServices } from '../../../../hooks/useServices';
 import { getToday } from '../../../../utils/dates';
@@ -12,6 +24,8 @@ import {
   isCheckRequired,
   MAX_TEXT_LENGTHS,
 } from '../../../../utils/fieldwork/inspectionForm';
+import { getInstallationName } from '../../../../utils/fieldwork/names';
+import { joinDetails } from '../../../../utils/text';
 import { Findings } from '../Findings';
 import type { InspectionFormProps } from './types';
 
@@ -33,7 +47,9 @@ export function ReviewStep({
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDate } = useFormat();
   const { DatePicker } = useServices();
+  const site = useCachedRecord('site', installation.siteId);
   const date = useWatch({ control: form.control, name: 'date' });
   const { run, isPending, errorMessage } = useAction(onFinish);
   const { kind, items, defects } = answers;
@@ -57,16 +73,14 @@ export function ReviewStep({
 
   return (
     <Screen
-      footer={errorMessage ? <Notice tone="alert" message={errorMessage} /> : null}
-      actions={
+      footer={
         <>
-          <Button
-            variant="secondary"
-            label={t('inspections.review.edit')}
-            isDisabled={isPending}
-            onPress={onEdit}
-          />
+          {errorMessage ? <Notice tone="alert" message={errorMessage} /> : null}
           <Button label={t('inspections.review.confirm')} onPress={form.handleSubmit(run)} />
+          {/* This text lies where "Finish inspection" was, so a double tap cannot confirm. */}
+          <Text variant="caption" color="textSecondary" isCentered style={styles.warning}>
+            {t('inspections.review.immutable')}
+          </Text>
         </>
       }
     >
@@ -77,17 +91,29 @@ export function ReviewStep({
             ? t('inspections.review.defects', { count: defectCount })
             : t('inspections.review.noDefect')
         }
-        message={t('inspections.review.immutable')}
+        message={joinDetails([
+          site?.name,
+          getInstallationName(installation, t),
+          t(`inspections.kind.${kind}`),
+        ])}
       />
+      {date !== getToday() && (
+        <Notice tone="due" message={t('inspections.review.pastDate', { date: formatDate(date) })} />
+      )}
       {isPartial && <Notice tone="due" message={t('inspections.partialNotice')} />}
-      <Findings items={items} defects={defects} installationType={installation.type} />
+      <Section
+        title={t('inspections.review.answers')}
+        action={isPending ? undefined : { label: t('inspections.review.edit'), onPress: onEdit }}
+      >
+        <Findings items={items} defects={defects} installationType={installation.type} />
+      </Section>
       <Card>
         <DateField
           form={form}
           name="date"
           DatePicker={DatePicker}
           label={t('inspections.fields.date')}
-          hint={date === getToday() ? undefined : t('inspections.review.pastDate')}
+
           maximumDate={getToday()}
           isDisabled={isPending}
         />
@@ -117,3 +143,5 @@ export function ReviewStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ warning: { minHeight: 40 } });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
-  Chip,
+  ChipRow,
   Columns,
   DateField,
-  Row,
   SegmentedField,
   Select,
   SelectField,
@@ -85,16 +84,12 @@ export function StandardFields({ form }: InstallationFieldsProps): ReactElement 
         kind="name"
         label={t('installations.fields.equivalentStandard')}
       />
-      <Row isWrapping role="group" aria-label={t('installations.fields.commonEquivalents')}>
-        {COMMON_EQUIVALENT_STANDARDS.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            isSelected={name === equivalentStandard}
-            onPress={() => form.setValue('equivalentStandard', name, { shouldDirty: true })}
-          />
-        ))}
-      </Row>
+      <ChipRow
+        label={t('installations.fields.commonEquivalents')}
+        options={COMMON_EQUIVALENT_STANDARDS.map((name) => ({ value: name, label: name }))}
+        value={equivalentStandard}
+        onChange={(name) => form.setValue('equivalentStandard', name, { shouldDirty: true })}
+      />
       <Columns>
         <TextField
           form={form}
