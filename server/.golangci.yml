@@ -38,6 +38,8 @@ linters:
             - { pkg: fulmara/internal/report$, desc: *feature }
             - { pkg: fulmara/internal/sharing$, desc: *feature }
             - { pkg: fulmara/internal/site$, desc: *feature }
+            - { pkg: fulmara/internal/siteexport$, desc: *feature }
+            - { pkg: fulmara/internal/siteimport$, desc: *feature }
             - { pkg: fulmara/internal/strike$, desc: *feature }
             - { pkg: fulmara/internal/study$, desc: *feature }
             - { pkg: fulmara/internal/subscription$, desc: *feature }
