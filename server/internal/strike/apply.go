@@ -53,46 +53,58 @@ func applyStrikes(tx *gorm.DB, now time.Time, matches Matches) error {
 	if err != nil {
 		return err
 	}
+	deadlinesBySite, err := startDeadlines(tx, sites, matches)
+	if err != nil {
+		return err
+	}
 	var windows []model.SiteEvent
-	var alertedSites []*matchedSite
+	var unalertedChangedIDs []uuid.UUID
+	for _, site := range sites {
+		siteWindows := openWindows(site, matches[site.ID], now)
+		windows = append(windows, siteWindows...)
+		if len(siteWindows) == 0 && deadlinesBySite[site.ID].IsChanged {
+			unalertedChangedIDs = append(unalertedChangedIDs, site.ID)
+		}
+	}
+	if err := saveMatchedSites(tx, sites); err != nil {
+		return err
+	}
+	if err := alerting.CreateAlerts(tx, now, windows); err != nil {
+		return err
+	}
+	return event.PublishSiteChanges(tx, unalertedChangedIDs...)
+}
+
+// startDeadlines also updates the DeadlinesStartedAt of sites.
+func startDeadlines(tx *gorm.DB, sites []*matchedSite, matches Matches) (map[uuid.UUID]schedule.SiteDeadlines, error) {
 	strikeTimesBySite := map[uuid.UUID][]time.Time{}
 	for _, site := range sites {
-		if siteWindows := openWindows(site, matches[site.ID], now); len(siteWindows) > 0 {
-			windows = append(windows, siteWindows...)
-			alertedSites = append(alertedSites, site)
-		}
 		for _, strike := range matches[site.ID] {
 			if site.requiresInspection(strike) && (site.DeadlinesStartedAt == nil || strike.Time.Before(*site.DeadlinesStartedAt)) {
 				strikeTimesBySite[site.ID] = append(strikeTimesBySite[site.ID], strike.Time)
 			}
 		}
 	}
-
-	if err := saveCooldowns(tx, alertedSites); err != nil {
-		return err
+	deadlinesBySite, err := schedule.StartStrikeDeadlines(tx, strikeTimesBySite)
+	for _, site := range sites {
+		if len(strikeTimesBySite[site.ID]) > 0 {
+			site.DeadlinesStartedAt = deadlinesBySite[site.ID].GetStartedAt()
+		}
 	}
-	if err := alerting.CreateAlerts(tx, now, windows); err != nil {
-		return err
-	}
-	changedSiteIDs, err := schedule.StartStrikeDeadlines(tx, strikeTimesBySite)
-	if err != nil {
-		return err
-	}
-	for _, site := range alertedSites {
-		changedSiteIDs = append(changedSiteIDs, site.ID)
-	}
-	return event.PublishSiteChanges(tx, changedSiteIDs...)
+	return deadlinesBySite, err
 }
 
-func saveCooldowns(tx *gorm.DB, sites []*matchedSite) error {
+func saveMatchedSites(tx *gorm.DB, sites []*matchedSite) error {
 	err := tx.Exec(`
-		UPDATE sites SET next_alert_at = cooldown.next_alert_at
-		FROM unnest(?::uuid[], ?::timestamptz[]) AS cooldown (site_id, next_alert_at)
-		WHERE sites.id = cooldown.site_id`,
+		UPDATE sites SET next_alert_at = matched.alert_time, deadlines_started_at = matched.deadline_time
+		FROM unnest(?::uuid[], ?::timestamptz[], ?::timestamptz[]) AS matched (site_id, alert_time, deadline_time)
+		WHERE id = matched.site_id
+			AND (next_alert_at, deadlines_started_at) IS DISTINCT FROM (matched.alert_time, matched.deadline_time)`,
 		database.Column(sites, func(site *matchedSite) uuid.UUID { return site.ID }),
-		database.Column(sites, func(site *matchedSite) time.Time { return site.NextAlertAt })).Error
+		database.Column(sites, func(site *matchedSite) time.Time { return site.NextAlertAt }),
+		database.Column(sites, func(site *matchedSite) *time.Time { return site.DeadlinesStartedAt })).Error
 	if err != nil {
-		return fmt.Errorf("save the alert cooldown of %d sites: %w", len(sites), err)
+		return fmt.Errorf("save %d matched sites: %w", len(sites), err)
 	}
 	return nil
 }

@@ -3,6 +3,7 @@ package strike
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"time"
 
@@ -73,6 +74,12 @@ func (i Ingester) storeEvents(ctx context.Context, filter *eventFilter) (api.Ing
 }
 
 func (i Ingester) applyEvents(tx *gorm.DB, now time.Time, events []*model.WeatherEvent) error {
+	if len(events) == 0 {
+		return nil
+	}
+	if err := preferIndexScans(tx); err != nil {
+		return err
+	}
 	var strikes, stormReports []*model.WeatherEvent
 	for _, event := range events {
 		if event.Kind == api.WeatherEventKindStrike {
@@ -89,4 +96,13 @@ func (i Ingester) applyEvents(tx *gorm.DB, now time.Time, events []*model.Weathe
 		return err
 	}
 	return applyStormReports(tx, now, stormReports)
+}
+
+// preferIndexScans applies until tx ends. The planner assumes that each of a batch's keys costs a
+// disk read, and would read all the sites instead, although the pages under a storm are in memory.
+func preferIndexScans(tx *gorm.DB) error {
+	if err := tx.Exec("SET LOCAL random_page_cost = 1").Error; err != nil {
+		return fmt.Errorf("set random_page_cost: %w", err)
+	}
+	return nil
 }

@@ -22,7 +22,7 @@ var hazardByKind = map[api.WeatherEventKind]api.StormHazard{
 // within their alert radius.
 func applyStormReports(tx *gorm.DB, now time.Time, reports []*model.WeatherEvent) error {
 	reports = slices.DeleteFunc(reports, func(report *model.WeatherEvent) bool { return now.Sub(report.Time) > maxAlertEventAge })
-	matches, err := matchAllSites(tx, reports)
+	matches, err := matchSites(tx, reports)
 	if err != nil {
 		return err
 	}

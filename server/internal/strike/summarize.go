@@ -51,7 +51,7 @@ func summarizeNextEvents(tx *gorm.DB) (int, error) {
 	eventCount, lastID := len(events), events[len(events)-1].ID
 
 	strikes := slices.DeleteFunc(events, func(event *model.WeatherEvent) bool { return event.Kind != api.WeatherEventKindStrike })
-	matches, err := matchAllSites(tx, strikes)
+	matches, err := matchSites(tx, strikes)
 	if err != nil {
 		return 0, err
 	}

@@ -68,8 +68,8 @@ func loadWindows(tx *gorm.DB, matches Matches) ([]*model.SiteEvent, error) {
 	var startTimes, endTimes []time.Time
 	for siteID, strikes := range matches {
 		siteIDs = append(siteIDs, siteID)
-		startTimes = append(startTimes, slices.MinFunc(strikes, compareTimes).Time.Add(-WindowDuration))
-		endTimes = append(endTimes, slices.MaxFunc(strikes, compareTimes).Time)
+		startTimes = append(startTimes, slices.MinFunc(strikes, strikestore.CompareTimes).Time.Add(-WindowDuration))
+		endTimes = append(endTimes, slices.MaxFunc(strikes, strikestore.CompareTimes).Time)
 	}
 	var windows []*model.SiteEvent
 	err := tx.Raw(`
@@ -96,8 +96,4 @@ func saveWindows(tx *gorm.DB, windows []*model.SiteEvent) error {
 		return fmt.Errorf("save %d alert windows: %w", len(windows), err)
 	}
 	return nil
-}
-
-func compareTimes(first, second strikestore.NearbyEvent) int {
-	return first.Time.Compare(second.Time)
 }

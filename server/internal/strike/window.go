@@ -19,7 +19,7 @@ const (
 // openWindows returns the alert windows that strikes open on the site, and advances its NextAlertAt.
 // It sorts strikes by time. Those that fall in an older window are left to the summary job.
 func openWindows(site *matchedSite, strikes []strikestore.NearbyEvent, now time.Time) []model.SiteEvent {
-	slices.SortFunc(strikes, compareTimes)
+	slices.SortFunc(strikes, strikestore.CompareTimes)
 	var windows []model.SiteEvent
 	for _, strike := range strikes {
 		if !strike.Time.Before(site.NextAlertAt) && now.Sub(strike.Time) <= maxAlertEventAge {

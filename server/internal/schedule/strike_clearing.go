@@ -1,0 +1,84 @@
+package schedule
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"fulmara/internal/model"
+	"fulmara/internal/strikestore"
+)
+
+// LockStrikeDeadlines keeps strikes from being ingested until tx ends, so that an inspection cannot
+// clear a deadline without seeing a concurrent strike. Callers do not wait for each other.
+// It must precede the transaction's row locks.
+func LockStrikeDeadlines(tx *gorm.DB) error {
+	if err := tx.Exec("SELECT pg_advisory_xact_lock_shared(hashtextextended(?, 0))", strikestore.LockKey).Error; err != nil {
+		return fmt.Errorf("take shared advisory lock %q: %w", strikestore.LockKey, err)
+	}
+	return nil
+}
+
+// ClearStrikeDeadline applies an inspection: the deadline then counts from the first strike or
+// counter increase at or after finishedAt, and ends when there is none.
+func ClearStrikeDeadline(tx *gorm.DB, installationID uuid.UUID, finishedAt time.Time) error {
+	err := tx.Exec("UPDATE installations SET strikes_cleared_at = greatest(strikes_cleared_at, ?) WHERE id = ?",
+		finishedAt, installationID).Error
+	if err != nil {
+		return fmt.Errorf("update strikes_cleared_at of installation %s: %w", installationID, err)
+	}
+	deadline, err := loadStrikeDeadline(tx, installationID)
+	if err != nil {
+		return err
+	}
+	if deadline.UninspectedStrikeAt == nil || !finishedAt.After(*deadline.UninspectedStrikeAt) {
+		return nil
+	}
+	if deadline.UninspectedStrikeAt, err = findFirstStrike(tx, deadline, finishedAt); err != nil {
+		return err
+	}
+	if err := tx.Exec("UPDATE sites SET deadlines_started_at = NULL WHERE id = ?", deadline.SiteID).Error; err != nil {
+		return fmt.Errorf("reset deadlines_started_at of site %s: %w", deadline.SiteID, err)
+	}
+	return saveStrikeDeadlines(tx, deadline)
+}
+
+// findFirstStrike reads raw strikes and, for those that have expired, the daily summaries. When
+// startTime falls between a day's first and last strike, the last one stands for the others: it
+// gives the same due date.
+func findFirstStrike(tx *gorm.DB, deadline *strikeDeadline, startTime time.Time) (*time.Time, error) {
+	var site model.Site
+	if err := tx.Take(&site, "id = ?", deadline.SiteID).Error; err != nil {
+		return nil, fmt.Errorf("load site %s: %w", deadline.SiteID, err)
+	}
+	strikes, err := strikestore.ListNearbyStrikes(tx, site, *cmp.Or(site.InspectionRadiusKm, &site.AlertRadiusKm), startTime)
+	if err != nil {
+		return nil, err
+	}
+	var rawStrikeTime *time.Time
+	if index := slices.IndexFunc(strikes, func(strike strikestore.NearbyEvent) bool { return strike.IsGround }); index >= 0 {
+		rawStrikeTime = &strikes[index].Time
+	}
+	var first struct{ StrikeTime *time.Time }
+	err = tx.Raw(`
+		SELECT least(
+			CAST(@raw_strike_time AS timestamptz),
+			(SELECT min(increased_at) FROM counter_increases
+			 WHERE installation_id = @installation_id AND increased_at >= @start_time),
+			(SELECT min(strike_time)
+			 FROM strike_days, unnest(ARRAY[first_ground_strike_at, last_ground_strike_at]) AS strike_time
+			 WHERE site_id = @site_id AND strike_time >= @start_time)
+		) AS strike_time`,
+		map[string]any{
+			"raw_strike_time": rawStrikeTime, "installation_id": deadline.InstallationID,
+			"site_id": site.ID, "start_time": startTime,
+		}).Scan(&first).Error
+	if err != nil {
+		return nil, fmt.Errorf("find first strike of installation %s: %w", deadline.InstallationID, err)
+	}
+	return first.StrikeTime, nil
+}
