@@ -1,4 +1,4 @@
-// Package coverage says whether lightning data currently reaches a site.
+// Package coverage says whether lightning data reaches a site, and when it did not.
 package coverage
 
 import (
@@ -27,7 +27,7 @@ func ComputeState(site model.Site, sources []model.FeedSource, now time.Time) (a
 	var staleSince *time.Time
 	position, hasPosition := site.Position()
 	for _, source := range sources {
-		if !hasPosition || !IsCovered(source, position) {
+		if !hasPosition || !source.Area().Contains(position) {
 			continue
 		}
 		if IsLive(source, now) {
@@ -43,17 +43,14 @@ func ComputeState(site model.Site, sources []model.FeedSource, now time.Time) (a
 
 // IsLive reports whether the source succeeded within its expected interval.
 func IsLive(source model.FeedSource, now time.Time) bool {
-	return source.LastSuccessAt != nil &&
-		now.Sub(*source.LastSuccessAt) <= time.Duration(source.ExpectedIntervalS)*time.Second
+	return source.LastSuccessAt != nil && now.Sub(*source.LastSuccessAt) <= source.ExpectedInterval()
 }
 
-// IsCovered reports whether the position is within the source's area.
-func IsCovered(source model.FeedSource, position geo.Point) bool {
-	if position.Lat < source.South || position.Lat > source.North {
-		return false
+// QuerySitesInArea starts a query on the sites that area contains.
+func QuerySitesInArea(tx *gorm.DB, area geo.Area) *gorm.DB {
+	query := tx.Table("sites").Where("sites.lat BETWEEN ? AND ?", area.South, area.North)
+	if area.West > area.East {
+		return query.Where("(sites.lng >= ? OR sites.lng <= ?)", area.West, area.East)
 	}
-	if source.West > source.East {
-		return position.Lng >= source.West || position.Lng <= source.East
-	}
-	return position.Lng >= source.West && position.Lng <= source.East
+	return query.Where("sites.lng BETWEEN ? AND ?", area.West, area.East)
 }

@@ -39,6 +39,8 @@ type Site struct {
 	ExternalReference  *string
 	Version            int
 	CreatedAt          time.Time
+	// LocatedAt is when a site that had no coordinates received them. It was not monitored before.
+	LocatedAt *time.Time
 }
 
 // Position returns the site's coordinates, and false when it has none.

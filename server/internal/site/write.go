@@ -82,8 +82,12 @@ func (s *Service) UpdateSite(
 		if err := idempotency.RequireVersion(input.Version, site.Version); err != nil {
 			return err
 		}
+		hadPosition := site.Lat != nil
 		if err := applyInput(&site, input); err != nil {
 			return err
+		}
+		if !hadPosition && site.Lat != nil {
+			site.LocatedAt = new(s.Clock.Now())
 		}
 		return saveNextVersion(tx, site)
 	})
