@@ -37,6 +37,10 @@ async function seedSiteConversations({
   signIn,
 }: DemoContext): Promise<void> {
   const technician = await signIn(demoEmails.technician);
+  const reports = await admin.api.get('/reports', {
+    params: { query: { siteId: sites.warehouse.id, category: 'published' } },
+  });
+  const reportId = reports.items.find(({ kind }) => kind === 'inspection')?.id;
   await sendLines(await openConversation(technician, { memberIds: [admin.user.id] }), [
     [
       technician,
@@ -47,7 +51,7 @@ async function seedSiteConversations({
   await sendLines(await openConversation(customer, { siteId: sites.warehouse.id }), [
     [customer, 'We had a lightning alert at the warehouse. Is there anything we should do?'],
     [admin, 'Nothing urgent, but the rod and the surge protectors need a check within a month.'],
-    [admin, 'Karim, can you fit it in this week?'],
+    [admin, 'Here is the last inspection. Karim, can you fit a visit in this week?', { reportId }],
     [technician, 'Thursday at 8:30 works for me. I will need the key to the roof hatch.'],
     [customer, 'Perfect. It will be at the front desk.'],
   ]);

@@ -60,6 +60,11 @@ export const scenes: Scene[] = [
   createMessagesScene('empty', newCustomer),
   createMessagesScene('new', customer, ({ t }) => [t('messaging.list.newMessage')]),
   createMessagesScene('site-thread', admin, ({ demo }) => [demo.sites.warehouse.name]),
+  createMessagesScene('report-picker', admin, ({ t, demo }) => [
+    demo.sites.warehouse.name,
+    t('messaging.composer.attach'),
+    t('messaging.composer.attachReport'),
+  ]),
   createMessagesScene('quote-thread', customer, () => [quotingFirm]),
   createMessagesScene('details', customer, ({ t }) => [quotingFirm, t('messaging.thread.details')]),
   {

@@ -65,6 +65,11 @@ var messagingCases = accessCases{
 		input := api.MessageInput{ConversationID: f.createCompanyConversation(f.outsider), PhotoIds: &[]uuid.UUID{photo.ID}}
 		return f.prepareRequest(http.MethodPost, "/messages", input)
 	},
+	"sendMessage/report": func(f fixture) requestSender {
+		report := f.owner.CreatePublishedReport(f.site.ID)
+		input := api.MessageInput{ConversationID: f.createCompanyConversation(f.outsider), ReportID: &report.ID}
+		return f.prepareRequest(http.MethodPost, "/messages", input)
+	},
 	"sendMessage/site": func(f fixture) requestSender {
 		return f.prepareRequest(http.MethodPost, "/messages", api.MessageInput{
 			ConversationID: f.createCompanyConversation(f.outsider),

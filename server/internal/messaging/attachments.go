@@ -9,21 +9,24 @@ import (
 	"fulmara/internal/access"
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
-	"fulmara/internal/database"
 	"fulmara/internal/model"
+	"fulmara/internal/reportsharing"
 )
 
 // shareReport makes the users recipients of a published report that the sender wrote.
 func shareReport(tx *gorm.DB, sender model.User, reportID uuid.UUID, recipientIDs []uuid.UUID) error {
-	var report struct{ State string }
-	if err := tx.Table("reports").Select("state").Take(&report, "id = ? AND author_id = ?", reportID, sender.ID).Error; err != nil {
-		return fmt.Errorf("load report %s: %w", reportID, err)
+	report, err := access.RequireReport(tx, sender, reportID)
+	if err != nil {
+		return err
 	}
-	if report.State != "published" {
-		return apperror.Invalid("attached_report_not_published")
+	if !access.CanManageReport(sender, report) {
+		return apperror.Forbidden("attached_report_not_authored")
 	}
-	return tx.Exec("INSERT INTO report_recipients (report_id, user_id) SELECT ?, unnest(?::uuid[]) ON CONFLICT DO NOTHING",
-		reportID, database.Array(recipientIDs)).Error
+	if report.State != api.ReportStatePublished {
+		return apperror.Conflict("report_not_published")
+	}
+	_, err = reportsharing.AddRecipients(tx, report, recipientIDs)
+	return err
 }
 
 // buildQuoteRequest copies the summary of the site, if input names one, into the request.

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ConversationScreen } from '../../../src/views/messaging/ConversationScreens';
-import { buildCustomer, buildPage } from '../../support/builders';
+import { buildPage, buildUser } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
 import {
   buildConversation,
@@ -12,7 +12,7 @@ import {
 } from '../../support/messaging';
 import { renderScreen } from '../../support/render';
 
-const user = buildCustomer();
+const user = buildUser();
 const acceptMessage = ({ id, body }) => ({
   data: buildMessage(2, { id, body, senderId: user.id }),
 });
@@ -105,6 +105,28 @@ it('disables Send for a blank text', async () => {
   typeMessage('  \n');
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('attaches one of the user’s published reports', async () => {
+  const report = {
+    id: 'report',
+    title: 'Inspection report',
+    number: '2027-0001',
+    state: 'published',
+    publishedOn: '2027-01-05',
+  };
+  const { server } = await renderThread({ routes: { 'GET /reports': buildPage([report]) } });
+  const handleMessage = jest.fn(acceptMessage);
+  server.socketHandlers['message:send'] = handleMessage;
+
+  await pressButton('Attach');
+  await pressButton('Attach a report');
+  await pressButton(/Inspection report/);
+  await pressButton('Send');
+
+  await waitFor(() =>
+    expect(handleMessage).toHaveBeenCalledWith(expect.objectContaining({ reportId: 'report' })),
+  );
 });
 
 it('restores the draft after a restart', async () => {

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import type { Schemas } from '../../../api/types';
@@ -16,6 +16,7 @@ import {
   useTheme,
 } from '../../../components';
 import { useDraft } from '../../../hooks/messaging/useDraft';
+import { useUser } from '../../../hooks/useSession';
 import {
   countExcessCharacters,
   hasContent,
@@ -23,6 +24,7 @@ import {
 } from '../../../utils/messaging/messageContent';
 import { usePhotoPicker } from '../../photos/usePhotoPicker';
 import { PhotoAttachments } from '../PhotoAttachments';
+import { ReportPicker } from './ReportPicker';
 
 const MAX_INPUT_HEIGHT = 140;
 
@@ -36,7 +38,9 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
+  const isProfessional = useUser().companyId !== undefined;
   const { draft, updateDraft, sendDraft } = useDraft(conversation);
+  const [isPickingReport, setIsPickingReport] = useState(false);
   const pickPhotos = usePhotoPicker((files) =>
     updateDraft({ photos: [...draft.photos, ...files] }),
   );
@@ -44,7 +48,12 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   const excessCharacterCount = countExcessCharacters(draft.body);
 
   function showAttachmentMenu(): void {
-    pickPhotos(remainingPhotoCount);
+    const reportAction = {
+      label: t('messaging.composer.attachReport'),
+      icon: FileText,
+      onPress: () => setIsPickingReport(true),
+    };
+    pickPhotos(remainingPhotoCount, isProfessional ? [reportAction] : []);
   }
 
   function sendMessage(): void {
@@ -99,6 +108,11 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
           onPress={sendMessage}
         />
       </Row>
+      <ReportPicker
+        isVisible={isPickingReport}
+        onPick={(report) => updateDraft({ report })}
+        onClose={() => setIsPickingReport(false)}
+      />
     </>
   );
 }
