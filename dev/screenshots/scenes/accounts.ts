@@ -41,21 +41,15 @@ export const scenes: Scene[] = [
     'Karim',
     t('accounts.removal.action'),
   ]),
-  createScene('team', admin, ({ t, demo }) => [
-    demo.sites.warehouse.name,
-    t('sites.detail.tabs.team'),
-  ]),
+  createScene('team', admin, ({ t, demo }) => [demo.sites.warehouse.name, t('sites.detail.team')]),
   createScene('viewer', VIEWER_EMAIL, ({ t, demo }) => [
     demo.sites.warehouse.name,
-    t('sites.detail.tabs.team'),
+    t('sites.detail.team'),
   ]),
-  createScene('appoint', customer, ({ t, demo }) => [
-    demo.sites.farm.name,
-    t('sites.detail.tabs.team'),
-  ]),
+  createScene('appoint', customer, ({ t, demo }) => [demo.sites.farm.name, t('sites.detail.team')]),
   createScene('technicians', admin, ({ t, demo }) => [
     demo.sites.warehouse.name,
-    t('sites.detail.tabs.team'),
+    t('sites.detail.team'),
     t('accounts.assignments.assignTechnicians'),
   ]),
   createScene('share', admin, ({ t, demo }) => [

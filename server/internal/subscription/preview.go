@@ -2,6 +2,7 @@ package subscription
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -42,20 +43,16 @@ func listExcessSites(db *gorm.DB, holderID uuid.UUID, newPlan api.Plan) (firstNa
 	if newPlan.MaxSites == nil {
 		return firstNames, 0, nil
 	}
-	var rows []struct {
-		Name      string
-		SiteCount int
-	}
-	err = db.Model(&model.Site{}).Select("name, count(*) OVER () AS site_count").Where("plan_holder_id = ?", holderID).
-		Order("created_at, id").Offset(*newPlan.MaxSites).Limit(previewedSiteCount).Scan(&rows).Error
+	sites := db.Model(&model.Site{}).Where("plan_holder_id = ?", holderID).Session(&gorm.Session{})
+	var siteCount int64
+	err = errors.Join(
+		sites.Count(&siteCount).Error,
+		sites.Order("created_at, id").Offset(*newPlan.MaxSites).Limit(previewedSiteCount).Pluck("name", &firstNames).Error,
+	)
 	if err != nil {
 		return nil, 0, fmt.Errorf("list excess sites of holder %s: %w", holderID, err)
 	}
-	for _, row := range rows {
-		firstNames = append(firstNames, row.Name)
-		excessCount = row.SiteCount - *newPlan.MaxSites
-	}
-	return firstNames, excessCount, nil
+	return firstNames, max(0, int(siteCount)-*newPlan.MaxSites), nil
 }
 
 func listLostFeatures(currentPlan, newPlan api.Plan) []api.PlanFeature {

@@ -27,7 +27,7 @@ export const subscription: Translation<'subscription'> = {
   },
   columns: {
     sites: 'Sites',
-    users: 'Utilisateurs',
+    users: 'Comptes',
     alerts: 'Alertes',
     proTools: 'Outils pro',
   },

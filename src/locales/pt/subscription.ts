@@ -27,7 +27,7 @@ export const subscription: Translation<'subscription'> = {
   },
   columns: {
     sites: 'Locais',
-    users: 'Utilizadores',
+    users: 'Contas',
     alerts: 'Alertas',
     proTools: 'Uso pro',
   },

@@ -30,7 +30,7 @@ export function CompanyMemberList({ members, isAdmin }: CompanyMemberListProps):
             key={id}
             leading={<Avatar name={name} />}
             title={id === user.id ? t('accounts.ownName', { name }) : name}
-            subtitle={t(`common.roles.${role}`)}
+            subtitle={t(`accounts.invitations.kinds.${role}`)}
             onPress={
               isAdmin && id !== user.id
                 ? () => navigation.navigate('CompanyMember', { memberId: id })
