@@ -67,3 +67,11 @@ CREATE TABLE password_resets (
     used_at    timestamptz,
     PRIMARY KEY (user_id, code_hash)
 );
+
+-- A new request replaces the user's previous one, and the row is deleted once its code is used.
+CREATE TABLE email_changes (
+    user_id    uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    email      text        NOT NULL,
+    code_hash  bytea       NOT NULL,
+    expires_at timestamptz NOT NULL
+);

@@ -52,6 +52,22 @@ test('a user who forgot their password signs in with an e-mailed code', async ()
   expect(await screen.findByText('No sites yet')).toBeOnTheScreen();
 });
 
+test('a user changes their e-mail address with a code sent to the new one', async () => {
+  await openMenuEntry(await server.createCustomer(), 'Settings');
+  await pressButton('Change e-mail address');
+  await fillField('New e-mail address', 'new@example.com');
+  await fillField('Current password', TEST_PASSWORD);
+  const code = await receiveCode(server.mailDirectory, {
+    address: 'new@example.com',
+    sendEmail: () => pressButton('Send the code').then(() => screen.findByLabelText('Code')),
+  });
+
+  await fillField('Code', code);
+  await pressButton('Confirm');
+
+  expect(await screen.findByRole('button', { name: /new@example\.com/ })).toBeOnTheScreen();
+});
+
 test('the only member of a company deletes the company and then their account', async () => {
   const admin = await server.createProfessional();
   await openMenuEntry(admin, 'Settings');

@@ -75,6 +75,11 @@ export const scenes: Scene[] = [
     t('navigation.menu.Settings'),
     t('settings.password.title'),
   ]),
+  createMenuScene('email', customer, ({ t }) => [
+    t('navigation.menu.Settings'),
+    t('settings.email.title'),
+  ]),
+  createMenuScene('accept', customer, ({ t }) => [t('navigation.menu.AcceptInvitation')]),
   createMenuScene('about', customer, ({ t }) => [
     t('navigation.menu.Settings'),
     t('settings.about.title'),
@@ -88,11 +93,22 @@ export const scenes: Scene[] = [
     t('accounts.company.delete'),
   ]),
   createMenuScene('back-office', platformAdmin, ({ t }) => [t('navigation.menu.BackOffice')]),
-  createMenuScene('orders', platformAdmin, ({ t }) => [
-    t('navigation.menu.BackOffice'),
-    t('subscription.orders.title'),
-    t('subscription.orders.states.activated'),
-  ]),
+  {
+    name: 'orders',
+    account: platformAdmin,
+    async prepare(context) {
+      const { page, t, demo } = context;
+      // The development server leaves no order pending.
+      const orders = await demo.platformAdmin.api.get('/admin/orders');
+      const items = orders.items.map((order) => ({ ...order, state: 'pending' }));
+      await page.route(/\/admin\/orders/, (route) => route.fulfill({ json: { ...orders, items } }));
+      await pressControls(context, [
+        t('navigation.tabs.More'),
+        t('navigation.menu.BackOffice'),
+        t('subscription.orders.title'),
+      ]);
+    },
+  },
   {
     name: 'reset',
     async prepare({ t, pressControl, fillField }) {

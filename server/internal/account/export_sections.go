@@ -11,6 +11,7 @@ const onReadableSite = " AND site_id IN (SELECT site_id FROM site_access WHERE u
 
 var exportSections = []exportSection{
 	{"users", "id, email, display_name, role, language, plan_id, company_id, joined_company_at, created_at", "id = @user"},
+	{"email_changes", "email, expires_at", "user_id = @user"},
 	{"sessions", "created_at, last_used_at", "user_id = @user"},
 	{"push_devices", "name, registered_at", "session_id IN (SELECT id FROM sessions WHERE user_id = @user)"},
 	{

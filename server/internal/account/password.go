@@ -29,13 +29,13 @@ func (s *Service) ChangePassword(ctx context.Context, identity auth.Identity, in
 	})
 }
 
-// storePassword also withdraws the user's unused reset codes and tells them of the change by e-mail.
+// storePassword also withdraws the user's unused codes and tells them of the change by e-mail.
 func (s *Service) storePassword(tx *gorm.DB, user model.User, passwordHash string) error {
 	if err := tx.Model(&user).Update("password_hash", passwordHash).Error; err != nil {
 		return fmt.Errorf("store password of user %s: %w", user.ID, err)
 	}
-	if err := tx.Delete(&model.PasswordReset{}, "user_id = ? AND used_at IS NULL", user.ID).Error; err != nil {
-		return fmt.Errorf("delete reset codes of user %s: %w", user.ID, err)
+	if err := withdrawCodes(tx, user.ID); err != nil {
+		return err
 	}
 	return notice.Enqueue(tx, s.Clock.Now(), "password_changed", nil, user)
 }

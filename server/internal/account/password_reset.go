@@ -4,24 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"fulmara/internal/api"
 	"fulmara/internal/auth"
-	"fulmara/internal/locale"
 	"fulmara/internal/model"
-	"fulmara/internal/notice"
-	"fulmara/internal/outbox"
 	"fulmara/internal/textfold"
-)
-
-const (
-	resetValidityMinutes = 30
-	// An expired or used code is recognized as such for this long.
-	resetRetention = 7 * 24 * time.Hour
 )
 
 // RequestPasswordReset e-mails a code when an account has the address. It answers alike when none has.
@@ -40,14 +30,12 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email, clientIP stri
 	}
 
 	code, codeHash := s.Codes.GenerateCode()
-	reset := model.PasswordReset{UserID: user.ID, CodeHash: codeHash, ExpiresAt: s.Clock.Now().Add(resetValidityMinutes * time.Minute)}
-	message := notice.Compose(user, "password_reset", locale.Params{"MinuteCount": resetValidityMinutes})
-	message.Code = code
+	reset := model.PasswordReset{UserID: user.ID, CodeHash: codeHash, ExpiresAt: s.Clock.Now().Add(codeValidity)}
 	return db.Transaction(func(tx *gorm.DB) error {
 		if err := tx.Create(&reset).Error; err != nil {
 			return fmt.Errorf("create reset code of user %s: %w", user.ID, err)
 		}
-		return outbox.EnqueueEmails(tx, s.Clock.Now(), message)
+		return s.sendCode(tx, user, "password_reset", code)
 	})
 }
 
@@ -100,9 +88,4 @@ func (s *Service) consumeResetCode(tx *gorm.DB, user model.User, code string) er
 		return auth.NewCodeError("code", "code_expired")
 	}
 	return tx.Model(&reset).Where(condition, user.ID, codeHash).Update("used_at", now).Error
-}
-
-// DeleteExpiredResets removes the reset codes that expired more than resetRetention ago.
-func (s *Service) DeleteExpiredResets(ctx context.Context) error {
-	return s.DB.WithContext(ctx).Delete(&model.PasswordReset{}, "expires_at < ?", s.Clock.Now().Add(-resetRetention)).Error
 }

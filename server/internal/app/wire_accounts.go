@@ -48,7 +48,7 @@ func (a *App) wireAccounts() error {
 
 	a.Jobs.Add("purge_deleted_accounts", time.Hour, accounts.PurgeDeleted)
 	a.Jobs.Add("delete_expired_codes", time.Hour, func(ctx context.Context) error {
-		return errors.Join(accounts.DeleteExpiredResets(ctx), invitations.DeleteExpired(ctx))
+		return errors.Join(accounts.DeleteExpiredCodes(ctx), invitations.DeleteExpired(ctx))
 	})
 	return nil
 }

@@ -25,3 +25,16 @@ func (h AuthHandlers) DeleteAccount(ctx context.Context, request DeleteAccountRe
 	ctx, actor := getCaller(ctx)
 	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, actor, request.Body.Password)
 }
+
+// RequestEmailChange implements POST /me/email-changes.
+func (h AuthHandlers) RequestEmailChange(ctx context.Context, request RequestEmailChangeRequestObject) (RequestEmailChangeResponseObject, error) {
+	ctx, actor := getCaller(ctx)
+	return RequestEmailChange204Response{}, h.Accounts.RequestEmailChange(ctx, actor, *request.Body)
+}
+
+// ChangeEmail implements POST /me/email-changes/confirm.
+func (h AuthHandlers) ChangeEmail(ctx context.Context, request ChangeEmailRequestObject) (ChangeEmailResponseObject, error) {
+	ctx, actor := getCaller(ctx)
+	profile, err := h.Accounts.ChangeEmail(ctx, actor, request.Body.Code)
+	return ChangeEmail200JSONResponse(profile), err
+}

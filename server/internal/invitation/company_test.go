@@ -137,7 +137,8 @@ func TestSeatIsFreeAgainWhenItsInvitationExpires(t *testing.T) {
 
 	inviteTechnician(admin, "other@example.com").RequireStatus(http.StatusCreated)
 
-	admin.Post("/invitations/"+expired.ID.String()+"/resend", nil).RequireError(http.StatusForbidden, "plan_limit")
+	refusal := admin.Post("/invitations/"+expired.ID.String()+"/resend", nil).RequireError(http.StatusForbidden, "plan_limit")
+	assert.Contains(t, refusal.Message, "pending invitations")
 }
 
 func TestCodeIsInvalidOnceItsInviterIsNoLongerAnAdmin(t *testing.T) {

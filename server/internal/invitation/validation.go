@@ -1,6 +1,7 @@
 package invitation
 
 import (
+	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -72,7 +73,11 @@ func (s *Service) requireCompanyInvitable(tx *gorm.DB, actor model.User, invitat
 	if err != nil {
 		return fmt.Errorf("count invitations of company %s: %w", invitation.CompanyID, err)
 	}
-	if err := plan.ReserveSeats(tx, *invitation.CompanyID, int(pendingCount)+1); err != nil {
+	err = plan.ReserveSeats(tx, *invitation.CompanyID, int(pendingCount)+1)
+	if _, isRefusal := errors.AsType[*apperror.Error](err); isRefusal && pendingCount > 0 {
+		return apperror.Forbidden("plan_limit").WithMessage("plan_limit_invitations")
+	}
+	if err != nil {
 		return err
 	}
 	return plan.RequireWritableUser(tx, actor)

@@ -38,11 +38,12 @@ func TestAppointedCompanyManagesTheSiteWithoutUsingItsOwnPlan(t *testing.T) {
 	server := testserver.Start(t)
 	customer, admin := server.CreateCustomer(api.PlanIDFree), server.CreateListedCompanyAdmin()
 	site := customer.CreateSite()
+	server.Mail.WaitForMessage(t, admin.User.Email) // The approval of the listing.
 
 	appointCompany(customer, site.ID, admin).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, api.SiteRoleAdmin, admin.GetSite(site.ID).Role)
-	assert.Equal(t, new(50), admin.RefreshUser().User.RemainingSiteCount)
+	assert.Equal(t, admin.User.Plan.MaxSites, admin.RefreshUser().User.RemainingSiteCount)
 	assert.Contains(t, server.Mail.WaitForMessage(t, admin.User.Email).Subject, "appointed your company")
 }
 

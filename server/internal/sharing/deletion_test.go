@@ -32,7 +32,7 @@ func TestCompanyKeepsTheSiteOnItsOwnPlanWhenTheCustomerDeletesIt(t *testing.T) {
 
 	customer.RequireSiteNotFound(site.ID)
 	assert.Nil(t, admin.GetSite(site.ID).OwnerID)
-	assert.Equal(t, new(49), admin.RefreshUser().User.RemainingSiteCount)
+	assert.Equal(t, new(*admin.User.Plan.MaxSites-1), admin.RefreshUser().User.RemainingSiteCount)
 }
 
 func TestRepeatedDeletionByOnePartyDoesNotRemoveTheSite(t *testing.T) {

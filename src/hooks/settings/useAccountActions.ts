@@ -6,6 +6,8 @@ import { useUserStores } from '../useStores';
 interface AccountActions {
   updateProfile(changes: Partial<Schemas['ProfileInput']>): Promise<void>;
   changePassword(input: Schemas['PasswordChangeInput']): Promise<void>;
+  requestEmailChange(input: Schemas['EmailChangeRequestInput']): Promise<void>;
+  changeEmail(input: Schemas['EmailChangeInput']): Promise<void>;
   /** Downloads the user's data and opens the share sheet under `title`. */
   exportData(title: string): Promise<void>;
   deleteAccount(confirmation: Schemas['PasswordConfirmation']): Promise<void>;
@@ -22,6 +24,12 @@ export function useAccountActions(): AccountActions {
     },
     changePassword: async (body) => {
       await api.put('/me/password', { body });
+    },
+    requestEmailChange: async (body) => {
+      await api.post('/me/email-changes', { body });
+    },
+    changeEmail: async (body) => {
+      profile.setUser(await api.post('/me/email-changes/confirm', { body }));
     },
     exportData: async (title) => {
       const file = await transfers.download('/me/export', `fulmara-${getToday()}.zip`);

@@ -4,7 +4,7 @@ import type { BillingService, PurchaseResult } from '../../services/billing';
 import { type QueryResult, useQuery } from '../useQuery';
 import { useUserStores } from '../useStores';
 
-export interface SubscriptionOverview {
+interface SubscriptionOverview {
   subscription: Schemas['Subscription'];
   offers: Schemas['PlanOffer'][];
 }
@@ -28,8 +28,18 @@ export function useSubscription(): QueryResult<SubscriptionOverview> {
   });
 }
 
+/** What the plan would make read-only or unavailable. */
+export function usePlanChangePreview(
+  planId: Schemas['PlanId'],
+): QueryResult<Schemas['PlanChangePreview']> {
+  return useQuery({
+    key: ['planChangePreview', planId],
+    fetch: (api) => api.get('/subscription/preview', { params: { query: { planId } } }),
+    isPersisted: false,
+  });
+}
+
 interface SubscriptionActions {
-  previewPlan(planId: Schemas['PlanId']): Promise<Schemas['PlanChangePreview']>;
   purchasePlan(planId: Schemas['PlanId']): Promise<PurchaseResult>;
   restorePlan(): Promise<Schemas['Plan']>;
   cancelOrder(orderId: string): Promise<void>;
@@ -45,7 +55,6 @@ export function useSubscriptionActions(): SubscriptionActions {
   }
 
   return {
-    previewPlan: (planId) => api.get('/subscription/preview', { params: { query: { planId } } }),
     purchasePlan: async (planId) => {
       const result = await billing.purchase(planId);
       await refreshPlan();

@@ -109,7 +109,6 @@ export const accounts = {
     unsyncedMessage: 'You can share it once it has synced.',
     roles: {
       admin: 'Company admin',
-      customer: 'Customer',
       technician: 'Assigned technician',
       professional: 'Outside professional',
       viewer: 'Viewer',

@@ -6,6 +6,13 @@ export const settings = {
     nameHint:
       'Finished inspections and published reports keep the name that they were signed with.',
   },
+  email: {
+    title: 'Change e-mail address',
+    new: 'New e-mail address',
+    hint: 'We send it a code. Your current address works until you enter that code.',
+    codeSent: 'A code was sent to {{email}}. It is valid for 30 minutes.',
+    changed: 'E-mail address changed',
+  },
   password: {
     title: 'Change password',
     current: 'Current password',

@@ -48,14 +48,13 @@ export const subscription = {
       'You can take any plan, but studies and reports also need a professional account.',
   },
   purchase: {
-    choose: 'Choose a plan',
     switch: 'Switch to {{plan}}',
-    title: 'Switch to {{plan}}?',
+    title: 'Change of plan',
+    newPlan: 'New plan',
     immediate: 'The plan applies at once.',
     afterPayment:
       'We contact you about payment and activate the plan once it is paid. Your current plan applies until then.',
     order: 'Place the order',
-    failed: 'The purchase did not go through',
     results: {
       activated: 'Your plan is now {{plan}}',
       pending: 'Your order for {{plan}} was placed',
@@ -63,17 +62,17 @@ export const subscription = {
     },
   },
   losses: {
-    sites_one: '{{count, number}} site becomes read-only:',
-    sites_other: '{{count, number}} sites become read-only:',
-    users_one: '{{count, number}} member becomes read-only:',
-    users_other: '{{count, number}} members become read-only:',
-    featureHeading: 'You give up:',
+    sites_one: '{{count, number}} site becomes read-only',
+    sites_other: '{{count, number}} sites become read-only',
+    users_one: '{{count, number}} member becomes read-only',
+    users_other: '{{count, number}} members become read-only',
+    title: 'What you give up',
     nothingDeleted: 'Nothing is deleted, and monitoring continues.',
     features: {
-      alerts: 'alerts by push and e-mail',
-      studies: 'new studies',
-      reports: 'new reports',
-      directoryListing: 'the directory listing',
+      alerts: 'Alerts by push and e-mail',
+      studies: 'New studies',
+      reports: 'New reports',
+      directoryListing: 'Directory listing',
     },
   },
   order: {

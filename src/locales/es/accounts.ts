@@ -114,7 +114,6 @@ export const accounts: Translation<'accounts'> = {
     unsyncedMessage: 'Podrá compartirlo cuando se haya sincronizado.',
     roles: {
       admin: 'Administrador',
-      customer: 'Cliente',
       technician: 'Técnico asignado',
       professional: 'Profesional externo',
       viewer: 'Lector',

@@ -8,6 +8,13 @@ export const settings: Translation<'settings'> = {
     nameHint:
       'Las inspecciones terminadas y los informes publicados conservan el nombre con el que se firmaron.',
   },
+  email: {
+    title: 'Cambiar el correo',
+    new: 'Nuevo correo',
+    hint: 'Le enviaremos un código. Su dirección actual sigue valiendo hasta que lo introduzca.',
+    codeSent: 'Se ha enviado un código a {{email}}. Es válido durante 30 minutos.',
+    changed: 'Correo cambiado',
+  },
   password: {
     title: 'Cambiar la contraseña',
     current: 'Contraseña actual',

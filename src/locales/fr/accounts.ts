@@ -114,7 +114,6 @@ export const accounts: Translation<'accounts'> = {
     unsyncedMessage: 'Vous pourrez le partager après sa synchronisation.',
     roles: {
       admin: 'Administrateur',
-      customer: 'Client',
       technician: 'Technicien affecté',
       professional: 'Professionnel externe',
       viewer: 'Lecteur',
@@ -140,8 +139,8 @@ export const accounts: Translation<'accounts'> = {
     appointMessage:
       'L’entreprise verra {{site}} et son historique, y interviendra et en gérera les membres. Vous pourrez mettre fin à la mission à tout moment.',
     appointConfirm: 'Missionner',
-    searchDirectory: 'En chercher une dans l’annuaire',
-    inviteByEmail: 'En inviter une par e-mail',
+    searchDirectory: 'Chercher dans l’annuaire',
+    inviteByEmail: 'Inviter par e-mail',
     end: 'Mettre fin à la mission',
     endTitle: 'Mettre fin à la mission de {{company}} ?',
     endMessage:

@@ -8,6 +8,13 @@ export const settings: Translation<'settings'> = {
     nameHint:
       'Les vérifications terminées et les rapports publiés gardent le nom sous lequel ils ont été signés.',
   },
+  email: {
+    title: 'Changer d’adresse e-mail',
+    new: 'Nouvelle adresse e-mail',
+    hint: 'Nous y envoyons un code. Votre adresse actuelle reste valable jusqu’à sa saisie.',
+    codeSent: 'Un code a été envoyé à {{email}}. Il est valable 30 minutes.',
+    changed: 'Adresse e-mail modifiée',
+  },
   password: {
     title: 'Changer de mot de passe',
     current: 'Mot de passe actuel',

@@ -114,7 +114,6 @@ export const accounts: Translation<'accounts'> = {
     unsyncedMessage: 'Poderá partilhá-lo depois de sincronizado.',
     roles: {
       admin: 'Administrador',
-      customer: 'Cliente',
       technician: 'Técnico atribuído',
       professional: 'Profissional externo',
       viewer: 'Leitor',

@@ -8,6 +8,13 @@ export const settings: Translation<'settings'> = {
     nameHint:
       'As inspeções concluídas e os relatórios publicados mantêm o nome com que foram assinados.',
   },
+  email: {
+    title: 'Alterar o e-mail',
+    new: 'Novo e-mail',
+    hint: 'Enviamos-lhe um código. O endereço atual continua válido até o introduzir.',
+    codeSent: 'Foi enviado um código para {{email}}. É válido durante 30 minutos.',
+    changed: 'E-mail alterado',
+  },
   password: {
     title: 'Alterar a palavra-passe',
     current: 'Palavra-passe atual',

@@ -16,7 +16,9 @@ export const companySchema = z.object({
 
 export const profileSchema = z.object({ displayName: requiredText(200) });
 
-export const invitationCodeSchema = z.object({ code: requiredText(100) });
+export const emailChangeSchema = passwordConfirmationSchema.extend({ email: requiredEmail() });
+
+export const codeSchema = z.object({ code: requiredText(100) });
 
 export const orderDeclineSchema = z.object({ reason: requiredText(500) });
 

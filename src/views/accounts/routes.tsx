@@ -4,12 +4,15 @@ import { DeclineOrderScreen } from '../backOffice/DeclineOrderScreen';
 import { OrdersScreen } from '../backOffice/OrdersScreen';
 import type { RouteDefinitions } from '../navigation/types';
 import { AboutScreen } from '../settings/AboutScreen';
+import { ChangeEmailScreen } from '../settings/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../settings/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '../settings/ConfirmEmailScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../settings/ForgotPasswordScreen';
 import { ProfileScreen } from '../settings/ProfileScreen';
 import { ResetPasswordScreen } from '../settings/ResetPasswordScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { PlanChangeScreen } from '../subscription/PlanChangeScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import { AssignedSitesScreen } from './company/AssignedSitesScreen';
 import { CompanyEditorScreen } from './company/CompanyEditorScreen';
@@ -35,9 +38,13 @@ export type AccountsParams = {
   SiteTechnicians: { siteId: string };
   AcceptInvitation: { code?: string } | undefined;
   Subscription: { reason?: string } | undefined;
+  /** `isImmediate`: the plan applies without a platform admin. */
+  PlanChange: { offer: Schemas['PlanOffer']; isImmediate: boolean };
   Settings: undefined;
   Profile: undefined;
   ChangePassword: undefined;
+  ChangeEmail: undefined;
+  ConfirmEmail: { email: string };
   DeleteAccount: undefined;
   About: undefined;
   BackOffice: undefined;
@@ -64,9 +71,12 @@ export const accountsRoutes: RouteDefinitions<AccountsParams> = {
     path: 'invitations/:code',
   },
   Subscription: { component: SubscriptionScreen, titleKey: 'navigation.menu.Subscription' },
+  PlanChange: { component: PlanChangeScreen, titleKey: 'subscription.purchase.title' },
   Settings: { component: SettingsScreen, titleKey: 'navigation.menu.Settings' },
   Profile: { component: ProfileScreen, titleKey: 'settings.profile.title' },
   ChangePassword: { component: ChangePasswordScreen, titleKey: 'settings.password.title' },
+  ChangeEmail: { component: ChangeEmailScreen, titleKey: 'settings.email.title' },
+  ConfirmEmail: { component: ConfirmEmailScreen, titleKey: 'settings.email.title' },
   DeleteAccount: { component: DeleteAccountScreen, titleKey: 'settings.deletion.title' },
   About: { component: AboutScreen, titleKey: 'settings.about.title' },
   BackOffice: { component: BackOfficeScreen, titleKey: 'navigation.menu.BackOffice' },

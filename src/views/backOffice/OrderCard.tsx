@@ -6,7 +6,7 @@ import { Button, ButtonRow, Card, Notice, Stack, Text, useFormat } from '../../c
 import { useOrderActions } from '../../hooks/subscription/useOrders';
 import { joinDetails } from '../../utils/text';
 import { useCommand } from '../accounts/useCommand';
-import { describeMonthlyPrice } from '../subscription/planTexts';
+import { describeMonthlyPrice } from '../subscription/describeMonthlyPrice';
 
 export function OrderCard({ order }: { order: Schemas['Order'] }): ReactElement {
   const { t } = useTranslation();

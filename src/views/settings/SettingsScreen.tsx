@@ -1,3 +1,4 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
@@ -34,6 +35,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </ListGroup>
       <ListGroup>
+        <ListRow
+          icon={AtSign}
+          title={t('settings.email.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
         <ListRow
           icon={KeyRound}
           title={t('settings.password.title')}

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { joinDetails } from '../../utils/text';
 import { PlanLimits } from './PlanLimits';
-import { describeMonthlyPrice } from './planTexts';
+import { describeMonthlyPrice } from './describeMonthlyPrice';
 
 interface PlanRowProps {
   offer: Schemas['PlanOffer'];

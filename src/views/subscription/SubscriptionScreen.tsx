@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { AsyncContent, Notice, OfflineNotice, Screen } from '../../components';
+import { AsyncContent, Button, Notice, OfflineNotice, Screen } from '../../components';
 import { useSubscription } from '../../hooks/subscription/useSubscription';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';
@@ -9,42 +9,38 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { OrderNotice } from './OrderNotice';
 import { PlanNotes } from './PlanNotes';
 import { PlanTable } from './PlanTable';
-import { PurchaseButton } from './PurchaseButton';
-import { usePlanPurchase } from './usePlanPurchase';
 
-export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>): ReactElement {
+export function SubscriptionScreen({
+  route,
+  navigation,
+}: ScreenProps<'Subscription'>): ReactElement {
   const { t } = useTranslation();
   const { data, errorMessage, isOffline, updatedAt, refresh } = useSubscription();
   const [chosenPlanId, setChosenPlanId] = useState<Schemas['PlanId']>();
-  const purchase = usePlanPurchase();
+  const newOffer = data?.offers.find(
+    ({ plan }) => plan.id === chosenPlanId && plan.id !== data.subscription.plan.id,
+  );
 
   // The reason describes the plan that the user had when this screen opened.
   const { planId } = useUser();
   const [initialPlanId] = useState(planId);
   const reason = planId === initialPlanId ? route.params?.reason : undefined;
 
-  const chosenOffer = data?.offers.find(
-    ({ plan }) => plan.id === chosenPlanId && plan.id !== data.subscription.plan.id,
-  );
+  function reviewOffer(offer: Schemas['PlanOffer']): void {
+    const isImmediate = data?.subscription.isActivationImmediate || offer.plan.id === 'free';
+    navigation.navigate('PlanChange', { offer, isImmediate });
+  }
 
   return (
     <Screen
       onRefresh={refresh}
-      footer={
-        purchase.errorMessage && (
-          <Notice
-            tone="alert"
-            title={t('subscription.purchase.failed')}
-            message={purchase.errorMessage}
-          />
-        )
-      }
       actions={
-        data?.subscription.canManage && (
-          <PurchaseButton
-            offer={chosenOffer}
-            hasFailed={purchase.errorMessage !== undefined}
-            onPurchase={(offer) => purchase.run(offer, data.subscription)}
+        newOffer && (
+          <Button
+            label={t('subscription.purchase.switch', {
+              plan: t(`subscription.plans.${newOffer.plan.id}`),
+            })}
+            onPress={() => reviewOffer(newOffer)}
           />
         )
       }
@@ -61,10 +57,7 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>): Reac
               currentPlanId={subscription.plan.id}
               chosenPlanId={chosenPlanId ?? subscription.plan.id}
               canChoose={subscription.canManage}
-              onChoose={(id) => {
-                purchase.clearError();
-                setChosenPlanId(id);
-              }}
+              onChoose={setChosenPlanId}
             />
             <PlanNotes subscription={subscription} />
           </>

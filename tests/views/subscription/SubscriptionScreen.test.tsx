@@ -1,20 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createFakeBilling } from '../../../dev/fakes/billing';
 import { SubscriptionScreen } from '../../../src/views/subscription/SubscriptionScreen';
 import { buildCustomer, buildUser } from '../../support/builders';
-import { createTestServices } from '../../support/fakes';
 import { renderScreen } from '../../support/render';
 import { buildOrder } from '../../support/accounts';
 import { pressButton, pressByRole } from '../../support/interactions';
 
 const freePlan = buildCustomer().plan;
 const teamPlan = buildUser().plan;
-const NO_LOSSES = {
-  readOnlySiteCount: 0,
-  readOnlySiteNames: [],
-  readOnlyUserNames: [],
-  lostFeatures: [],
-};
+const teamOffer = { plan: teamPlan, price: { amount: 129, currency: 'EUR' } };
 
 function buildSubscription(overrides = {}) {
   return {
@@ -27,31 +20,15 @@ function buildSubscription(overrides = {}) {
   };
 }
 
-async function renderSubscription(subscription = buildSubscription(), options = {}) {
-  const billing = createFakeBilling();
-  const rendered = await renderScreen(SubscriptionScreen, {
-    services: { ...createTestServices(), createBilling: billing.createService },
+function renderSubscription(subscription = buildSubscription(), options = {}) {
+  return renderScreen(SubscriptionScreen, {
     routes: {
       'GET /subscription': subscription,
-      'GET /plans': {
-        items: [
-          { plan: freePlan, price: { amount: 0, currency: 'EUR' } },
-          { plan: teamPlan, price: { amount: 129, currency: 'EUR' } },
-        ],
-      },
-      'GET /subscription/preview': NO_LOSSES,
-      'POST /subscription/orders': buildOrder(),
+      'GET /plans': { items: [{ plan: freePlan }, teamOffer] },
       'DELETE /subscription/orders/{id}': undefined,
     },
     ...options,
   });
-  return { ...rendered, billing };
-}
-
-async function orderTeamPlan() {
-  await pressByRole('radio', /Pro Team/);
-  await pressButton('Switch to Pro Team');
-  await pressButton('Place the order');
 }
 
 it('shows the price and the limits of a plan', async () => {
@@ -62,56 +39,21 @@ it('shows the price and the limits of a plan', async () => {
   expect(row).toHaveTextContent(/€129\.00 a month.*Sites500Users10AlertsYesPro toolsYes/);
 });
 
-it('says that an order awaits activation once it is placed', async () => {
-  const { server } = await renderSubscription();
-  await screen.findByText('Compare the plans');
-  server.setRoutes({ 'GET /subscription': buildSubscription({ latestOrder: buildOrder() }) });
+it('opens the review of the chosen plan', async () => {
+  const { navigations } = await renderSubscription();
 
-  await orderTeamPlan();
+  await pressByRole('radio', /Pro Team/);
+  await pressButton('Switch to Pro Team');
 
-  expect(await screen.findByText('Your order for Pro Team was placed')).toBeOnTheScreen();
+  expect(navigations).toEqual([
+    { name: 'PlanChange', params: { offer: teamOffer, isImmediate: false } },
+  ]);
+});
+
+it('says that a pending order awaits activation', async () => {
+  await renderSubscription(buildSubscription({ latestOrder: buildOrder() }));
+
   expect(await screen.findByText('Order 1042 for Pro Team awaits activation')).toBeVisible();
-  expect(server.getRequests('POST /subscription/orders')[0].body).toEqual({ planId: 'pro_team' });
-});
-
-it('sends no order when the purchase is cancelled', async () => {
-  const { server, billing } = await renderSubscription();
-  billing.cancelNextPurchase();
-
-  await orderTeamPlan();
-
-  expect(await screen.findByText('Purchase cancelled. Nothing has changed.')).toBeOnTheScreen();
-  expect(server.getRequests('POST /subscription/orders')).toEqual([]);
-});
-
-it('offers a retry after a failed purchase', async () => {
-  const { billing } = await renderSubscription();
-  billing.failNextPurchase();
-  await orderTeamPlan();
-
-  await pressButton('Try again');
-  await pressButton('Place the order');
-
-  expect(await screen.findByText('Your order for Pro Team was placed')).toBeOnTheScreen();
-});
-
-it('names what becomes read-only before a downgrade is confirmed', async () => {
-  const { server } = await renderSubscription(buildSubscription({ plan: teamPlan }));
-  server.setRoutes({
-    'GET /subscription/preview': {
-      readOnlySiteCount: 12,
-      readOnlySiteNames: ['Silo', 'School'],
-      readOnlyUserNames: ['Karim Benali'],
-      lostFeatures: ['alerts'],
-    },
-  });
-
-  await pressByRole('radio', /Free/);
-  await pressButton('Switch to Free');
-
-  const message = await screen.findByText(/12 sites become read-only: Silo, School…/);
-  expect(message).toHaveTextContent(/1 member becomes read-only: Karim Benali.*alerts by push/);
-  expect(server.getRequests('POST /subscription/orders')).toEqual([]);
 });
 
 it('counts the sites beyond the limit as read-only', async () => {

@@ -5,7 +5,7 @@ import { Text, TextField, useOverlays, useZodForm } from '../../../components';
 import { useInvitationActions } from '../../../hooks/accounts/useInvitations';
 import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
-import { invitationCodeSchema } from '../../../utils/accounts/schemas';
+import { codeSchema } from '../../../utils/accounts/schemas';
 import type { ScreenProps } from '../../navigation/types';
 import { FormScreen } from '../FormScreen';
 
@@ -18,7 +18,7 @@ export function AcceptInvitationScreen({
   const { email } = useUser();
   const { previewInvitation, acceptInvitation } = useInvitationActions();
   const linkedCode = route.params?.code ?? '';
-  const form = useZodForm(invitationCodeSchema, { code: linkedCode });
+  const form = useZodForm(codeSchema, { code: linkedCode });
 
   // The e-mail's link can arrive while this screen is already open.
   useEffect(() => form.reset({ code: linkedCode }), [form, linkedCode]);

@@ -54,6 +54,7 @@ export function InvitationForm({
         form={form}
         name="email"
         kind="email"
+        autoComplete="off"
         label={t('auth.email')}
         hint={t('accounts.invitations.emailHint')}
       />

@@ -56,13 +56,13 @@ export function SiteMemberRow({ site, member }: SiteMemberRowProps): ReactElemen
       leading={<Avatar name={name} />}
       title={isSelf ? t('accounts.ownName', { name }) : name}
       subtitle={joinDetails([
-        t(`accounts.team.roles.${roleKey}`),
+        roleKey !== 'customer' && t(`accounts.team.roles.${roleKey}`),
         !isCompanyMember && member.companyName,
       ])}
       onPress={actions.length > 0 ? () => showActionSheet({ title: name, actions }) : undefined}
     >
       {member.email && !isSelf && !isCompanyMember ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {member.email}
         </Text>
       ) : null}
