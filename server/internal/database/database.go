@@ -19,6 +19,14 @@ import (
 	"fulmara/internal/clock"
 )
 
+func init() {
+	// GORM's Scan logs through this global and ignores ParameterizedQueries. Its default would put
+	// the values of a slow or failed statement, such as e-mail addresses, in the log.
+	gormlogger.RecorderParamsFilter = func(_ context.Context, statement string, _ ...any) (string, []any) {
+		return statement, nil
+	}
+}
+
 // OpenPool returns a connection pool without connecting.
 func OpenPool(databaseURL string) (*sql.DB, error) {
 	config, err := pgx.ParseConfig(databaseURL)
