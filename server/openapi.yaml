@@ -106,6 +106,36 @@ paths:
       responses:
         '204': {description: Changed.}
         default: {$ref: '#/components/responses/Error'}
+  /me/email-changes:
+    post:
+      operationId: requestEmailChange
+      summary: E-mails a code to the address that the account is to take.
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EmailChangeRequestInput'}
+      responses:
+        '204': {description: Accepted.}
+        default: {$ref: '#/components/responses/Error'}
+  /me/email-changes/confirm:
+    post:
+      operationId: changeEmail
+      summary: Gives the account the address that received the code.
+      tags: [account]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EmailChangeInput'}
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
   /me/export:
     get:
       operationId: exportAccountData
@@ -493,7 +523,7 @@ paths:
   /companies/{id}/logo:
     get:
       operationId: getCompanyLogo
-      summary: Returns a logo to those who can read the company, or to any user once it is listed.
+      summary: Returns a logo to those who can read the company. Any other user gets that of its directory listing.
       tags: [company]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -2234,6 +2264,19 @@ components:
         email: {$ref: '#/components/schemas/Email'}
         code: {$ref: '#/components/schemas/SingleUseCode'}
         newPassword: {$ref: '#/components/schemas/NewPassword'}
+    EmailChangeRequestInput:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {$ref: '#/components/schemas/CurrentPassword'}
+    EmailChangeInput:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: {$ref: '#/components/schemas/SingleUseCode'}
     AlertChannels:
       type: object
       additionalProperties: false

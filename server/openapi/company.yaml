@@ -103,7 +103,7 @@ paths:
   /companies/{id}/logo:
     get:
       operationId: getCompanyLogo
-      summary: Returns a logo to those who can read the company, or to any user once it is listed.
+      summary: Returns a logo to those who can read the company. Any other user gets that of its directory listing.
       tags: [company]
       parameters:
         - $ref: '#/components/parameters/Id'

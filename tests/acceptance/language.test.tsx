@@ -15,17 +15,16 @@ const MENU_ROUTES = [
 ];
 
 /** Returns the texts and accessible names of the open screen. */
-async function readLabels(app) {
+async function readLabels() {
   await waitFor(() =>
     expect(screen.queryAllByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveLength(0),
   );
   return [
-    app.getHeaderTitle(),
     ...screen.queryAllByText(/./).flatMap((element) => element.children),
     ...screen
       .queryAllByLabelText(/./)
       .map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
-  ].filter((label) => typeof label === 'string' && /[a-z]{3}/.test(label) && label !== 'Tabs');
+  ].filter((label) => typeof label === 'string' && /[a-z]{3}/.test(label));
 }
 
 /** Opens every tab and every entry of More, and stays on Settings. */
@@ -33,11 +32,11 @@ async function collectLabels(app, { navigation }) {
   const labels = [];
   for (const tab of TABS) {
     await pressByRole('tab', navigation.tabs[tab]);
-    labels.push(...(await readLabels(app)));
+    labels.push(...(await readLabels()));
   }
   for (const route of MENU_ROUTES) {
     await pressButton(navigation.menu[route]);
-    labels.push(...(await readLabels(app)));
+    labels.push(app.getHeaderTitle(), ...(await readLabels()));
     if (route !== 'Settings') {
       app.goBack();
     }

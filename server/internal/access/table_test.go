@@ -61,6 +61,9 @@ func TestEachRoleCanDoExactlyWhatTheAccessTableSays(t *testing.T) {
 		"fix a defect": {workers, func(c *testserver.Client, f siteFixture) *testserver.Response {
 			return c.Post("/defects/"+f.defect.ID.String()+"/fix", testserver.JSON{})
 		}},
+		"write a report": {workers, func(c *testserver.Client, f siteFixture) *testserver.Response {
+			return c.Post("/reports", api.ReportInput{SiteID: f.siteID, SourceID: f.defect.InspectionID})
+		}},
 		"invite a member": {managers, func(c *testserver.Client, f siteFixture) *testserver.Response {
 			return c.Post("/invitations", api.InvitationInput{Kind: api.InvitationKindSiteViewer, Email: "guest@example.com", SiteID: &f.siteID})
 		}},

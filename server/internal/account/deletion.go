@@ -76,11 +76,13 @@ func purgeSites(db *gorm.DB) error {
 	return nil
 }
 
+// purgeUnheldReports removes the reports that nobody can read any more.
 func purgeUnheldReports(tx *gorm.DB) error {
-	err := tx.Exec(`DELETE FROM reports WHERE author_id IS NULL AND company_id IS NULL
-		AND (state = 'draft' OR NOT EXISTS (SELECT FROM report_recipients WHERE report_id = reports.id))`).Error
+	err := tx.Exec(`DELETE FROM reports WHERE company_id IS NULL
+		AND NOT EXISTS (SELECT FROM users WHERE id = reports.holder_id)
+		AND NOT EXISTS (SELECT FROM report_recipients WHERE report_id = reports.id)`).Error
 	if err != nil {
-		return fmt.Errorf("purge reports without an author, company or recipient: %w", err)
+		return fmt.Errorf("purge reports without a holder or recipient: %w", err)
 	}
 	return nil
 }

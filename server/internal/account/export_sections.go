@@ -49,11 +49,8 @@ var exportSections = []exportSection{
 		"(assignee_id = @user OR fixed_by_id = @user)" + onReadableSite,
 	},
 	{"studies", "id, site_id, name, kind, calculation, created_at", "author_id = @user" + onReadableSite},
-	{
-		"reports",
-		"id, site_id, state, title, number",
-		"author_id = @user AND company_id IS NOT DISTINCT FROM (SELECT company_id FROM users WHERE id = @user)",
-	},
+	{"reports", "id, site_id, state, title, number, revision, conclusion, published_at", "holder_id = @user"},
+	{"documents", "id, site_id, name, size_bytes, created_at", "uploader_id = @user" + onReadableSite},
 	{"report_recipients", "report_id", "user_id = @user"},
 	{"alerts", "site_id, kind, created_at, read_at, emailed", "user_id = @user" + onReadableSite},
 	{"alert_channels", "kind, is_push_enabled, is_email_enabled", "user_id = @user"},

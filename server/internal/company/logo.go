@@ -11,7 +11,6 @@ import (
 
 	"fulmara/internal/access"
 	"fulmara/internal/api"
-	"fulmara/internal/apperror"
 	"fulmara/internal/model"
 	"fulmara/internal/picture"
 )
@@ -59,26 +58,27 @@ func (s *Service) setLogoKey(ctx context.Context, actor model.User, logoKey *str
 
 // ReadLogo returns a company's logo as a JPEG.
 func (s *Service) ReadLogo(ctx context.Context, actor model.User, companyID uuid.UUID) ([]byte, error) {
-	db := s.DB.WithContext(ctx)
-	company, err := loadCompany(db, companyID)
+	source, err := selectLogoSource(s.DB.WithContext(ctx), actor, companyID)
 	if err != nil {
 		return nil, err
 	}
-	isListed, err := access.IsListedCompany(db, companyID)
+	var row struct{ LogoKey string }
+	if err := source.Select("logo_key").Take(&row, "logo_key IS NOT NULL").Error; err != nil {
+		return nil, fmt.Errorf("load logo key of company %s: %w", companyID, err)
+	}
+	logo, err := s.Bucket.ReadAll(ctx, row.LogoKey)
 	if err != nil {
-		return nil, err
-	}
-	if !isListed {
-		if err := access.RequireCompanyReader(db, actor, companyID); err != nil {
-			return nil, err
-		}
-	}
-	if company.LogoKey == nil {
-		return nil, apperror.NotFound()
-	}
-	logo, err := s.Bucket.ReadAll(ctx, *company.LogoKey)
-	if err != nil {
-		return nil, fmt.Errorf("read logo %s: %w", *company.LogoKey, err)
+		return nil, fmt.Errorf("read logo %s: %w", row.LogoKey, err)
 	}
 	return logo, nil
+}
+
+// selectLogoSource gives a user who knows the company only from the directory its reviewed logo.
+func selectLogoSource(db *gorm.DB, actor model.User, companyID uuid.UUID) (*gorm.DB, error) {
+	err := access.RequireCompanyReader(db, actor, companyID)
+	if !errors.Is(err, gorm.ErrRecordNotFound) {
+		return db.Table("companies").Where("id = ?", companyID), err
+	}
+	listedCompany := db.Table("companies").Select("id").Scopes(access.ScopeToListedCompanies).Where("id = ?", companyID)
+	return db.Table("listings").Where("state = 'approved' AND company_id IN (?)", listedCompany), nil
 }

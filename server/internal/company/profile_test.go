@@ -82,14 +82,19 @@ func TestLogoIsServedAsAResizedJPEG(t *testing.T) {
 	assert.Equal(t, image.Pt(800, 200), image.Pt(logo.Width, logo.Height))
 }
 
-func TestAnyUserReadsTheLogoOfAListedCompany(t *testing.T) {
+func TestOutsiderGetsOnlyTheReviewedLogoOfAListedCompany(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	admin := server.CreateCompanyAdmin(api.PlanIDProSolo)
-	uploadLogo(t, admin)
-	server.ExecuteSQL("UPDATE companies SET listed = true")
+	admin := server.CreateListedCompanyAdmin()
+	path := "/companies/" + admin.User.CompanyID.String() + "/logo"
+	uploadLogo(t, admin).RequireStatus(http.StatusOK)
+	server.CreatePlatformAdmin().ReviewListing(admin.SubmitListing(testserver.NewListingInput()).ID, api.ListingDecisionApprove)
+	reviewedLogo := admin.Get(path).Body
+	admin.Upload(http.MethodPut, "/company/logo", nil, "new.jpg", picturetest.CreateJPEG(t, 64, 64)).RequireStatus(http.StatusOK)
 
-	server.CreateCustomer(api.PlanIDFree).Get("/companies/" + admin.User.CompanyID.String() + "/logo").RequireStatus(http.StatusOK)
+	response := server.CreateCustomer(api.PlanIDFree).Get(path)
+
+	assert.Equal(t, reviewedLogo, response.RequireStatus(http.StatusOK).Body)
 }
 
 func TestLogoIsKeptWhenTheUploadIsNotAnImage(t *testing.T) {

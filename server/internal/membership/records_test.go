@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"fulmara/internal/api"
@@ -19,6 +20,8 @@ type history struct {
 	// recordPaths are readable by everyone who can read the site.
 	recordPaths []string
 	studyPath   string
+	// The technician published this report to the customer and the admin.
+	reportID uuid.UUID
 }
 
 func createHistory(t *testing.T) history {
@@ -41,7 +44,8 @@ func createHistory(t *testing.T) history {
 		defectPath,
 	}
 	studyPath := "/studies/" + technician.CreateStudy(site.ID, api.StudyKindLevel).ID.String()
-	return history{server, admin, technician, customer, site, recordPaths, studyPath}
+	report := technician.PublishReport(technician.CreateReport(site.ID, inspection.ID).ID, customer, admin)
+	return history{server, admin, technician, customer, site, recordPaths, studyPath, report.ID}
 }
 
 // readRecords leaves out the assignments, and the authors' ids: a purge keeps only their names.
@@ -88,9 +92,11 @@ func TestCustomerLosesNoRecord(t *testing.T) {
 			t.Parallel()
 			history := createHistory(t)
 			expectedRecords := history.readRecords(history.customer)
+			expectedPDF := history.customer.DownloadReport(history.reportID)
 
 			applyChange(history)
 
+			assert.Equal(t, expectedPDF, history.customer.DownloadReport(history.reportID))
 			assert.Equal(t, expectedRecords, history.readRecords(history.customer))
 		})
 	}
@@ -112,9 +118,11 @@ func TestCompanyLosesNoRecord(t *testing.T) {
 			t.Parallel()
 			history := createHistory(t)
 			expectedRecords := history.readRecords(history.admin)
+			expectedPDF := history.admin.DownloadReport(history.reportID)
 
 			applyChange(history)
 
+			assert.Equal(t, expectedPDF, history.admin.DownloadReport(history.reportID))
 			assert.Equal(t, expectedRecords, history.readRecords(history.admin))
 		})
 	}
@@ -136,9 +144,10 @@ func TestNewContractorReadsTheWholeHistory(t *testing.T) {
 	assert.Equal(t, expectedRecords, history.readRecords(newAdmin))
 }
 
-func TestRecordsAreRemovedWhenTheLastPartyDeletesTheSite(t *testing.T) {
+func TestOnlyPublishedReportsRemainWhenTheLastPartyDeletesTheSite(t *testing.T) {
 	t.Parallel()
 	history := createHistory(t)
+	history.admin.CreateDraftReport(history.site.ID)
 	history.endAppointment()
 
 	history.customer.Delete("/sites/" + history.site.ID.String()).RequireStatus(http.StatusNoContent)
@@ -146,6 +155,20 @@ func TestRecordsAreRemovedWhenTheLastPartyDeletesTheSite(t *testing.T) {
 	for _, table := range []string{"installations", "inspections", "defects", "studies"} {
 		assert.Zero(t, history.server.CountRows(table, "true"), table)
 	}
+	assert.Equal(t, 1, history.server.CountRows("reports", "true"))
+	assert.Equal(t, history.admin.DownloadReport(history.reportID), history.customer.DownloadReport(history.reportID))
+}
+
+func TestOnlyReportsWithARecipientRemainAfterTheirCompanyIsPurged(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	history.admin.CreateDraftReport(history.site.ID)
+	history.admin.CreatePublishedReport(history.site.ID)
+
+	history.deleteAndPurge(history.admin, "/company")
+
+	assert.Equal(t, 1, history.server.CountRows("reports", "true"))
+	assert.Equal(t, history.reportID, history.customer.GetReport(history.reportID).ID)
 }
 
 func TestRemovedMemberGetsNoNewAlert(t *testing.T) {

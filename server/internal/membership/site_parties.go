@@ -96,9 +96,6 @@ func DeleteSite(tx *gorm.DB, siteID uuid.UUID) error {
 	if err := event.PublishSiteChanges(tx, siteID); err != nil {
 		return err
 	}
-	if err := tx.Exec("DELETE FROM reports WHERE site_id = ? AND state = 'draft'", siteID).Error; err != nil {
-		return fmt.Errorf("delete draft reports of site %s: %w", siteID, err)
-	}
 	if err := tx.Delete(&model.Site{}, "id = ?", siteID).Error; err != nil {
 		return fmt.Errorf("delete site %s: %w", siteID, err)
 	}

@@ -92,3 +92,17 @@ func TestExcessSiteCanBeDeletedButNotSharedAfterADowngrade(t *testing.T) {
 	admin.Post("/invitations", input).RequireError(http.StatusForbidden, "plan_limit")
 	admin.Delete("/sites/" + excessSite.ID.String()).RequireStatus(http.StatusNoContent)
 }
+
+func TestOnlyTheProfessionalPlansIncludeStudiesAndReports(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	for planID, expectedStatus := range map[api.PlanID]int{"free": 403, "customer": 403, "pro_solo": 201, "pro_team": 201, "enterprise": 201} {
+		admin := server.CreateCompanyAdmin(planID)
+		site := admin.CreateSite()
+		inspection := admin.CreateInspection(admin.CreateInstallation(site.ID).ID)
+
+		admin.Post("/studies", testserver.NewStudyInput(site.ID, api.StudyKindLevel)).RequireStatus(expectedStatus)
+		admin.Post("/reports", api.ReportInput{SiteID: site.ID, SourceID: inspection.ID}).RequireStatus(expectedStatus)
+	}
+}
