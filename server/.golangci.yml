@@ -34,8 +34,10 @@ linters:
             - { pkg: fulmara/internal/installation$, desc: *feature }
             - { pkg: fulmara/internal/invitation$, desc: *feature }
             - { pkg: fulmara/internal/messaging$, desc: *feature }
+            - { pkg: fulmara/internal/monitoring$, desc: *feature }
             - { pkg: fulmara/internal/photo$, desc: *feature }
             - { pkg: fulmara/internal/report$, desc: *feature }
+            - { pkg: fulmara/internal/sensor$, desc: *feature }
             - { pkg: fulmara/internal/sharing$, desc: *feature }
             - { pkg: fulmara/internal/site$, desc: *feature }
             - { pkg: fulmara/internal/siteexport$, desc: *feature }

@@ -1492,6 +1492,77 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ModerationLogPage'}
         default: {$ref: '#/components/responses/Error'}
+  /sites/{id}/monitoring:
+    get:
+      operationId: getSiteMonitoring
+      summary: Returns the sources that cover a site, and its forecast.
+      tags: [monitoring]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The site's monitoring.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SiteMonitoring'}
+        default: {$ref: '#/components/responses/Error'}
+  /forecast-overlay:
+    get:
+      operationId: getForecastOverlay
+      summary: Returns the hazards forecast within 12 hours around the caller's sites in an area.
+      description: West is greater than east when the area crosses the antimeridian.
+      tags: [monitoring]
+      parameters:
+        - name: south
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Latitude'}
+        - name: west
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Longitude'}
+        - name: north
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Latitude'}
+        - name: east
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/Longitude'}
+      responses:
+        '200':
+          description: 150 cells at most, the earliest hazards first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ForecastOverlay'}
+        default: {$ref: '#/components/responses/Error'}
+  /storm-checks:
+    get:
+      operationId: listStormChecks
+      summary: Ranks the sites to check after a strike, counter increases first, then by nearest strike.
+      tags: [monitoring]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StormCheckPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/source-health:
+    get:
+      operationId: getSourceHealth
+      summary: Returns the health of every configured source.
+      tags: [monitoring]
+      responses:
+        '200':
+          description: Lightning sources first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SourceHealthReport'}
+        default: {$ref: '#/components/responses/Error'}
   /photos:
     post:
       operationId: uploadPhoto
@@ -1743,6 +1814,128 @@ paths:
       tags: [reports]
       responses:
         '200': {$ref: '#/components/responses/PdfFile'}
+        default: {$ref: '#/components/responses/Error'}
+  /installations/{id}/sensors:
+    get:
+      operationId: listSensors
+      summary: Lists the sensors of an installation, which has 10 at most.
+      tags: [sensors]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: pairSensor
+      summary: Pairs a sensor with an installation and returns its key, which cannot be read again.
+      tags: [sensors]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SensorInput'}
+      responses:
+        '200':
+          description: A repeat, which replaces the key. Once the sensor has reported, a repeat gets 409.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorPairing'}
+        '201':
+          description: Paired.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorPairing'}
+        default: {$ref: '#/components/responses/Error'}
+  /sensors/{id}:
+    get:
+      operationId: getSensor
+      summary: Returns a sensor with the readings for its charts.
+      tags: [sensors]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The sensor.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorHistory'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateSensor
+      summary: Replaces a sensor's settings. Its key stays valid.
+      tags: [sensors]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SensorInput'}
+      responses:
+        '200':
+          description: Updated.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Sensor'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: revokeSensor
+      summary: Revokes a sensor's key. Its counter values and events stay in the site's history.
+      tags: [sensors]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /ingest/sensor-readings:
+    post:
+      operationId: ingestSensorReadings
+      summary: Stores the readings of one plain JSON message.
+      tags: [ingest]
+      security:
+        - sensorKey: []
+      x-max-body-bytes: 100000
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SensorPayload'}
+      responses:
+        '200':
+          description: Accepted.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorIngestResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /ingest/things-stack-uplinks:
+    post:
+      operationId: ingestThingsStackUplink
+      summary: Stores the readings of a webhook message from The Things Stack.
+      description: Messages of another device or type, and simulated ones, store no reading.
+      tags: [ingest]
+      security:
+        - sensorKey: []
+      x-max-body-bytes: 100000
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ThingsStackMessage'}
+      responses:
+        '200':
+          description: Accepted.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SensorIngestResult'}
         default: {$ref: '#/components/responses/Error'}
   /sites/{id}:
     delete:
@@ -2152,6 +2345,10 @@ components:
       type: http
       scheme: bearer
       description: The server's INGEST_API_KEY.
+    sensorKey:
+      type: http
+      scheme: bearer
+      description: The key that pairing a sensor returns.
   parameters:
     Id:
       name: id
@@ -3509,6 +3706,122 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/ModerationLogEntry'}}
         nextCursor: {type: string, nullable: true}
+    SourceKind:
+      type: string
+      enum: [lightning, forecast]
+    SourceFailureReason:
+      type: string
+      enum: [unreachable, unauthorized, throttled, malformed]
+    MonitoredHazard:
+      type: string
+      enum: [lightning, thunder, hail, wind]
+    MonitoringSource:
+      type: object
+      required: [name, label, kind, isLive, isSimulated, accuracyM]
+      properties:
+        name: {type: string}
+        label: {type: string}
+        kind: {$ref: '#/components/schemas/SourceKind'}
+        isLive: {type: boolean}
+        isSimulated: {type: boolean}
+        accuracyM: {type: number, format: double, description: Typical location error.}
+        lastSuccessAt: {type: string, format: date-time}
+        attribution: {type: string, description: The credit to show beside the source's data.}
+        attributionUrl: {type: string}
+    ForecastHazard:
+      type: object
+      description: From the first to the last hour in which a hazard is forecast.
+      required: [hazard, startsAt, endsAt]
+      properties:
+        hazard: {$ref: '#/components/schemas/StormHazard'}
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time}
+        gustKmh: {type: number, format: double}
+    SiteForecast:
+      type: object
+      description: The hazards that start within 12 hours, the earliest first.
+      required: [hazards, isSimulated]
+      properties:
+        hazards:
+          type: array
+          items: {$ref: '#/components/schemas/ForecastHazard'}
+        isSimulated: {type: boolean}
+    SiteMonitoring:
+      type: object
+      description: Has no forecast when there is no current one.
+      required: [sources, uncoveredHazards]
+      properties:
+        sources:
+          type: array
+          items: {$ref: '#/components/schemas/MonitoringSource'}
+        uncoveredHazards:
+          type: array
+          description: The hazards that no source reports at this site.
+          items: {$ref: '#/components/schemas/MonitoredHazard'}
+        forecast: {$ref: '#/components/schemas/SiteForecast'}
+    ForecastCell:
+      type: object
+      required: [lat, lng, radiusM, hazards]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        radiusM: {type: number, format: double}
+        hazards:
+          type: array
+          items: {$ref: '#/components/schemas/ForecastHazard'}
+    ForecastOverlay:
+      type: object
+      required: [cells]
+      properties:
+        source: {$ref: '#/components/schemas/MonitoringSource'}
+        cells:
+          type: array
+          items: {$ref: '#/components/schemas/ForecastCell'}
+    StormCheck:
+      type: object
+      description: The strike figures cover the whole days since the first uninspected strike.
+      required: [siteId, siteName, dueOn, hasCounterIncrease, groundStrikeCount, isSimulated]
+      properties:
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        dueOn: {type: string, format: date}
+        hasCounterIncrease: {type: boolean}
+        groundStrikeCount: {type: integer}
+        nearestDistanceM: {type: number, format: double}
+        isSimulated: {type: boolean, description: At least one of the strikes is simulated.}
+    StormCheckPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/StormCheck'}
+        nextCursor: {type: string, nullable: true}
+    FeedGap:
+      type: object
+      required: [startedAt, endedAt]
+      properties:
+        startedAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time}
+    SourceHealth:
+      type: object
+      required: [source, expectedIntervalS, recentGaps]
+      properties:
+        source: {$ref: '#/components/schemas/MonitoringSource'}
+        expectedIntervalS: {type: integer, description: A longer silence is an outage.}
+        failureReason: {$ref: '#/components/schemas/SourceFailureReason'}
+        failedAt: {type: string, format: date-time}
+        recentGaps:
+          type: array
+          description: The last 10, newest first.
+          items: {$ref: '#/components/schemas/FeedGap'}
+    SourceHealthReport:
+      type: object
+      required: [sources]
+      properties:
+        sources:
+          type: array
+          items: {$ref: '#/components/schemas/SourceHealth'}
     PhotoSize:
       type: string
       description: '`full` when absent.'
@@ -3725,6 +4038,107 @@ components:
           type: array
           items: {$ref: '#/components/schemas/Report'}
         nextCursor: {type: string, nullable: true}
+    SensorFieldName:
+      type: string
+      description: A property of the sensor's messages. Dots separate the levels of a nested one.
+      pattern: '^\S+$'
+      maxLength: 100
+    SensorInput:
+      type: object
+      additionalProperties: false
+      description: The field names default to strike_count, earth_ohm and fault.
+      required: [name]
+      properties:
+        id: {type: string, format: uuid, description: Chosen by the client on create.}
+        version: {type: integer, minimum: 1, description: Required on update.}
+        name: {$ref: '#/components/schemas/Name'}
+        deviceEui:
+          type: string
+          pattern: '^[0-9A-Fa-f]{16}$'
+          description: Required for a device that reports through The Things Stack.
+        countField: {$ref: '#/components/schemas/SensorFieldName'}
+        earthField: {$ref: '#/components/schemas/SensorFieldName'}
+        faultField: {$ref: '#/components/schemas/SensorFieldName'}
+    Sensor:
+      type: object
+      required: [id, version, siteId, installationId, name, countField, earthField, faultField, ingestUrl]
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        siteId: {type: string, format: uuid}
+        installationId: {type: string, format: uuid}
+        name: {type: string}
+        deviceEui: {type: string}
+        countField: {type: string}
+        earthField: {type: string}
+        faultField: {type: string}
+        ingestUrl: {type: string, description: Where the sensor posts its messages.}
+        strikeCount: {type: integer}
+        earthOhm: {type: number, format: double}
+        lastSeenAt: {type: string, format: date-time, description: The last message with a reading.}
+        lastTestedAt: {type: string, format: date-time, description: The last simulated uplink.}
+        unmatchedFields:
+          type: array
+          description: The fields of the last message, when it had no valid reading.
+          items: {type: string}
+        faultReason: {$ref: '#/components/schemas/SensorFaultReason'}
+        faultSince: {type: string, format: date-time}
+    SensorPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Sensor'}
+        nextCursor: {type: string, nullable: true}
+    SensorPairing:
+      type: object
+      required: [sensor, key]
+      properties:
+        sensor: {$ref: '#/components/schemas/Sensor'}
+        key: {type: string}
+    SensorReadingKind:
+      type: string
+      enum: [strike_count, earth_ohm, fault]
+    SensorReading:
+      type: object
+      required: [kind, time, value]
+      properties:
+        kind: {$ref: '#/components/schemas/SensorReadingKind'}
+        time: {type: string, format: date-time}
+        value: {type: number, format: double}
+    SensorHistory:
+      type: object
+      required: [sensor, readings]
+      properties:
+        sensor: {$ref: '#/components/schemas/Sensor'}
+        readings:
+          type: array
+          description: Of each kind, the latest 24 and the first of each of the last 90 days, oldest first.
+          items: {$ref: '#/components/schemas/SensorReading'}
+    SensorPayload:
+      type: object
+      description: The sensor's configured fields. A plain message can add `time`, in RFC 3339.
+      additionalProperties: true
+    ThingsStackMessage:
+      type: object
+      properties:
+        end_device_ids:
+          type: object
+          x-go-type-skip-optional-pointer: true
+          properties:
+            dev_eui: {type: string, x-go-type-skip-optional-pointer: true}
+        received_at: {type: string, format: date-time}
+        simulated: {type: boolean, x-go-type-skip-optional-pointer: true}
+        uplink_message:
+          type: object
+          properties:
+            decoded_payload: {$ref: '#/components/schemas/SensorPayload'}
+    SensorIngestResult:
+      type: object
+      required: [readingCount]
+      properties:
+        readingCount: {type: integer, description: The readings that the message had.}
     AppointmentInput:
       type: object
       additionalProperties: false

@@ -1,5 +1,5 @@
 // Command dev is the development server. It needs only PostgreSQL: Redis runs in the process,
-// e-mail is written to files, and an order is activated at once.
+// e-mail is written to files, the weather is simulated, and an order is activated at once.
 package main
 
 import (
@@ -13,9 +13,11 @@ import (
 	"syscall"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/caarlos0/env/v11"
 	"gocloud.dev/blob/fileblob"
 
 	"fulmara/dev/filemailer"
+	"fulmara/dev/simulator"
 	"fulmara/internal/app"
 	"fulmara/internal/clock"
 	"fulmara/internal/config"
@@ -66,6 +68,10 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
+	simulatorSettings, err := env.ParseAsWithOptions[simulator.Config](env.Options{Environment: environment})
+	if err != nil {
+		return err
+	}
 	dataDirectory := environment["DEV_DATA_DIRECTORY"]
 	bucket, err := fileblob.OpenBucket(filepath.Join(dataDirectory, "files"), &fileblob.Options{CreateDir: true, NoTempDir: true})
 	if err != nil {
@@ -77,6 +83,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 		Bucket:          bucket,
 		EmailSender:     filemailer.New(filepath.Join(dataDirectory, "mail")),
 		OrderActivation: immediateActivation{},
+		Sources:         simulator.CreateSources(simulatorSettings, clock.System{}),
 	})
 	return errors.Join(err, bucket.Close())
 }

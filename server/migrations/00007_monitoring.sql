@@ -67,6 +67,7 @@ CREATE TABLE forecasts (
     -- The hazards that the source can forecast here, and the hours in which it expects one.
     covered_hazards jsonb            NOT NULL DEFAULT '[]',
     hazard_hours    jsonb            NOT NULL DEFAULT '[]',
+    valid_until     timestamptz,
     last_modified   text             NOT NULL DEFAULT '',
     fetched_at      timestamptz,
     next_fetch_at   timestamptz      NOT NULL DEFAULT 'epoch',
@@ -91,7 +92,7 @@ CREATE TABLE sensors (
     is_fault_reported boolean     NOT NULL,
     last_seen_at      timestamptz,
     last_tested_at    timestamptz,
-    -- The field names of the latest message, when none of them was configured.
+    -- The field names of the latest message, when it had no valid reading.
     unmatched_fields  jsonb,
     fault_reason      text CHECK (fault_reason IN ('reported', 'earth_resistance', 'silence')),
     fault_since       timestamptz,

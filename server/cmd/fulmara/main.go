@@ -61,16 +61,22 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	sources, err := app.CreateSources(settings.Monitoring, clock.System{}, logger)
+	if err != nil {
+		return err
+	}
 	bucket, err := blob.OpenBucket(ctx, production.StorageURL)
 	if err != nil {
 		return fmt.Errorf("open STORAGE_URL: %w", err)
 	}
 	err = app.RunServer(ctx, settings, app.Dependencies{
 		Clock:           clock.System{},
-		Logger:          slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Logger:          logger,
 		Bucket:          bucket,
 		EmailSender:     emailSender,
 		OrderActivation: plan.ManualActivation{},
+		Sources:         sources,
 	})
 	return errors.Join(err, bucket.Close())
 }

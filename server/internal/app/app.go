@@ -20,6 +20,7 @@ import (
 	"fulmara/internal/httpapi"
 	"fulmara/internal/jobs"
 	"fulmara/internal/plan"
+	"fulmara/internal/provider"
 	"fulmara/internal/ratelimit"
 	"fulmara/internal/realtime"
 )
@@ -31,6 +32,7 @@ type Dependencies struct {
 	Bucket          *blob.Bucket
 	EmailSender     email.Sender
 	OrderActivation plan.OrderActivation
+	Sources         provider.Sources
 }
 
 // App is one server instance.

@@ -3,13 +3,14 @@ package model
 import (
 	"time"
 
+	"fulmara/internal/api"
 	"fulmara/internal/geo"
 )
 
 // FeedSource is a configured supplier of lightning data or forecasts.
 type FeedSource struct {
 	Name                     string `gorm:"primaryKey"`
-	Kind                     string
+	Kind                     api.SourceKind
 	Label                    string
 	Attribution              string
 	AttributionURL           string
@@ -21,7 +22,7 @@ type FeedSource struct {
 	FirstSuccessAt           *time.Time
 	LastSuccessAt            *time.Time
 	NextPollAt               *time.Time
-	FailureReason            *string
+	FailureReason            *api.SourceFailureReason
 	FailedAt                 *time.Time
 	AnnouncedState           *string
 	CreatedAt                time.Time

@@ -49,8 +49,7 @@ func BuildDeployment(t testing.TB) *Deployment {
 		"SMTP_PORT":       strconv.Itoa(smtp.Port),
 		"SMTP_ENCRYPTION": smtp.Encryption,
 		"SMTP_FROM":       smtp.From,
-		// Jobs would poll outside feeds.
-		"RUN_JOBS": "false",
+		"RUN_JOBS":        "false",
 	}}
 }
 
