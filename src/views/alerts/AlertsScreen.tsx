@@ -16,13 +16,13 @@ import {
   useFormat,
   useOverlays,
 } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { useAlertReadActions, useUnreadAlerts } from '../../hooks/alerts/useUnreadAlerts';
 import { useAction } from '../../hooks/useAction';
 import { formatDayTitle } from '../../utils/alerts/describeEvent';
 import { AlertRow } from './AlertRow';
 import { ALERT_KINDS } from './eventKinds';
-import { QueryList } from './QueryList';
 
 type KindFilter = Schemas['AlertKind'] | 'all';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { EmptyState, ListRow, Text, useFormat } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useSiteEvents } from '../../hooks/alerts/useSiteHistory';
 import { describeEvent, formatDayTitle } from '../../utils/alerts/describeEvent';
 import { EVENT_ICONS } from './eventKinds';
-import { QueryList } from './QueryList';
 import { SimulatedBadge } from './SimulatedBadge';
 
 interface SiteTimelineProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { EmptyState, ListRow, Text, useFormat } from '../../components';
+import { QueryList } from '../../components/QueryList';
 import { useStrikeDays } from '../../hooks/alerts/useSiteHistory';
 import { describeStrikes } from '../../utils/alerts/describeEvent';
-import { QueryList } from './QueryList';
 import { SimulatedBadge } from './SimulatedBadge';
 
 interface StrikeDayListProps {
