@@ -5,7 +5,6 @@ package faults
 
 import (
 	"net/http"
-	"os/exec"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -40,12 +39,6 @@ func createDeployment(t *testing.T) deployment {
 	}
 }
 
-// startRedis runs a Redis that persists nothing, so a restart wipes it.
-func (d deployment) startRedis() (kill func()) {
-	return testserver.StartCommand(d.t, exec.CommandContext(d.t.Context(),
-		"redis-server", "--bind", "127.0.0.1", "--port", d.redisPort, "--save", "", "--dir", d.t.TempDir()))
-}
-
 func (d deployment) startServer() *testserver.Server {
 	return d.setup.StartProcess(d.binaryPath, d.smtpServer.GetConfig(),
 		testserver.WithEnvironment("REDIS_URL", "redis://127.0.0.1:"+d.redisPort))
@@ -53,7 +46,7 @@ func (d deployment) startServer() *testserver.Server {
 
 func TestAlertIsPushedAndEmailedThroughRedis(t *testing.T) {
 	d := createDeployment(t)
-	d.startRedis()
+	startRedis(t, d.redisPort)
 	server := d.startServer()
 	socket := d.customer.WithServer(server).ConnectSocket()
 
@@ -78,7 +71,7 @@ func TestEmailIsSentOnceRedisIsBack(t *testing.T) {
 	d := createDeployment(t)
 	d.startServer().IngestEvents(d.strike)
 
-	d.startRedis()
+	startRedis(t, d.redisPort)
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
 }
@@ -89,7 +82,7 @@ func TestEmailIsSentAfterSIGKILLBetweenCommitAndSend(t *testing.T) {
 	server.IngestEvents(d.strike)
 
 	server.Stop()
-	d.startRedis()
+	startRedis(t, d.redisPort)
 	d.startServer()
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
@@ -97,14 +90,14 @@ func TestEmailIsSentAfterSIGKILLBetweenCommitAndSend(t *testing.T) {
 
 func TestEmailIsSentAfterRedisLosesItsTask(t *testing.T) {
 	d := createDeployment(t)
-	killRedis := d.startRedis()
+	killRedis := startRedis(t, d.redisPort)
 	d.smtpServer.SetReplyCode(451)
 	d.startServer().IngestEvents(d.strike)
 	d.smtpServer.WaitForAttempts(t, 1)
 
 	killRedis()
 	d.smtpServer.SetReplyCode(0)
-	d.startRedis()
+	startRedis(t, d.redisPort)
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
 }

@@ -54,7 +54,8 @@ func (a *App) serveMetrics(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 	}
-	return serveHTTP(ctx, listener, promhttp.HandlerFor(a.metrics, promhttp.HandlerOpts{}))
+	// While the database is down, the metrics that do not read it are still served.
+	return serveHTTP(ctx, listener, promhttp.HandlerFor(a.metrics, promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError}))
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {

@@ -41,6 +41,7 @@ func (a *App) wireDelivery() error {
 	worker.RegisterSenders(a.EmailSender, pushSender)
 	alerting.Deliverer{DB: a.DB, Clock: a.Clock, EmailSender: a.EmailSender, PushSender: pushSender}.RegisterHandlers(worker)
 	a.addWorker(worker.Run)
+	a.metrics.MustRegister(outbox.Collector{DB: a.DB, Clock: a.Clock})
 	a.Jobs.Add("delete_old_deliveries", time.Hour, func(ctx context.Context) error {
 		return errors.Join(worker.DeleteOldFailures(ctx), pushSender.DeleteOldMessages(ctx))
 	})

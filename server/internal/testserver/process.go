@@ -42,7 +42,7 @@ func StartCommand(t testing.TB, command *exec.Cmd) (kill func()) {
 func BuildProductionBinary(t testing.TB) string {
 	t.Helper()
 	binaryPath := filepath.Join(t.TempDir(), "fulmara")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", binaryPath, "fulmara/cmd/fulmara").CombinedOutput() //nolint:gosec // The path is the test's own.
+	output, err := exec.CommandContext(t.Context(), "go", "build", "-buildvcs=false", "-o", binaryPath, "fulmara/cmd/fulmara").CombinedOutput()
 	require.NoError(t, err, "%s", output)
 	return binaryPath
 }
@@ -65,7 +65,7 @@ func (s *Server) StartProcess(binaryPath string, smtp email.SMTPConfig, options 
 	for _, applyOption := range options {
 		applyOption(&settings)
 	}
-	command := exec.CommandContext(s.T.Context(), binaryPath, "serve") //nolint:gosec // The path is the test's own.
+	command := exec.CommandContext(s.T.Context(), binaryPath, "serve")
 	for name, value := range settings.Environment {
 		command.Env = append(command.Env, name+"="+value)
 	}

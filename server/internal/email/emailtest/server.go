@@ -16,8 +16,9 @@ import (
 
 // Server is an SMTP server on a free loopback port.
 type Server struct {
-	port      int
-	replyLock sync.RWMutex
+	port       int
+	smtpServer *smtp.Server
+	replyLock  sync.RWMutex
 
 	mutex        sync.Mutex
 	messages     []ReceivedMessage
@@ -28,16 +29,28 @@ type Server struct {
 // StartServer starts a Server that stops when the test ends.
 func StartServer(t testing.TB) *Server {
 	t.Helper()
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
-	require.NoError(t, err)
-	server := &Server{port: listener.Addr().(*net.TCPAddr).Port}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
-	}))
-	// Serve returns an error only once the cleanup has closed the server.
-	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() { _ = smtpServer.Close() })
+	server := &Server{}
+	server.Start(t)
+	t.Cleanup(server.Stop)
 	return server
+}
+
+// Start accepts connections: on a free port the first time, and on the same port after Stop.
+func (s *Server) Start(t testing.TB) {
+	t.Helper()
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1), Port: s.port})
+	require.NoError(t, err)
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &session{server: s}, nil
+	}))
+	s.port, s.smtpServer = listener.Addr().(*net.TCPAddr).Port, smtpServer
+	// Serve returns an error only after Stop.
+	go func() { _ = smtpServer.Serve(listener) }()
+}
+
+// Stop closes the port and the open connections. The received messages are kept.
+func (s *Server) Stop() {
+	_ = s.smtpServer.Close() // It fails only when the server is already closed.
 }
 
 // GetConfig returns the settings that make an email.SMTPSender use this server.
