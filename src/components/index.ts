@@ -38,6 +38,7 @@ export { OverlayProvider, useOverlays } from './overlays/OverlayProvider';
 export { SelectSheet } from './overlays/SelectSheet';
 export { Sheet } from './overlays/Sheet';
 export { PagedList } from './PagedList';
+export { QueryList } from './QueryList';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

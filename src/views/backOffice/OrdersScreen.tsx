@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { ChipRow, EmptyState, Screen } from '../../components';
 import { useOrders } from '../../hooks/subscription/useOrders';
-import { QueryList } from '../alerts/QueryList';
+import { QueryList } from '../../components/QueryList';
 import { OrderCard } from './OrderCard';
 
 const ORDER_STATES = ['pending', 'activated', 'declined', 'cancelled'] as const;
