@@ -12,8 +12,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // file:// in STORAGE_URL
-	_ "gocloud.dev/blob/s3blob"   // s3:// in STORAGE_URL
+	"gocloud.dev/blob/fileblob"
+	"gocloud.dev/blob/s3blob"
 
 	"fulmara/internal/app"
 	"fulmara/internal/clock"
@@ -66,7 +66,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	bucket, err := blob.OpenBucket(ctx, production.StorageURL)
+	bucket, err := openBucket(ctx, production.StorageURL)
 	if err != nil {
 		return fmt.Errorf("open STORAGE_URL: %w", err)
 	}
@@ -79,4 +79,12 @@ func runServer(ctx context.Context) error {
 		Sources:         sources,
 	})
 	return errors.Join(err, bucket.Close())
+}
+
+func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
+	var openers blob.URLMux
+	// By default a file is written in TMPDIR and renamed, which fails on a mounted volume.
+	openers.RegisterBucket(fileblob.Scheme, &fileblob.URLOpener{Options: fileblob.Options{NoTempDir: true}})
+	openers.RegisterBucket(s3blob.Scheme, &s3blob.URLOpener{})
+	return openers.OpenBucket(ctx, storageURL)
 }
