@@ -17,7 +17,7 @@ func TestConcurrentMessagesArriveOnceAndInOrderAcrossInstances(t *testing.T) {
 	const messageCount = 40
 	c := startCompanyChat(t)
 	senders := []*testserver.Client{c.customer, c.admin.WithServer(c.StartInstance())}
-	sockets := []*testserver.Socket{senders[0].ConnectReadySocket(), senders[1].ConnectReadySocket()}
+	sockets := []*testserver.Socket{senders[0].ConnectSocket(), senders[1].ConnectSocket()}
 
 	testserver.CountStatuses(messageCount, func(index int) *testserver.Response {
 		return senders[index%2].Post("/messages", c.newInput(strconv.Itoa(index)))
@@ -49,7 +49,7 @@ func TestMissedMessagesArePagedNewestFirstWithoutAGap(t *testing.T) {
 func TestRecipientGetsTheChangedConversationWithEachMessage(t *testing.T) {
 	t.Parallel()
 	c := startCompanyChat(t)
-	socket := c.admin.ConnectReadySocket()
+	socket := c.admin.ConnectSocket()
 
 	c.customer.SendText(c.id, "Hello")
 
@@ -60,7 +60,7 @@ func TestJoiningAForeignRoomIsRefused(t *testing.T) {
 	t.Parallel()
 	c := startCompanyChat(t)
 
-	acknowledgement := c.CreatePlatformAdmin().ConnectReadySocket().Emit("conversation:join", api.ConversationRoomInput{ConversationID: c.id})
+	acknowledgement := c.CreatePlatformAdmin().ConnectSocket().Emit("conversation:join", api.ConversationRoomInput{ConversationID: c.id})
 
 	assert.Contains(t, string(acknowledgement), `"code":"not_found"`)
 }
@@ -70,7 +70,7 @@ func TestReadReceiptGoesOnlyToTheSocketsInTheRoom(t *testing.T) {
 	c := startSiteChat(t)
 	otherChat := c
 	otherChat.id = c.customer.CreateConversation(newDirectInput(c.admin)).ID
-	socket := c.customer.ConnectReadySocket()
+	socket := c.customer.ConnectSocket()
 	socket.Emit("conversation:join", api.ConversationRoomInput{ConversationID: otherChat.id})
 	socket.Emit("conversation:leave", api.ConversationRoomInput{ConversationID: otherChat.id})
 	socket.Emit("conversation:join", api.ConversationRoomInput{ConversationID: c.id})
@@ -85,7 +85,7 @@ func TestReadReceiptGoesOnlyToTheSocketsInTheRoom(t *testing.T) {
 
 func TestSocketRefusesAPayloadThatIsNotAnObject(t *testing.T) {
 	t.Parallel()
-	socket := testserver.Start(t).CreateCustomer(api.PlanIDFree).ConnectReadySocket()
+	socket := testserver.Start(t).CreateCustomer(api.PlanIDFree).ConnectSocket()
 
 	for _, payload := range []any{nil, "text", 7, []string{}} {
 		assert.Contains(t, string(socket.Emit("message:send", payload)), `"code":"invalid_request"`)

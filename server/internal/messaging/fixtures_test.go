@@ -114,7 +114,7 @@ func sendByREST(sender *testserver.Client, input any) sendResult {
 }
 
 func sendBySocket(sender *testserver.Client, input any) sendResult {
-	socket := sender.ConnectReadySocket()
+	socket := sender.ConnectSocket()
 	defer socket.Close()
 	var result sendResult
 	require.NoError(sender.Server.T, json.Unmarshal(socket.Emit("message:send", input), &result))

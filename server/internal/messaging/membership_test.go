@@ -60,7 +60,7 @@ func TestRemovedSiteMemberGetsNoEventOnASocketThatJoinedTheRoom(t *testing.T) {
 	t.Parallel()
 	c := startSiteChat(t)
 	viewer := c.addViewer()
-	socket := viewer.ConnectReadySocket()
+	socket := viewer.ConnectSocket()
 	socket.Emit("conversation:join", api.ConversationRoomInput{ConversationID: c.id})
 	ownConversation := viewer.CreateConversation(newDirectInput(c.CreateListedCompanyAdmin()))
 

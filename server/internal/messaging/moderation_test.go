@@ -83,7 +83,7 @@ func TestUpheldReportRemovesTheMessageLive(t *testing.T) {
 	t.Parallel()
 	c := startDirectChat(t)
 	moderator, reportPath := c.openReport(c.admin.SendText(c.id, "Offer"))
-	socket := c.customer.ConnectReadySocket()
+	socket := c.customer.ConnectSocket()
 
 	decideReport(moderator, reportPath, api.MessageReportDecisionUphold)
 

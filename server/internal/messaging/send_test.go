@@ -17,7 +17,7 @@ func TestFirstMessageOfANewConversationArrivesLive(t *testing.T) {
 	runOnBothTransports(t, func(t *testing.T, send sendFunc) {
 		server := testserver.Start(t)
 		customer, admin := server.CreateCustomer(api.PlanIDFree), server.CreateListedCompanyAdmin()
-		socket := admin.ConnectReadySocket()
+		socket := admin.ConnectSocket()
 		conversation := customer.CreateConversation(api.ConversationInput{CompanyID: admin.User.CompanyID})
 
 		result := send(customer, api.MessageInput{ConversationID: conversation.ID, Body: "Hello"})

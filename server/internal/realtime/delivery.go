@@ -77,7 +77,7 @@ func (h *Hub) requireSync(userID uuid.UUID) {
 // emitToUser starts from the user and not from the room, where a socket stays after its access ends.
 func (h *Hub) emitToUser(name string, emission event.Emission) {
 	for _, client := range h.listSockets(emission.UserID) {
-		if emission.Room != "" && !client.Rooms().Has(socket.Room(emission.Room)) {
+		if !client.Connected() || (emission.Room != "" && !client.Rooms().Has(socket.Room(emission.Room))) {
 			continue
 		}
 		if err := client.Emit(name, emission.Payload); err != nil {

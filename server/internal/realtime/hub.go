@@ -46,7 +46,6 @@ func NewHub(sessions auth.Sessions, logger *slog.Logger) *Hub {
 		socketsByUser: map[uuid.UUID][]*socket.Socket{},
 	}
 	hub.server.Use(hub.authenticateSocket)
-	_ = hub.server.On("connection", func(args ...any) { hub.addSocket(args[0].(*socket.Socket)) })
 	return hub
 }
 
@@ -74,7 +73,29 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 	for name, handler := range h.handlers {
 		_ = client.On(name, func(args ...any) { h.handleClientEvent(client, name, handler, args) })
 	}
+	h.admitSocket(client, next)
+}
+
+// admitSocket completes a handshake. The library confirms it from the socket's task queue before it
+// registers the socket, and closes a connection that sends a packet in between. This runs on the
+// goroutine that reads the connection, so waiting for that queue delays the client's first packet.
+func (h *Hub) admitSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
+	// A client reads what it missed once it is confirmed, so every later event must reach it.
+	h.addSocket(client)
 	next(nil)
+	registration := make(chan struct{})
+	client.Enqueue(func() { close(registration) })
+	select {
+	case <-registration:
+	case <-time.After(operationTimeout): // The queue of a closed socket accepts no task.
+	}
+	if client.Conn().ReadyState() != "open" {
+		client.Disconnect(false)
+		h.removeSocket(client)
+		return
+	}
+	// The session can have ended during the handshake.
+	go h.disconnectIfRevoked(client)
 }
 
 func getIdentity(client *socket.Socket) auth.Identity {
@@ -82,17 +103,11 @@ func getIdentity(client *socket.Socket) auth.Identity {
 }
 
 func (h *Hub) addSocket(client *socket.Socket) {
+	_ = client.On("disconnect", func(...any) { h.removeSocket(client) })
 	userID := getIdentity(client).User.ID
 	h.mutex.Lock()
+	defer h.mutex.Unlock()
 	h.socketsByUser[userID] = append(h.socketsByUser[userID], client)
-	h.mutex.Unlock()
-
-	_ = client.On("disconnect", func(...any) { h.removeSocket(client) })
-	if client.Disconnected() {
-		h.removeSocket(client)
-	}
-	// The session can have ended between the handshake and the registration above.
-	go h.disconnectIfRevoked(client)
 }
 
 func (h *Hub) removeSocket(client *socket.Socket) {

@@ -79,15 +79,28 @@ func (c *Client) TryConnectSocket() (*Socket, error) {
 	if err := socket.sendPacket(fmt.Sprintf(`%s{"token":%q}`, connectPacket, c.Token)); err != nil {
 		return nil, err
 	}
-	_, reply, err := connection.ReadMessage()
-	if err != nil {
-		return nil, fmt.Errorf("read handshake reply: %w", err)
-	}
-	if !strings.HasPrefix(string(reply), connectPacket) {
-		return nil, fmt.Errorf("handshake refused: %s", reply)
+	if err := socket.readHandshakeReply(); err != nil {
+		return nil, err
 	}
 	go socket.receivePackets()
 	return socket, nil
+}
+
+// readHandshakeReply keeps the events that precede the reply, as socket.io-client does.
+func (s *Socket) readHandshakeReply() error {
+	for {
+		_, packet, err := s.connection.ReadMessage()
+		switch {
+		case err != nil:
+			return fmt.Errorf("read handshake reply: %w", err)
+		case strings.HasPrefix(string(packet), connectPacket):
+			return nil
+		case strings.HasPrefix(string(packet), eventPacket):
+			s.recordPacket(packet)
+		default:
+			return fmt.Errorf("handshake refused: %s", packet)
+		}
+	}
 }
 
 // Close drops the connection.
