@@ -131,10 +131,7 @@ func applyInput(sensor *model.Sensor, input api.SensorInput) error {
 	if input.DeviceEui != nil {
 		sensor.DeviceEUI = new(strings.ToUpper(*input.DeviceEui))
 	}
-	// The count of another field or device is a new baseline, not an increase.
-	if sensor.CountField != previous.CountField || optional.GetOr(sensor.DeviceEUI, "") != optional.GetOr(previous.DeviceEUI, "") {
-		sensor.StrikeCount = nil
-	}
+	clearReplacedReadings(sensor, previous)
 
 	if sensor.EarthField == sensor.CountField {
 		return apperror.InvalidField("earthField", "sensor_field_repeated")
@@ -143,4 +140,19 @@ func applyInput(sensor *model.Sensor, input api.SensorInput) error {
 		return apperror.InvalidField("faultField", "sensor_field_repeated")
 	}
 	return nil
+}
+
+// clearReplacedReadings keeps the value of a former field or device from holding a fault, or from
+// making the next count look like an increase.
+func clearReplacedReadings(sensor *model.Sensor, previous model.Sensor) {
+	isOtherDevice := optional.GetOr(sensor.DeviceEUI, "") != optional.GetOr(previous.DeviceEUI, "")
+	if isOtherDevice || sensor.CountField != previous.CountField {
+		sensor.StrikeCount = nil
+	}
+	if isOtherDevice || sensor.EarthField != previous.EarthField {
+		sensor.EarthOhm = nil
+	}
+	if isOtherDevice || sensor.FaultField != previous.FaultField {
+		sensor.IsFaultReported = false
+	}
 }
