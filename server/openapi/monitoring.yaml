@@ -13,6 +13,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SiteMonitoring' }
         default: { $ref: '#/components/responses/Error' }
+  /lightning-sources:
+    get:
+      operationId: getLightningSources
+      summary: Returns the lightning sources, whose credits must be shown beside their strikes.
+      tags: [monitoring]
+      responses:
+        '200':
+          description: Every configured one.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LightningSources' }
+        default: { $ref: '#/components/responses/Error' }
   /forecast-overlay:
     get:
       operationId: getForecastOverlay
@@ -94,6 +106,13 @@ components:
         lastSuccessAt: { type: string, format: date-time }
         attribution: { type: string, description: The credit to show beside the source's data. }
         attributionUrl: { type: string }
+    LightningSources:
+      type: object
+      required: [sources]
+      properties:
+        sources:
+          type: array
+          items: { $ref: '#/components/schemas/MonitoringSource' }
     ForecastHazard:
       type: object
       description: From the first to the last hour in which a hazard is forecast.

@@ -21,6 +21,12 @@ func (h MonitoringHandlers) GetSiteMonitoring(ctx context.Context, request GetSi
 	return GetSiteMonitoring200JSONResponse(result), err
 }
 
+// GetLightningSources implements GET /lightning-sources.
+func (h MonitoringHandlers) GetLightningSources(ctx context.Context, _ GetLightningSourcesRequestObject) (GetLightningSourcesResponseObject, error) {
+	sources, err := h.Monitoring.GetLightningSources(getRequestContext(ctx))
+	return GetLightningSources200JSONResponse(sources), err
+}
+
 // GetForecastOverlay implements GET /forecast-overlay.
 func (h MonitoringHandlers) GetForecastOverlay(ctx context.Context, request GetForecastOverlayRequestObject) (GetForecastOverlayResponseObject, error) {
 	ctx, actor := getCaller(ctx)

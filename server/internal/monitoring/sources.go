@@ -2,6 +2,7 @@ package monitoring
 
 import (
 	"cmp"
+	"context"
 	"fmt"
 	"time"
 
@@ -98,6 +99,19 @@ func buildSource(description provider.Description, kind api.SourceKind, expected
 		South: area.South, West: area.West, North: area.North, East: area.East,
 		AccuracyM: description.AccuracyM, ExpectedIntervalS: int(expectedInterval.Seconds()),
 	}
+}
+
+// GetLightningSources returns the sources of strikes, with their credits.
+func (s *Service) GetLightningSources(ctx context.Context) (api.LightningSources, error) {
+	sources, err := loadSources(s.DB.WithContext(ctx).Where("kind = ?", api.SourceKindLightning))
+	if err != nil {
+		return api.LightningSources{}, err
+	}
+	result := api.LightningSources{Sources: make([]api.MonitoringSource, len(sources))}
+	for index, source := range sources {
+		result.Sources[index] = convertSource(source, s.Clock.Now())
+	}
+	return result, nil
 }
 
 // loadSources returns the lightning sources first.
