@@ -3,7 +3,6 @@ package site
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,7 +14,7 @@ import (
 	"fulmara/internal/idempotency"
 	"fulmara/internal/model"
 	"fulmara/internal/plan"
-	"fulmara/internal/textfold"
+	"fulmara/internal/sitewrite"
 )
 
 // CreateSite adds a site to the actor's plan, and reports whether the request repeats an applied one.
@@ -36,30 +35,12 @@ func (s *Service) CreateSite(ctx context.Context, actor model.User, input api.Si
 }
 
 func insertSite(tx *gorm.DB, actor model.User, siteID uuid.UUID, input api.SiteInput) error {
-	site := model.Site{
-		ID:            siteID,
-		CompanyID:     actor.CompanyID,
-		PlanHolderID:  plan.GetHolderID(actor),
-		AlertRadiusKm: model.DefaultAlertRadiusKm,
-		Version:       1,
-	}
-	if actor.CompanyID == nil {
-		site.OwnerID = &actor.ID
-	}
-	if err := applyInput(&site, input); err != nil {
+	site := sitewrite.NewSite(actor, siteID)
+	if err := sitewrite.ApplyInput(&site, input); err != nil {
 		return err
 	}
-	if err := plan.ReserveSites(tx, actor, 1); err != nil {
+	if err := sitewrite.InsertSites(tx, actor, site); err != nil {
 		return err
-	}
-	if err := tx.Create(&site).Error; err != nil {
-		return fmt.Errorf("create site %s: %w", siteID, err)
-	}
-	if actor.Role == api.RoleTechnician {
-		assignment := model.SiteMember{SiteID: siteID, UserID: actor.ID, Role: api.SiteRoleProfessional}
-		if err := tx.Create(&assignment).Error; err != nil {
-			return fmt.Errorf("assign site %s to its creator: %w", siteID, err)
-		}
 	}
 	return event.PublishSiteChanges(tx, siteID)
 }
@@ -82,12 +63,8 @@ func (s *Service) UpdateSite(
 		if err := idempotency.RequireVersion(input.Version, site.Version); err != nil {
 			return err
 		}
-		hadPosition := site.Lat != nil
-		if err := applyInput(&site, input); err != nil {
+		if err := sitewrite.ApplyUpdate(&site, input, s.Clock.Now()); err != nil {
 			return err
-		}
-		if !hadPosition && site.Lat != nil {
-			site.LocatedAt = new(s.Clock.Now())
 		}
 		return saveNextVersion(tx, site)
 	})
@@ -110,25 +87,4 @@ func saveNextVersion(tx *gorm.DB, site model.Site) error {
 		return apperror.Conflict("version_conflict")
 	}
 	return event.PublishSiteChanges(tx, site.ID)
-}
-
-func applyInput(site *model.Site, input api.SiteInput) error {
-	site.Name = strings.TrimSpace(input.Name)
-	site.Address = strings.TrimSpace(input.Address)
-	site.LengthM, site.WidthM, site.HeightM = input.LengthM, input.WidthM, input.HeightM
-	site.LocationFactor = input.LocationFactor
-	site.FlashDensity = input.FlashDensity
-	site.CustomerName = textfold.TrimOptional(input.CustomerName)
-	site.CustomerEmail = textfold.TrimOptional(input.CustomerEmail)
-	site.CustomerPhone = textfold.TrimOptional(input.CustomerPhone)
-	site.ExternalReference = textfold.TrimOptional(input.ExternalReference)
-
-	if input.AlertRadiusKm != nil {
-		site.AlertRadiusKm = *input.AlertRadiusKm
-	}
-	site.InspectionRadiusKm = input.InspectionRadiusKm
-	if site.InspectionRadiusKm != nil && *site.InspectionRadiusKm > site.AlertRadiusKm {
-		return apperror.InvalidField("inspectionRadiusKm", "above_alert_radius")
-	}
-	return applyLocation(site, input)
 }

@@ -1,0 +1,86 @@
+package siteimport
+
+import (
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"fulmara/internal/alerting"
+	"fulmara/internal/api"
+	"fulmara/internal/event"
+	"fulmara/internal/model"
+	"fulmara/internal/plan"
+	"fulmara/internal/sitewrite"
+)
+
+// Progress is reported after each batch of this many sites.
+const batchSize = 250
+
+func writeChanges(tx *gorm.DB, changes *changeSet, reportProgress func(api.ImportProgress)) error {
+	newSites := filter(changes.sites, func(site *siteRecord) bool { return !site.isStored })
+	updatedSites := filter(changes.sites, func(site *siteRecord) bool { return site.isStored && site.hasChanges() })
+	if err := plan.ReserveSites(tx, changes.actor, len(newSites)); err != nil {
+		return err
+	}
+
+	progress := api.ImportProgress{TotalCount: len(newSites) + len(updatedSites)}
+	for batch := range slices.Chunk(newSites, batchSize) {
+		if err := insertSites(tx, changes.actor, batch); err != nil {
+			return err
+		}
+		progress.WrittenCount += len(batch)
+		reportProgress(progress)
+	}
+	// Updates come last, because the lock that they take delays strike alerts until tx ends.
+	for batch := range slices.Chunk(updatedSites, batchSize) {
+		if err := updateSites(tx, batch); err != nil {
+			return err
+		}
+		progress.WrittenCount += len(batch)
+		reportProgress(progress)
+	}
+
+	var siteIDs []uuid.UUID
+	var overdueInspections []alerting.OverdueInspection
+	for _, site := range slices.Concat(newSites, updatedSites) {
+		siteIDs = append(siteIDs, site.ID)
+		for _, dueOn := range site.listNewOverdueDates(changes.now) {
+			overdueInspections = append(overdueInspections, alerting.OverdueInspection{SiteID: site.ID, DueOn: dueOn})
+		}
+	}
+	if err := event.PublishSiteChanges(tx, siteIDs...); err != nil {
+		return err
+	}
+	return alerting.CreateOverdueNotices(tx, changes.now, overdueInspections)
+}
+
+func insertSites(tx *gorm.DB, actor model.User, records []*siteRecord) error {
+	sites := make([]model.Site, len(records))
+	for index, record := range records {
+		sites[index] = record.Site
+	}
+	if err := sitewrite.InsertSites(tx, actor, sites...); err != nil {
+		return err
+	}
+	return insertInstallations(tx, records)
+}
+
+func insertInstallations(tx *gorm.DB, sites []*siteRecord) error {
+	var installations []model.Installation
+	for _, site := range sites {
+		for _, record := range site.installations {
+			if record.stored == nil {
+				installations = append(installations, record.Installation)
+			}
+		}
+	}
+	if len(installations) == 0 {
+		return nil
+	}
+	if err := tx.Create(&installations).Error; err != nil {
+		return fmt.Errorf("insert %d installations: %w", len(installations), err)
+	}
+	return nil
+}
