@@ -203,7 +203,9 @@ components:
         finishedAt:
           type: string
           format: date-time
-          description: Never in the future. When absent it is now, or the start of `date` if that is a past day.
+          description: >-
+            Never in the future. When absent it is now, or the start of `date` if that is a past day. A time
+            at which `date` has ended in every time zone is also replaced by the start of `date`.
         items:
           type: array
           maxItems: 5

@@ -30,13 +30,14 @@ func applyResult(tx *gorm.DB, inspection model.Inspection, target inspectionTarg
 	if err := recordCounter(tx, inspection); err != nil {
 		return err
 	}
-	if err := openDefects(tx, inspection); err != nil {
-		return err
-	}
+	// This locks the site before its defects, as a member's removal does. The other order can deadlock.
 	if !inspection.IsPartial {
-		if err := schedule.ClearStrikeDeadline(tx, inspection.InstallationID, *inspection.FinishedAt); err != nil {
+		if err := schedule.ClearStrikeDeadline(tx, target.site, target.installation, *inspection.FinishedAt); err != nil {
 			return err
 		}
+	}
+	if err := openDefects(tx, inspection); err != nil {
+		return err
 	}
 	return event.PublishSiteChanges(tx, inspection.SiteID)
 }

@@ -12,6 +12,10 @@ import (
 	"fulmara/internal/textfold"
 )
 
+// A date has ended in every time zone this long after its midnight UTC. A phone can be in another
+// time zone than the site.
+const latestDayEndOffset = 36 * time.Hour
+
 // applyInput validates input and copies it to inspection. A final inspection also gets its result.
 func (s *Service) applyInput(inspection *model.Inspection, actor model.User, target inspectionTarget, input api.InspectionInput) error {
 	inspection.Date = input.Date.Time
@@ -61,16 +65,20 @@ func normalizeItems(items []api.InspectionItem) []api.InspectionItem {
 	return normalized
 }
 
-// resolveFinishedAt takes the start of the day for a past date without a time, so that the
-// inspection clears no strike that may have followed it.
+// resolveFinishedAt takes the start of the day for a past date that has no time or was finished on
+// a later day, so that the inspection clears no strike that may have followed it.
 func resolveFinishedAt(input api.InspectionInput, now time.Time, timeZone string) (time.Time, error) {
 	today := schedule.GetToday(now, timeZone)
 	if err := datecheck.RequirePastDate("date", input.Date.Time, today); err != nil {
 		return time.Time{}, err
 	}
-	if input.FinishedAt == nil && input.Date.Before(today) {
+	finishedAt, err := datecheck.ResolvePastTime("finishedAt", input.FinishedAt, now)
+	if err != nil {
+		return time.Time{}, err
+	}
+	if (input.FinishedAt == nil && input.Date.Before(today)) || finishedAt.Sub(input.Date.Time) >= latestDayEndOffset {
 		year, month, day := input.Date.Date()
 		return time.Date(year, month, day, 0, 0, 0, 0, schedule.GetLocation(timeZone)).UTC(), nil
 	}
-	return datecheck.ResolvePastTime("finishedAt", input.FinishedAt, now)
+	return finishedAt, nil
 }

@@ -43,3 +43,11 @@ func TestStrikeDeadlineStandsWhenEarlierInspectionSyncsAfterStrike(t *testing.T)
 
 	assert.Equal(t, "2027-07-15", f.getInstallation().NextInspectionOn.String())
 }
+
+func TestStrikeDeadlineStandsWhenEarlierVisitIsFinishedAfterStrike(t *testing.T) {
+	f := startAfterStrike(t)
+
+	f.createInspection(withDayOffset(-2), func(input *api.InspectionInput) { input.FinishedAt = new(f.server.Clock.Now()) })
+
+	assert.Equal(t, "2027-07-15", f.getInstallation().NextInspectionOn.String())
+}

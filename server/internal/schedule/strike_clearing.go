@@ -25,24 +25,35 @@ func LockStrikeDeadlines(tx *gorm.DB) error {
 
 // ClearStrikeDeadline applies an inspection: the deadline then counts from the first strike or
 // counter increase at or after finishedAt, and ends when there is none.
-func ClearStrikeDeadline(tx *gorm.DB, installationID uuid.UUID, finishedAt time.Time) error {
+func ClearStrikeDeadline(tx *gorm.DB, site model.Site, installation model.Installation, finishedAt time.Time) error {
 	err := tx.Exec("UPDATE installations SET strikes_cleared_at = greatest(strikes_cleared_at, ?) WHERE id = ?",
-		finishedAt, installationID).Error
+		finishedAt, installation.ID).Error
 	if err != nil {
-		return fmt.Errorf("update strikes_cleared_at of installation %s: %w", installationID, err)
+		return fmt.Errorf("update strikes_cleared_at of installation %s: %w", installation.ID, err)
 	}
-	deadline, err := loadStrikeDeadline(tx, installationID)
+	deadline, err := loadStrikeDeadline(tx, installation.ID)
 	if err != nil {
 		return err
 	}
-	if deadline.UninspectedStrikeAt == nil || !finishedAt.After(*deadline.UninspectedStrikeAt) {
+	startTime := *deadline.StrikesClearedAt
+	switch {
+	case deadline.UninspectedStrikeAt != nil && finishedAt.After(*deadline.UninspectedStrikeAt):
+		deadline.UninspectedStrikeAt = nil
+	case finishedAt.Before(installation.CreatedAt):
+		// The strikes on the site before the installation was stored did not start its deadline.
+		startTime = slices.MaxFunc([]time.Time{startTime, site.CreatedAt}, time.Time.Compare)
+	default:
 		return nil
 	}
-	if deadline.UninspectedStrikeAt, err = findFirstStrike(tx, deadline, finishedAt); err != nil {
+	strikeTime, err := findFirstStrike(tx, site, installation.ID, startTime)
+	if err != nil {
 		return err
 	}
-	if err := tx.Exec("UPDATE sites SET deadlines_started_at = NULL WHERE id = ?", deadline.SiteID).Error; err != nil {
-		return fmt.Errorf("reset deadlines_started_at of site %s: %w", deadline.SiteID, err)
+	if strikeTime != nil {
+		deadline.applyStrike(*strikeTime)
+	}
+	if err := tx.Exec("UPDATE sites SET deadlines_started_at = NULL WHERE id = ?", site.ID).Error; err != nil {
+		return fmt.Errorf("reset deadlines_started_at of site %s: %w", site.ID, err)
 	}
 	return saveStrikeDeadlines(tx, deadline)
 }
@@ -50,11 +61,7 @@ func ClearStrikeDeadline(tx *gorm.DB, installationID uuid.UUID, finishedAt time.
 // findFirstStrike reads raw strikes and, for those that have expired, the daily summaries. When
 // startTime falls between a day's first and last strike, the last one stands for the others: it
 // gives the same due date.
-func findFirstStrike(tx *gorm.DB, deadline *strikeDeadline, startTime time.Time) (*time.Time, error) {
-	var site model.Site
-	if err := tx.Take(&site, "id = ?", deadline.SiteID).Error; err != nil {
-		return nil, fmt.Errorf("load site %s: %w", deadline.SiteID, err)
-	}
+func findFirstStrike(tx *gorm.DB, site model.Site, installationID uuid.UUID, startTime time.Time) (*time.Time, error) {
 	strikes, err := strikestore.ListNearbyStrikes(tx, site, *cmp.Or(site.InspectionRadiusKm, &site.AlertRadiusKm), startTime)
 	if err != nil {
 		return nil, err
@@ -74,11 +81,11 @@ func findFirstStrike(tx *gorm.DB, deadline *strikeDeadline, startTime time.Time)
 			 WHERE site_id = @site_id AND strike_time >= @start_time)
 		) AS strike_time`,
 		map[string]any{
-			"raw_strike_time": rawStrikeTime, "installation_id": deadline.InstallationID,
+			"raw_strike_time": rawStrikeTime, "installation_id": installationID,
 			"site_id": site.ID, "start_time": startTime,
 		}).Scan(&first).Error
 	if err != nil {
-		return nil, fmt.Errorf("find first strike of installation %s: %w", deadline.InstallationID, err)
+		return nil, fmt.Errorf("find first strike of installation %s: %w", installationID, err)
 	}
 	return first.StrikeTime, nil
 }

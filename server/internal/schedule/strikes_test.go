@@ -129,6 +129,28 @@ func TestDeadlineStandsWhenAnEarlierInspectionSyncsAfterTheStrike(t *testing.T) 
 	assert.Equal(t, "2027-07-15", f.fetchDueDate())
 }
 
+func TestDeadlineStartsWhenAnInstallationAndItsEarlierInspectionSyncAfterTheStrike(t *testing.T) {
+	f := createDeadlineFixture(t)
+	f.server.Clock.Advance(3 * time.Hour)
+	f.ingestStrike(time.Hour)
+	f.installation = f.admin.CreateInstallation(f.site.ID)
+
+	f.finishInspection(2 * time.Hour)
+
+	assert.Equal(t, "2027-07-15", f.admin.GetInstallation(f.installation.ID).NextInspectionOn.String())
+}
+
+func TestOlderInspectionThatSyncsLastRestartsNoDeadline(t *testing.T) {
+	f := createDeadlineFixture(t)
+	f.server.Clock.Advance(3 * time.Hour)
+	f.ingestStrike(time.Hour)
+	f.finishInspection(0)
+
+	f.finishInspection(oneDay)
+
+	assert.Empty(t, f.fetchDueDate())
+}
+
 func TestDeadlineStartsAgainAfterAnInspectionDuringTheCooldown(t *testing.T) {
 	f := createDeadlineFixture(t)
 	f.ingestStrike(2 * time.Minute)
