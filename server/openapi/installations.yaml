@@ -73,7 +73,8 @@ paths:
       summary: Deletes an installation with its inspections and defects.
       description: >-
         Once it has a final inspection, only a user who can delete the site may do this, and only
-        while the site has a single party; otherwise 409 `installation_history_shared`.
+        while the site has a single party; otherwise 409 `installation_history_shared`. While it has a
+        draft that the caller cannot see, 409 `installation_has_draft`.
       tags: [installations]
       responses:
         '204':

@@ -187,6 +187,18 @@ func TestDeleteConflictsWhenCustomerAndCompanyShareInspections(t *testing.T) {
 	}
 }
 
+func TestDeleteConflictsForCustomerWhileDraftExists(t *testing.T) {
+	admin, site := startWithSite(t)
+	customer := admin.Server.CreateCustomer(api.PlanIDFree)
+	admin.Server.AddSiteMember(site.ID, customer, api.SiteRoleCustomer)
+	draft := admin.CreateInspection(admin.CreateInstallation(site.ID).ID, testserver.WithDraftState)
+	path := "/installations/" + draft.InstallationID.String()
+
+	customer.Delete(path).RequireError(http.StatusConflict, "installation_has_draft")
+
+	admin.Delete(path).RequireStatus(http.StatusNoContent)
+}
+
 func TestListPagesThroughVisibleSitesOnly(t *testing.T) {
 	admin, site := startWithSite(t)
 	expected := []api.Installation{admin.CreateInstallation(site.ID), admin.CreateInstallation(admin.CreateSite().ID)}
