@@ -36,7 +36,7 @@ func ChangeRole(tx *gorm.DB, member model.User, role api.Role) error {
 	})
 }
 
-// RemoveCompanyMember ends a member's access to a locked company and to all its sites.
+// RemoveCompanyMember ends a member's access to a locked company and to all its sites and reports.
 // They remain a technician, without a company.
 func RemoveCompanyMember(tx *gorm.DB, member model.User) error {
 	if err := requireOtherAdmin(tx, member); err != nil {
@@ -47,8 +47,21 @@ func RemoveCompanyMember(tx *gorm.DB, member model.User) error {
 		if err != nil {
 			return err
 		}
-		return clearCompany(tx, member.ID)
+		if err := clearCompany(tx, member.ID); err != nil {
+			return err
+		}
+		return unshareCompanyReports(tx, member)
 	})
+}
+
+// unshareCompanyReports leaves a former member only the reports on sites that they can still read.
+// An admin is by default a recipient of every report that their colleagues publish.
+func unshareCompanyReports(tx *gorm.DB, member model.User) error {
+	return tx.Exec(`
+		DELETE FROM report_recipients USING reports
+		WHERE user_id = @user AND reports.id = report_id AND reports.company_id = @company
+			AND NOT EXISTS (SELECT FROM site_access WHERE site_id = reports.site_id AND user_id = @user)`,
+		map[string]any{"user": member.ID, "company": member.CompanyID}).Error
 }
 
 // PublishToMembers asks the app of each member of a company to fetch its user again.

@@ -181,3 +181,25 @@ func TestRemovedMemberGetsNoNewAlert(t *testing.T) {
 	assert.Len(t, history.customer.ListAlerts(), 1)
 	assert.Zero(t, history.server.CountRows("alerts", "user_id = ?", history.technician.User.ID))
 }
+
+func TestRemovedAdminLosesTheCompanysReportsThatTheyReceived(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	history.admin.Post(history.technician.GetMemberPath()+"/handover", nil).RequireStatus(http.StatusNoContent)
+
+	history.technician.Delete(history.admin.GetMemberPath()).RequireStatus(http.StatusNoContent)
+
+	history.admin.StartOtherSession().RequireReportNotFound(history.reportID)
+}
+
+func TestRemovedMemberKeepsAReportReceivedFromAnotherCompany(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+	auditor := history.server.CreateCompanyAdmin(api.PlanIDProSolo)
+	history.server.AddSiteMember(history.site.ID, auditor, api.SiteRoleProfessional)
+	report := auditor.CreatePublishedReport(history.site.ID, history.technician)
+
+	history.admin.Delete(history.technician.GetMemberPath()).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, report.ID, history.technician.StartOtherSession().GetReport(report.ID).ID)
+}
