@@ -9,6 +9,7 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
+	"fulmara/internal/event"
 	"fulmara/internal/locale"
 	"fulmara/internal/membership"
 	"fulmara/internal/model"
@@ -46,6 +47,10 @@ func (s *Service) CreateCompany(ctx context.Context, actor model.User, input api
 }
 
 func transferHoldings(tx *gorm.DB, userID, companyID uuid.UUID) error {
+	siteIDs, err := membership.LockSites(tx, "owner_id = ?", userID)
+	if err != nil {
+		return err
+	}
 	for _, statement := range []string{
 		"UPDATE users SET plan_id = 'free' WHERE id = @user",
 		"UPDATE orders SET user_id = NULL, company_id = @company WHERE user_id = @user",
@@ -56,7 +61,7 @@ func transferHoldings(tx *gorm.DB, userID, companyID uuid.UUID) error {
 			return fmt.Errorf("transfer plan and sites of user %s to company %s: %w", userID, companyID, err)
 		}
 	}
-	return nil
+	return event.PublishSiteChanges(tx, siteIDs...)
 }
 
 // DeleteCompany removes every member, the actor included, and leaves the rest to the purge job.

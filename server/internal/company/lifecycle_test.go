@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"fulmara/internal/api"
+	"fulmara/internal/event"
 	"fulmara/internal/testserver"
 )
 
@@ -22,6 +23,19 @@ func TestNewCompanyTakesOverItsFoundersPlanAndSites(t *testing.T) {
 	assert.Equal(t, api.RoleCompanyAdmin, founder.RefreshUser().User.Role)
 	assert.Equal(t, api.PlanIDProSolo, founder.User.PlanID)
 	assert.Equal(t, &company.ID, founder.GetSite(site.ID).CompanyID)
+}
+
+func TestViewerIsToldWhenANewCompanyTakesOverTheSite(t *testing.T) {
+	t.Parallel()
+	founder := createFirm(t).technician
+	founder.Delete(founder.GetMemberPath()).RequireStatus(http.StatusNoContent)
+	site, viewer := founder.CreateSite(), founder.Server.CreateCustomer(api.PlanIDFree)
+	founder.Server.AddSiteMember(site.ID, viewer, api.SiteRoleViewer)
+	socket := viewer.ConnectSocket()
+
+	founder.Post("/company", api.CompanyInput{Name: "New firm"}).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, site.ID, testserver.WaitForEvents[api.RecordReference](socket, event.SiteChanged, 1)[0].ID)
 }
 
 func TestCompanyCannotBeCreatedByACustomerOrByAMemberOfAnother(t *testing.T) {

@@ -58,8 +58,9 @@ func DetachCompany(tx *gorm.DB, siteIDs ...uuid.UUID) error {
 		if err != nil {
 			return err
 		}
-		return tx.Exec("UPDATE sites SET company_id = NULL, plan_holder_id = owner_id WHERE id = ANY(?)",
-			database.Array(siteIDs)).Error
+		return changePlanUse(tx, siteIDs, func() error {
+			return tx.Exec("UPDATE sites SET company_id = NULL, plan_holder_id = owner_id WHERE id = ANY(?)", database.Array(siteIDs)).Error
+		})
 	})
 }
 
@@ -73,8 +74,9 @@ func DetachCustomer(tx *gorm.DB, siteIDs ...uuid.UUID) error {
 		if err != nil {
 			return err
 		}
-		return tx.Exec("UPDATE sites SET owner_id = NULL, plan_holder_id = company_id WHERE id = ANY(?)",
-			database.Array(siteIDs)).Error
+		return changePlanUse(tx, siteIDs, func() error {
+			return tx.Exec("UPDATE sites SET owner_id = NULL, plan_holder_id = company_id WHERE id = ANY(?)", database.Array(siteIDs)).Error
+		})
 	})
 }
 
@@ -96,7 +98,8 @@ func DeleteSite(tx *gorm.DB, siteID uuid.UUID) error {
 	if err := event.PublishSiteChanges(tx, siteID); err != nil {
 		return err
 	}
-	if err := tx.Delete(&model.Site{}, "id = ?", siteID).Error; err != nil {
+	deleteRow := func() error { return tx.Delete(&model.Site{}, "id = ?", siteID).Error }
+	if err := changePlanUse(tx, []uuid.UUID{siteID}, deleteRow); err != nil {
 		return fmt.Errorf("delete site %s: %w", siteID, err)
 	}
 	return nil

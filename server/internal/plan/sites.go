@@ -49,16 +49,38 @@ func ReserveSites(tx *gorm.DB, actor model.User, newSiteCount int) error {
 	return RequireWritableUser(tx, actor)
 }
 
-// FindReadOnlySites returns which of the sites are newer than the oldest ones that their plan allows.
-func FindReadOnlySites(tx *gorm.DB, siteIDs ...uuid.UUID) (map[uuid.UUID]bool, error) {
-	var planIDs []string
-	var siteLimits []int
+// listSiteLimits returns the plans that have a site limit, and their limits in the same order.
+func listSiteLimits() (planIDs []string, siteLimits []int) {
 	for _, plan := range All {
 		if plan.MaxSites != nil {
 			planIDs = append(planIDs, string(plan.ID))
 			siteLimits = append(siteLimits, *plan.MaxSites)
 		}
 	}
+	return planIDs, siteLimits
+}
+
+// ListReadOnlySiteIDs returns all the sites that are beyond the limits of the holders' plans.
+func ListReadOnlySiteIDs(tx *gorm.DB, holderIDs []uuid.UUID) ([]uuid.UUID, error) {
+	planIDs, siteLimits := listSiteLimits()
+	var siteIDs []uuid.UUID
+	err := tx.Raw(`
+		SELECT excess.id
+		FROM plan_holders JOIN unnest(?::text[], ?::int[]) AS limits (plan_id, max_sites) USING (plan_id),
+		LATERAL (
+			SELECT id FROM sites WHERE plan_holder_id = plan_holders.id ORDER BY created_at, id OFFSET limits.max_sites
+		) AS excess
+		WHERE plan_holders.id = ANY(?)`,
+		database.Array(planIDs), database.Array(siteLimits), database.Array(holderIDs)).Scan(&siteIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list read-only sites of %d holders: %w", len(holderIDs), err)
+	}
+	return siteIDs, nil
+}
+
+// FindReadOnlySites returns which of the sites are newer than the oldest ones that their plan allows.
+func FindReadOnlySites(tx *gorm.DB, siteIDs ...uuid.UUID) (map[uuid.UUID]bool, error) {
+	planIDs, siteLimits := listSiteLimits()
 	var readOnlyIDs []uuid.UUID
 	err := tx.Raw(`
 		WITH requested AS (SELECT id, plan_holder_id, created_at FROM sites WHERE id = ANY(?)),
