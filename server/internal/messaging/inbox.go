@@ -11,6 +11,7 @@ import (
 	"fulmara/internal/access"
 	"fulmara/internal/api"
 	"fulmara/internal/database"
+	"fulmara/internal/inbox"
 	"fulmara/internal/model"
 )
 
@@ -21,20 +22,14 @@ func (s *Service) MarkRead(ctx context.Context, actor model.User, conversationID
 		if err != nil {
 			return err
 		}
-		update := tx.Exec(`
-			UPDATE inbox_entries SET
-				read_sequence = @sequence,
-				unread_count = LEAST(unread_count, later.message_count),
-				remind_at = CASE WHEN later.message_count > 0 THEN remind_at END
-			FROM (
-				SELECT count(*) AS message_count FROM messages
-				WHERE conversation_id = @conversation AND sequence > @sequence AND sender_id <> @reader
-					AND jsonb_exists(hidden_from_ids, @reader) IS NOT TRUE
-			) AS later
-			WHERE conversation_id = @conversation AND user_id = @reader AND read_sequence <= @sequence`,
-			map[string]any{"conversation": conversationID, "reader": actor.ID, "sequence": min(sequence, conversation.LastSequence)})
+		sequence = min(sequence, conversation.LastSequence)
+		entry := tx.Table("inbox_entries").Where("conversation_id = ? AND user_id = ?", conversationID, actor.ID).Session(&gorm.Session{})
+		update := entry.Where("read_sequence <= ?", sequence).Update("read_sequence", sequence)
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
+		}
+		if err := inbox.RecountUnreadMessages(entry); err != nil {
+			return err
 		}
 		return publishReading(tx, conversationID, actor.ID)
 	})

@@ -3,6 +3,7 @@ package messaging_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -95,13 +96,39 @@ func TestPrivateSiteConversationEndsForAMemberRemovedFromTheSite(t *testing.T) {
 	viewer.Get(c.getPath("")).RequireStatus(http.StatusNotFound)
 }
 
+func (c chat) purgeCustomer() {
+	c.customer.DeleteWithPassword("/me").RequireStatus(http.StatusNoContent)
+	c.RunJob("purge_deleted_accounts")
+}
+
+func TestMessagesOfAPurgedAccountAreNoLongerCountedAsUnread(t *testing.T) {
+	t.Parallel()
+	c := startSiteChat(t)
+	c.addViewer().SendText(c.id, "Kept")
+	c.customer.SendText(c.id, "Deleted")
+
+	c.purgeCustomer()
+
+	assert.Equal(t, 1, c.admin.ListConversations().UnreadCount)
+}
+
+func TestNoReminderIsSentForTheMessagesOfAPurgedAccount(t *testing.T) {
+	t.Parallel()
+	c := startDirectChat(t)
+	c.customer.SendText(c.id, "Deleted")
+
+	c.purgeCustomer()
+
+	assert.Empty(t, c.listEmailsAfter(time.Hour, c.admin))
+}
+
 func TestPurgedAccountLeavesOnlyTheOtherPartysMessages(t *testing.T) {
 	t.Parallel()
 	c := startCompanyChat(t)
 	c.admin.SendText(c.id, "Kept")
 	c.customer.SendPhoto(c.id)
 
-	c.ExecuteSQL("DELETE FROM users WHERE id = ?", c.customer.User.ID)
+	c.purgeCustomer()
 
 	assert.Equal(t, []string{"Kept"}, getBodies(c.admin.ListMessages(c.id)))
 	assert.Equal(t, 2, c.CountRows("file_deletions", "true"))
