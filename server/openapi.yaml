@@ -143,7 +143,8 @@ paths:
       tags: [account]
       responses:
         '200':
-          description: One JSON file for each kind of record, and the photos sent in messages.
+          description: >-
+            One JSON file for each kind of record, the photos and documents of the user's own sites, the reports received from other companies, and the photos sent in messages.
           content:
             application/zip:
               schema: {type: string, format: binary}
@@ -1146,7 +1147,7 @@ paths:
       operationId: deleteInstallation
       summary: Deletes an installation with its inspections and defects.
       description: >-
-        Once it has a final inspection, only a user who can delete the site may do this, and only while the site has a single party; otherwise 409 `installation_history_shared`.
+        Once it has a final inspection, only a user who can delete the site may do this, and only while the site has a single party; otherwise 409 `installation_history_shared`. While it has a draft that the caller cannot see, 409 `installation_has_draft`.
       tags: [installations]
       responses:
         '204':
@@ -3272,7 +3273,8 @@ components:
         finishedAt:
           type: string
           format: date-time
-          description: Never in the future. When absent it is now, or the start of `date` if that is a past day.
+          description: >-
+            Never in the future. When absent it is now, or the start of `date` if that is a past day. A time at which `date` has ended in every time zone is also replaced by the start of `date`.
         items:
           type: array
           maxItems: 5

@@ -94,7 +94,9 @@ paths:
       tags: [account]
       responses:
         '200':
-          description: One JSON file for each kind of record, and the photos sent in messages.
+          description: >-
+            One JSON file for each kind of record, the photos and documents of the user's own sites, the
+            reports received from other companies, and the photos sent in messages.
           content:
             application/zip:
               schema: { type: string, format: binary }

@@ -19,7 +19,7 @@ import (
 var exportRule = ratelimit.Rule{Name: "account_export", MaxCount: 5, Window: 15 * time.Minute}
 
 // ExportData writes a ZIP archive of the actor's personal data: one JSON file for each of
-// exportSections, and the photos that they sent in messages.
+// exportSections, and the files of exportDirectories.
 func (s *Service) ExportData(ctx context.Context, actor model.User, output io.Writer) error {
 	if err := s.Limiter.ConsumeAttempt(ctx, exportRule, actor.ID.String()); err != nil {
 		return err
@@ -34,8 +34,10 @@ func (s *Service) ExportData(ctx context.Context, actor model.User, output io.Wr
 			return fmt.Errorf("export %s of user %s: %w", section.table, actor.ID, err)
 		}
 	}
-	if err := s.addMessagePhotos(ctx, actor.ID, archive); err != nil {
-		return fmt.Errorf("export message photos of user %s: %w", actor.ID, err)
+	for _, directory := range exportDirectories {
+		if err := s.addDirectory(ctx, directory, actor.ID, archive); err != nil {
+			return fmt.Errorf("export files in %s of user %s: %w", directory.table, actor.ID, err)
+		}
 	}
 	return archive.Close()
 }
@@ -64,24 +66,4 @@ func writeSection(db *gorm.DB, section exportSection, userID uuid.UUID, file io.
 	}
 	_, err = io.WriteString(file, "\n]\n")
 	return errors.Join(rows.Err(), err)
-}
-
-func (s *Service) addMessagePhotos(ctx context.Context, userID uuid.UUID, archive *zip.Writer) error {
-	var photos []struct {
-		ID      uuid.UUID
-		FileKey string
-	}
-	if err := s.DB.WithContext(ctx).Table("message_photos").Where("uploader_id = ?", userID).Scan(&photos).Error; err != nil {
-		return err
-	}
-	for _, photo := range photos {
-		file, err := archive.CreateHeader(&zip.FileHeader{Name: "message_photos/" + photo.ID.String() + ".jpg", Modified: s.Clock.Now()})
-		if err != nil {
-			return err
-		}
-		if err := s.Bucket.Download(ctx, photo.FileKey, file, nil); err != nil {
-			return err
-		}
-	}
-	return nil
 }

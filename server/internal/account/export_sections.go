@@ -6,8 +6,13 @@ type exportSection struct {
 	table, columns, condition string
 }
 
-// Work belongs to the site, so its author can export it only while they can still read that site.
-const onReadableSite = " AND site_id IN (SELECT site_id FROM site_access WHERE user_id = @user)"
+const (
+	// Work belongs to the site, so its author can export it only while they can still read that site.
+	isOnReadableSite      = "site_id IN (SELECT site_id FROM site_access WHERE user_id = @user)"
+	isOnOwnedSite         = "site_id IN (SELECT id FROM sites WHERE owner_id = @user)"
+	isOfOwnedInstallation = "installation_id IN (SELECT id FROM installations WHERE " + isOnOwnedSite + ")"
+	siteColumns           = "site_id, (SELECT name FROM sites WHERE sites.id = site_id) AS site_name, "
+)
 
 var exportSections = []exportSection{
 	{"users", "id, email, display_name, role, language, plan_id, company_id, joined_company_at, created_at", "id = @user"},
@@ -27,32 +32,50 @@ var exportSections = []exportSection{
 	{"invitations", "kind, company_id, site_id, created_at, expires_at, accepted_at", "inviter_id = @user"},
 	{
 		"sites",
-		`id, name, address, lat, lng, time_zone, length_m, width_m, height_m, location_factor, flash_density,
-		alert_radius_km, inspection_radius_km, external_reference, created_at`,
+		`id, name, address, lat, lng, location_precision, time_zone, length_m, width_m, height_m, location_factor,
+		flash_density, alert_radius_km, inspection_radius_km, customer_name, customer_email, customer_phone,
+		external_reference, created_at`,
 		"owner_id = @user",
 	},
-	{"site_members", "site_id, role, created_at", "user_id = @user"},
+	{"site_members", siteColumns + "role, created_at", "user_id = @user"},
 	{
 		"installations",
-		`id, site_id, name, standard, type, maker, model, level, delta_t_us, mast_height_m, installed_on,
-		counter_reading, components, note, last_inspection_on, next_inspection_on`,
-		"site_id IN (SELECT id FROM sites WHERE owner_id = @user)",
+		siteColumns + `id, name, standard, equivalent_standard, standard_edition, type, maker, model, level, delta_t_us,
+		mast_height_m, installed_on, inspection_interval_months, has_counter, has_surge_protector, has_radioactive_head,
+		counter_reading, components, earth_test_points, photos, note, last_inspection_on, next_inspection_on, created_at`,
+		isOnOwnedSite,
 	},
+	{"counter_readings", "installation_id, read_at, value, source", isOfOwnedInstallation},
 	{
 		"inspections",
-		"id, site_id, installation_id, date, kind, state, items, defects, instrument, note, earth_ohm, verdict, finished_at",
-		"author_id = @user" + onReadableSite,
+		siteColumns + `id, installation_id, date, kind, state, items, defects, instrument, accompanied_by, note,
+		earth_ohm, verdict, is_partial, finished_at`,
+		isOnReadableSite + " AND (author_id = @user OR state = 'final' AND " + isOnOwnedSite + ")",
 	},
 	{
 		"defects",
-		"id, site_id, inspection_id, item_key, note, severity, state, opened_on, due_on, fixed_on, fix_note",
-		"(assignee_id = @user OR fixed_by_id = @user)" + onReadableSite,
+		siteColumns + `id, installation_id, inspection_id, item_key AS item, note, severity, state, photos, opened_on,
+		due_on, fixed_on, fix_note, fix_photos`,
+		isOnReadableSite + " AND (@user IN (assignee_id, fixed_by_id) OR " + isOnOwnedSite + ")",
 	},
-	{"studies", "id, site_id, name, kind, calculation, created_at", "author_id = @user" + onReadableSite},
-	{"reports", "id, site_id, state, title, number, revision, conclusion, published_at", "holder_id = @user"},
-	{"documents", "id, site_id, name, size_bytes, created_at", "uploader_id = @user" + onReadableSite},
+	{"photos", "site_id, id, created_at", isOnOwnedSite},
+	{"studies", siteColumns + "id, name, kind, calculation, created_at", isOnReadableSite + " AND author_id = @user"},
+	{"documents", siteColumns + "id, name, size_bytes, created_at", isOnReadableSite + " AND (uploader_id = @user OR " + isOnOwnedSite + ")"},
+	{"sensors", siteColumns + "id, installation_id, name, device_eui, created_at, revoked_at", isOnOwnedSite},
+	{"sensor_readings", "sensor_id, kind, read_at, value", "sensor_id IN (SELECT id FROM sensors WHERE " + isOnOwnedSite + ")"},
+	{"site_events", siteColumns + "kind, occurred_at, is_simulated, details", isOnOwnedSite},
+	{
+		"strike_days",
+		siteColumns + "day, source, is_simulated, strike_count, ground_strike_count, nearest_distance_m, peak_current_ka",
+		isOnOwnedSite,
+	},
+	{
+		"reports",
+		"id, site_id, site_name, state, title, number, revision, conclusion, sha256, published_at",
+		"id IN (SELECT report_id FROM report_grants WHERE grantee_id = @user)",
+	},
 	{"report_recipients", "report_id", "user_id = @user"},
-	{"alerts", "site_id, kind, created_at, read_at, emailed", "user_id = @user" + onReadableSite},
+	{"alerts", siteColumns + "kind, created_at, read_at, emailed", isOnReadableSite + " AND user_id = @user"},
 	{"alert_channels", "kind, is_push_enabled, is_email_enabled", "user_id = @user"},
 	{"inbox_entries", "conversation_id, unread_count, active_at", "user_id = @user"},
 	{"messages", "id, conversation_id, body, quote_request, report_id, sent_at, removed_at", "sender_id = @user"},

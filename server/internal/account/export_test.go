@@ -40,17 +40,18 @@ func createInspectedSite(t *testing.T) (admin, technician, customer *testserver.
 	return admin, technician, customer
 }
 
-func TestExportCoversEveryTableThatRefersToAUser(t *testing.T) {
+func TestExportCoversEveryTableThatRefersToAUserOrASite(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	omittedTables := []string{
 		"applied_writes", "password_resets", // Hashes only.
 		"alert_delivery_cursors", "push_messages", // Delivery state of what other files hold.
+		"counter_increases",                          // site_events has each increase.
 		"conversations", "conversation_participants", // inbox_entries lists the user's conversations.
 	}
 	var tables []string
 	require.NoError(t, server.DB.Raw(`SELECT DISTINCT conrelid::regclass::text FROM pg_constraint
-		WHERE confrelid = 'users'::regclass AND conrelid::regclass::text NOT IN ?`, omittedTables).Scan(&tables).Error)
+		WHERE confrelid::regclass::text IN ('users', 'sites', 'installations') AND conrelid::regclass::text NOT IN ?`, omittedTables).Scan(&tables).Error)
 
 	files := fetchExport(t, server.CreateCustomer(api.PlanIDFree))
 
@@ -75,6 +76,63 @@ func TestExportHoldsTheUsersProfileWorkMessagesAndPhotos(t *testing.T) {
 	assert.Contains(t, files["users.json"], technician.User.Email)
 	assert.Contains(t, files["inspections.json"], "earth_resistance")
 	assert.Equal(t, "image/jpeg", http.DetectContentType([]byte(files["message_photos/"+photo.ID.String()+".jpg"])))
+}
+
+func getOnlySiteID(user *testserver.Client) uuid.UUID {
+	return testserver.Decode[api.SitePage](user.Get("/sites"), http.StatusOK).Items[0].ID
+}
+
+func TestExportHoldsTheHistoryOfTheCustomersSites(t *testing.T) {
+	t.Parallel()
+	_, technician, customer := createInspectedSite(t)
+	server, site := customer.Server, customer.GetSite(getOnlySiteID(customer))
+	inspection := technician.CreateInspection(technician.CreateInstallation(site.ID).ID, testserver.WithFailedItem(api.InspectionItemKeySpd))
+	server.IngestEvents(server.NewStrike(site, 1000))
+	server.RunJob("summarize_strikes")
+
+	files := fetchExport(t, customer)
+
+	assert.Contains(t, files["inspections.json"], inspection.ID.String())
+	for _, name := range []string{"installations.json", "defects.json", "site_events.json", "strike_days.json"} {
+		assert.Contains(t, files[name], site.Name, name)
+	}
+}
+
+func TestExportHoldsThePhotosDocumentsAndReportsOfTheCustomer(t *testing.T) {
+	t.Parallel()
+	_, technician, customer := createInspectedSite(t)
+	siteID := getOnlySiteID(customer)
+	photo, document := technician.CreatePhoto(siteID), technician.CreateDocument(siteID)
+	report := technician.CreatePublishedReport(siteID, customer)
+
+	files := fetchExport(t, customer)
+
+	assert.Equal(t, string(customer.Get("/photos/"+photo.ID.String()).Body), files["photos/"+photo.ID.String()+".jpg"])
+	assert.Equal(t, testserver.MinimalPDF, files["documents/"+document.ID.String()+".pdf"])
+	assert.Equal(t, string(customer.DownloadReport(report.ID)), files["reports/"+report.ID.String()+".pdf"])
+}
+
+func TestExportOmitsWhatIsHiddenFromTheCustomerOfASite(t *testing.T) {
+	t.Parallel()
+	_, technician, customer := createInspectedSite(t)
+	siteID := getOnlySiteID(customer)
+	draft := technician.CreateInspection(technician.CreateInstallation(siteID).ID, testserver.WithDraftState)
+	report := technician.CreatePublishedReport(siteID)
+
+	for name, content := range fetchExport(t, customer) {
+		for _, hiddenID := range []uuid.UUID{draft.ID, report.ID, report.SourceID} {
+			assert.NotContains(t, name+content, hiddenID.String(), name)
+		}
+	}
+}
+
+func TestExportSucceedsAfterAFailedUploadOfAMessagePhoto(t *testing.T) {
+	t.Parallel()
+	_, technician, customer := createInspectedSite(t)
+	photo := technician.UploadMessagePhoto(technician.CreateConversation(api.ConversationInput{MemberIds: &[]uuid.UUID{customer.User.ID}}).ID)
+	require.NoError(t, technician.Server.Bucket.Delete(t.Context(), "message-photos/"+photo.ID.String()+".jpg"))
+
+	assert.NotContains(t, fetchExport(t, technician), "message_photos/"+photo.ID.String()+".jpg")
 }
 
 func TestExportHoldsNoSecretAndNothingOfOtherPeople(t *testing.T) {
