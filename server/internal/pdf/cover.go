@@ -65,10 +65,8 @@ func (d *Document) AddTitleBlock(block TitleBlock) {
 		d.truncateText(block.Subject, headingStyle.withColor(accentColor), textWidth, 2),
 		d.truncateText(block.Detail, leadStyle.withColor(inverseSecondaryColor), textWidth, 2),
 	)
-	headHeight := sumLineHeights(lines)
-	if block.VerificationURL != "" {
-		headHeight = max(headHeight, titleQRCodeSize)
-	}
+	// A draft leaves room for the QR code, so that its pages break like those of the published file.
+	headHeight := max(sumLineHeights(lines), titleQRCodeSize)
 
 	columnWidth := innerWidth / float64(len(block.Facts))
 	columns := make([][]textLine, len(block.Facts))

@@ -22,6 +22,8 @@ const (
 	contentBottom = pageHeight - 20
 	blockGap      = 4.0
 	cornerRadius  = 2.0
+	// A taller table, grid or row may continue on the next page.
+	maxUnbrokenHeight = 100.0
 )
 
 // Options holds a document's metadata and the texts that its pages repeat.
@@ -92,6 +94,18 @@ func (d *Document) beginBlock(minHeight float64) {
 		d.drawHeading(pending)
 	}
 	d.pendingHeadings = nil
+}
+
+// computeLeadingHeight returns the room that rows need where they start: all of a short block, or else its first row.
+func computeLeadingHeight(rows [][][]textLine, rowPadding float64) float64 {
+	totalHeight := 0.0
+	for _, cells := range rows {
+		totalHeight += computeMaxHeight(cells) + 2*rowPadding
+		if totalHeight > maxUnbrokenHeight {
+			return min(computeMaxHeight(rows[0])+2*rowPadding, maxUnbrokenHeight)
+		}
+	}
+	return totalHeight
 }
 
 func (d *Document) hasRoomFor(height float64) bool {

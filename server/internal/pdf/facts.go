@@ -47,7 +47,9 @@ func (d *Document) AddFacts(columnCount int, facts ...Fact) {
 			))
 		}
 	}
-	for row := range slices.Chunk(cells, columnCount) {
+	rows := slices.Collect(slices.Chunk(cells, columnCount))
+	d.beginBlock(computeLeadingHeight(rows, factPadding))
+	for _, row := range rows {
 		height := computeMaxHeight(row) + 2*factPadding
 		d.beginBlock(height)
 		for index, lines := range row {

@@ -3,9 +3,10 @@ package pdf
 import "strconv"
 
 const (
-	sectionTopGap      = 3.0
+	sectionTopGap      = 2.5
 	sectionNumberWidth = 8.0
-	headingBottomGap   = 1.5
+	headingBottomGap   = 1.2
+	sectionRuleGap     = 2.4
 )
 
 type heading struct {
@@ -29,7 +30,7 @@ func (d *Document) AddSubheading(title string) {
 func (h heading) computeHeight() float64 {
 	height := sumLineHeights(h.lines) + headingBottomGap
 	if h.sectionNumber > 0 {
-		height += sectionTopGap + headingBottomGap
+		height += sectionTopGap + sectionRuleGap
 	}
 	return height
 }
@@ -44,6 +45,6 @@ func (d *Document) drawHeading(h heading) {
 	number := textLine{strconv.Itoa(h.sectionNumber), headingStyle.withColor(primaryColor)}
 	d.drawLines([]textLine{number}, contentLeft, top+sectionTopGap, alignLeft)
 	d.drawLines(h.lines, contentLeft+sectionNumberWidth, top+sectionTopGap, alignLeft)
-	d.drawRule(d.y-headingBottomGap, textColor)
+	d.drawRule(d.y-sectionRuleGap, textColor)
 	d.file.Bookmark(h.lines[0].text, 0, top)
 }

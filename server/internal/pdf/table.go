@@ -6,8 +6,6 @@ const (
 	cellPaddingX = 2.0
 	cellPaddingY = 1.6
 	barHeight    = 2.4
-	// A taller row may continue on the next page.
-	maxUnbrokenRowHeight = 60.0
 )
 
 // Column is a column of a table. The columns share the page's width in proportion to their Weight.
@@ -44,14 +42,18 @@ type table struct {
 // AddTable adds a table that repeats its header on each page. Without column titles it has no header.
 func (d *Document) AddTable(columns []Column, rows []Row) {
 	t := d.newTable(columns)
+	wrappedRows := make([][][]textLine, len(rows))
 	for index, row := range rows {
-		cells := t.wrapRow(row)
-		minHeight := min(computeMaxHeight(cells), maxUnbrokenRowHeight) + 2*cellPaddingY
-		if index == 0 || !d.hasRoomFor(minHeight) {
-			d.beginBlock(computeMaxHeight(t.header) + 2*cellPaddingY + minHeight)
+		wrappedRows[index] = t.wrapRow(row)
+	}
+	d.beginBlock(computeMaxHeight(t.header) + 2*cellPaddingY + computeLeadingHeight(wrappedRows, cellPaddingY))
+	t.drawHeader()
+	for index, cells := range wrappedRows {
+		if index > 0 && !d.hasRoomFor(min(computeMaxHeight(cells)+2*cellPaddingY, maxUnbrokenHeight)) {
+			d.addPage()
 			t.drawHeader()
 		}
-		t.drawBars(row)
+		t.drawBars(rows[index])
 		t.drawRow(cells)
 	}
 	d.y += blockGap

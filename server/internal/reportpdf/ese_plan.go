@@ -47,17 +47,30 @@ func (b eseBody) writePlan() {
 		{Tone: pdf.ToneOK, Label: b.translate("pdf.ese.covered")},
 		{Tone: pdf.ToneAlert, Label: b.translate("pdf.ese.uncovered")},
 	}, b.formatRequiredLength)
-	b.AddFootnote(b.formatScale(drawing) + " " + b.translate("pdf.ese.plan_note"))
+	b.AddFootnote(joinNonEmpty(" ", b.formatScale(drawing), b.translate("pdf.ese.plan_note"), b.describeOrigin()))
+}
+
+// describeOrigin returns "" when the design's coordinates do not locate the building.
+func (b eseBody) describeOrigin() string {
+	origin := b.getOrigin()
+	if !origin.IsGeoreferenced || b.isLocationApproximate() {
+		return ""
+	}
+	return b.translateWith("pdf.ese.origin", locale.Params{"Coordinates": b.formatCoordinates(origin.Lat, origin.Lng)})
+}
+
+func (b eseBody) getOrigin() api.EseOrigin {
+	firstMast := b.result.Inputs.Masts[0]
+	return optional.GetOr(b.result.Inputs.Origin, api.EseOrigin{Lat: firstMast.Lat, Lng: firstMast.Lng, IsGeoreferenced: true})
 }
 
 func (f formatter) formatScale(drawing pdf.Drawing) string {
 	return f.translateWith("pdf.scale", locale.Params{"Denominator": drawing.ScaleDenominator})
 }
 
-// projectToPlan returns the offset east and north of the design's origin, or else of its first mast.
+// projectToPlan returns the offset east and north of the design's origin.
 func (b eseBody) projectToPlan(lat, lng float64) pdf.Position {
-	firstMast := b.result.Inputs.Masts[0]
-	origin := optional.GetOr(b.result.Inputs.Origin, api.EseOrigin{Lat: firstMast.Lat, Lng: firstMast.Lng})
+	origin := b.getOrigin()
 	return pdf.Position{
 		X: math.Remainder(lng-origin.Lng, 360) * metersPerDegree * math.Cos(origin.Lat*math.Pi/180),
 		Y: (lat - origin.Lat) * metersPerDegree,

@@ -42,7 +42,7 @@ func (b inspectionBody) writeChecklist() {
 	rows := make([]pdf.Row, len(b.inspection.Items))
 	for index, item := range b.inspection.Items {
 		rows[index] = pdf.Row{
-			{Text: b.getItemText(item.Key, b.installation, "title"), Detail: b.getItemText(item.Key, b.installation, "hint"), IsStrong: true},
+			{Text: b.getItemText(item.Key, b.installation, "title"), Detail: b.getItemScope(item.Key), IsStrong: true},
 			{Text: b.translateEnum("app.inspections.verdict", *item.Verdict), Tone: toneByItemVerdict[*item.Verdict]},
 			{Text: b.formatItemValue(item)},
 			{Text: optional.GetOr(item.Note, "")},
@@ -55,6 +55,14 @@ func (b inspectionBody) writeChecklist() {
 		b.newColumn("app.inspections.fields.reading", 2.8),
 		b.newColumn("pdf.inspection.observations", 6.2),
 	}, rows)
+}
+
+// getItemScope omits the hint of the earth item, which is an instruction to the inspector.
+func (b inspectionBody) getItemScope(key api.InspectionItemKey) string {
+	if key == api.InspectionItemKeyEarthResistance {
+		return ""
+	}
+	return b.getItemText(key, b.installation, "hint")
 }
 
 func (b inspectionBody) formatItemValue(item api.InspectionItem) string {

@@ -3,7 +3,7 @@ package reportpdf
 import "fulmara/internal/pdf"
 
 const (
-	factorColumnCount = 8
+	factorColumnCount = 7
 	minPlainFactor    = 0.001
 )
 
@@ -23,6 +23,7 @@ func (b riskBody) writeWorking() {
 	result := b.result
 	b.AddHeading(b.translate("app.studies.working"))
 	b.AddFacts(2, componentFormulas...)
+	b.AddFootnote(b.translate("app.risk.result.units") + " " + b.translate("pdf.risk.presence"))
 	b.writeFactors(b.translate("app.risk.steps.structure"), []riskFactor{
 		{"AD", result.Ad}, {"AM", result.Am}, {"ND", result.Nd}, {"NM", result.Nm},
 		{"PB", result.Pb}, {"PEB", result.Peb}, {"PSPD", result.Pspd}, {"KS1", result.Ks1},
@@ -41,7 +42,6 @@ func (b riskBody) writeWorking() {
 			{"PC", zone.Pc}, {"PM", zone.Pm}, {"LA", zone.La}, {"LB", zone.Lb}, {"LC", zone.Lc},
 		})
 	}
-	b.AddFootnote(b.translate("app.risk.result.units") + " " + b.translate("pdf.risk.presence"))
 }
 
 func (b riskBody) writeFactors(title string, factors []riskFactor) {

@@ -81,8 +81,8 @@ func (f formatter) newCategoryFact(category string, option any) pdf.Fact {
 
 func (f formatter) formatLocationFactor(factor api.LocationFactor) string {
 	return joinDetails(
+		f.translateWith("app.sites.locationFactor.coefficient", locale.Params{"Value": float64(factor)}),
 		f.translateEnum("app.sites.locationFactor", locationFactorNames[factor]),
-		f.translateWith("app.sites.locationFactor.coefficient", locale.Params{"Value": factor}),
 	)
 }
 
