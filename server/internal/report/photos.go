@@ -3,6 +3,7 @@ package report
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
@@ -53,6 +54,15 @@ func listSourcePhotos(tx *gorm.DB, siteID uuid.UUID, source reportpdf.Source, la
 		photos[index].IsUploaded = keyByID[photo.ID] != ""
 	}
 	return photos, err
+}
+
+// listMissingPhotos returns the photos of an inspection and its repairs that are neither uploaded nor in the report.
+func listMissingPhotos(tx *gorm.DB, report model.Report, source reportpdf.Source) ([]api.ReportSourcePhoto, error) {
+	photos, err := listSourcePhotos(tx, *report.SiteID, source, report.Language)
+	return slices.DeleteFunc(photos, func(photo api.ReportSourcePhoto) bool {
+		isInReport := slices.ContainsFunc(report.Photos, func(reference api.PhotoReference) bool { return reference.ID == photo.ID })
+		return !photo.IsPreselected || photo.IsUploaded || isInReport
+	}), err
 }
 
 // loadPhotoKeys returns the file key of each of photoIDs, an SQL array, that is uploaded to the site.

@@ -56,12 +56,20 @@ func TestPreviewMarksAMissingPhoto(t *testing.T) {
 	assert.Contains(t, pdftest.ReadText(t, f.admin.DownloadReport(draft.ID)), "This photo has not been uploaded yet.")
 }
 
-func TestReportIsPublishedWithoutPhotosWhenAMissingOneIsLeftOut(t *testing.T) {
+func TestPublishedReportNamesAMissingPhotoThatIsLeftOut(t *testing.T) {
 	f := newFixture(t)
+	inspection := f.createInspectionWithPhotos(api.PhotoReference{ID: uuid.New(), Caption: new("From the north")})
 
-	text := f.renderText(f.createInspectionWithPhotos(api.PhotoReference{ID: uuid.New()}).ID, withPhotos())
+	text := f.renderText(inspection.ID, withPhotos())
 
-	assert.NotContains(t, text, "Photo")
+	assertContainsAll(t, text, "1 photo is missing from this report", "Missing photos Rod head From the north")
+}
+
+func TestReportDoesNotMentionAnUploadedPhotoThatIsLeftOut(t *testing.T) {
+	f := newFixture(t)
+	inspection := f.createInspectionWithPhotos(api.PhotoReference{ID: f.admin.CreatePhoto(f.site.ID).ID})
+
+	assert.NotRegexp(t, "(?i)photo", f.renderText(inspection.ID, withPhotos()))
 }
 
 func TestPhotoOfAnotherSiteIsNotPrintedWhenAnInspectionNamesIt(t *testing.T) {

@@ -51,6 +51,9 @@ func (s *Service) renderReport(ctx context.Context, tx *gorm.DB, report model.Re
 	if content.PhotoJPEGs, err = s.readPhotos(ctx, tx, report); err != nil {
 		return nil, err
 	}
+	if content.MissingPhotos, err = listMissingPhotos(tx, report, records.source); err != nil {
+		return nil, err
+	}
 	if logoKey := records.issuer.LogoKey; logoKey != nil {
 		if content.LogoJPEG, err = s.bucket.ReadAll(ctx, *logoKey); err != nil {
 			return nil, fmt.Errorf("read logo %s: %w", *logoKey, err)

@@ -70,3 +70,15 @@ func (w writer) writePhotos(report Report) {
 	w.AddHeading(w.translate("pdf.photos.title"))
 	w.AddPhotos(photos)
 }
+
+func (w writer) writeMissingPhotos(photos []api.ReportSourcePhoto) {
+	if len(photos) == 0 {
+		return
+	}
+	rows := make([]pdf.Row, len(photos))
+	for index, photo := range photos {
+		rows[index] = pdf.Row{{Text: photo.Subject, IsStrong: true}, {Text: optional.GetOr(photo.Caption, "")}}
+	}
+	w.AddHeading(w.translate("pdf.photos.not_received_title"))
+	w.AddTable([]pdf.Column{{Weight: 1}, {Weight: 2}}, rows)
+}

@@ -20,7 +20,9 @@ type Report struct {
 	LogoJPEG []byte
 	// PhotoJPEGs has an entry for each of Record.Photos, which is nil until that photo is uploaded.
 	PhotoJPEGs [][]byte
-	IssuedAt   time.Time
+	// MissingPhotos are the photos of the inspection that the report leaves out and the server never received.
+	MissingPhotos []api.ReportSourcePhoto
+	IssuedAt      time.Time
 	// VerificationURL is empty for a draft.
 	VerificationURL string
 }
@@ -53,6 +55,9 @@ func RenderReport(report Report) ([]byte, error) {
 	w.AddVerdict(overview.verdict)
 	w.AddMetrics(overview.metrics...)
 	w.AddNotices(overview.notices...)
+	if missingCount := len(report.MissingPhotos); missingCount > 0 {
+		w.AddNotices(pdf.Callout{Text: w.translateWith("pdf.photos.not_received", locale.Params{"Count": missingCount})})
+	}
 	if conclusion := report.Record.Conclusion; conclusion != nil {
 		w.AddHeading(w.translate("pdf.conclusion"))
 		w.AddParagraph(*conclusion)
@@ -60,6 +65,7 @@ func RenderReport(report Report) ([]byte, error) {
 	w.writeSite(report.Site)
 	content.writeDetails()
 	w.writePhotos(report)
+	w.writeMissingPhotos(report.MissingPhotos)
 	w.writeSignatures(report)
 	return w.Encode()
 }

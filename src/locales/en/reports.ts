@@ -35,7 +35,9 @@ export const reports = {
     conclusionHint:
       'Your advice to the customer, printed under the verdict. What you type is not translated.',
     unusedPhotos: 'Not in the report. Tap a photo to include it.',
-    missingPhotosHint: 'The report can be published once all its photos have arrived.',
+    missingPhotosHint:
+      'Publishing waits for every photo. If one is lost, continue without it: the PDF lists an inspection’s missing photos.',
+    excludeMissingPhotos: 'Stop waiting',
     preview: 'Save and preview',
   },
   detail: {

@@ -38,7 +38,9 @@ export const reports: Translation<'reports'> = {
     conclusionHint:
       'Sus recomendaciones al cliente, impresas bajo el resultado. Sus textos no se traducen.',
     unusedPhotos: 'Fuera del informe. Toque una foto para incluirla.',
-    missingPhotosHint: 'El informe podrá publicarse cuando lleguen todas sus fotos.',
+    missingPhotosHint:
+      'La publicación espera todas las fotos. Si una no va a llegar, continúe sin ella: el PDF indica las fotos que faltan de una inspección.',
+    excludeMissingPhotos: 'Dejar de esperar',
     preview: 'Guardar y previsualizar',
   },
   detail: {

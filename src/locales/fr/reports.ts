@@ -39,7 +39,9 @@ export const reports: Translation<'reports'> = {
     conclusionHint:
       'Vos conseils au client, imprimés sous le résultat. Vos textes ne sont pas traduits.',
     unusedPhotos: 'Hors du rapport. Touchez une photo pour l’inclure.',
-    missingPhotosHint: 'Le rapport pourra être publié une fois toutes ses photos reçues.',
+    missingPhotosHint:
+      'La publication attend toutes les photos. Si l’une est perdue, continuez sans elle : le PDF liste les photos manquantes d’une vérification.',
+    excludeMissingPhotos: 'Ne plus attendre',
     preview: 'Enregistrer et voir',
   },
   detail: {

@@ -40,7 +40,9 @@ export const reports: Translation<'reports'> = {
     conclusionHint:
       'As suas recomendações ao cliente, impressas sob o resultado. Os seus textos não são traduzidos.',
     unusedPhotos: 'Fora do relatório. Toque numa fotografia para a incluir.',
-    missingPhotosHint: 'O relatório pode ser publicado quando chegarem todas as fotografias.',
+    missingPhotosHint:
+      'A publicação aguarda todas as fotografias. Se uma nunca chegar, continue sem ela: o PDF indica as fotografias em falta de uma inspeção.',
+    excludeMissingPhotos: 'Deixar de esperar',
     preview: 'Guardar e pré-visualizar',
   },
   detail: {

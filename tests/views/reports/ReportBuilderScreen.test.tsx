@@ -161,3 +161,15 @@ test('a plan without reports leads to Subscription', async () => {
     { name: 'Subscription', params: { reason: 'Reports are part of the professional plans.' } },
   ]);
 });
+
+test('the author stops waiting for a photo that was never uploaded', async () => {
+  const lostPhoto = { id: 'photo-3', isPreselected: true, isUploaded: false };
+  const routes = {
+    'GET /report-sources/source-1': { source: inspection, photos: [pitPhoto, lostPhoto] },
+  };
+  const builder = await renderBuilder({ sourceId: inspection.id }, { routes });
+
+  await pressButton('Stop waiting');
+
+  expect((await saveAndGetBody(builder)).photos).toMatchObject([{ id: pitPhoto.id }]);
+});

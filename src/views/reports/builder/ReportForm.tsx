@@ -37,9 +37,13 @@ export function ReportForm({
   const { form, errorMessage = sourceErrorMessage, addPhoto, submitForm } = useReportForm(target);
   const photos = useWatch({ control: form.control, name: 'photos' });
   const unusedPhotos = excludePhotos(sourceDetail.photos, photos);
-  const missingCount = excludePhotos(sourceDetail.photos, unusedPhotos).filter(
+  const missingPhotos = excludePhotos(sourceDetail.photos, unusedPhotos).filter(
     ({ isUploaded }) => !isUploaded,
-  ).length;
+  );
+
+  function excludeMissingPhotos(): void {
+    form.setValue('photos', excludePhotos(photos, missingPhotos), { shouldDirty: true });
+  }
 
   function includePhoto(unusedIndex: number): void {
     form.setValue('photos', [...photos, ...createPhotoValues([unusedPhotos[unusedIndex]])], {
@@ -73,11 +77,15 @@ export function ReportForm({
         isOptional
       />
       <Section title={t('photos.title')}>
-        {missingCount > 0 && (
+        {missingPhotos.length > 0 && (
           <Notice
             tone="due"
-            title={t('inspections.missingPhotos', { count: missingCount })}
+            title={t('inspections.missingPhotos', { count: missingPhotos.length })}
             message={t('reports.builder.missingPhotosHint')}
+            action={{
+              label: t('reports.builder.excludeMissingPhotos'),
+              onPress: excludeMissingPhotos,
+            }}
           />
         )}
         <Card>
