@@ -24,6 +24,24 @@ function publishDraft({ api }: DemoUser, { id }: Report, recipients: DemoUser[])
   return api.post('/reports/{id}/publish', { params: { path: { id } }, body: { sharedWith } });
 }
 
+async function attachLastYearsLogbook({ serverUrl, customer, sites }: DemoContext): Promise<void> {
+  const siteId = sites.warehouse.id;
+  const year = new Date().getFullYear() - 1;
+  const headers = { Authorization: `Bearer ${customer.token}` };
+  const logbookUrl = `${serverUrl}/sites/${siteId}/logbook?from=${year}-01-01&to=${year}-12-31`;
+  const body = new FormData();
+  body.append('file', await (await fetch(logbookUrl, { headers })).blob());
+  const query = new URLSearchParams({ siteId, name: `Logbook ${year}, sent to the insurer` });
+  const response = await fetch(`${serverUrl}/documents?${query}`, {
+    method: 'POST',
+    headers,
+    body,
+  });
+  if (!response.ok) {
+    throw new Error(`POST /documents answered ${response.status}: ${await response.text()}`);
+  }
+}
+
 export async function seedReports(context: DemoContext): Promise<void> {
   const { admin, customer, sites } = context;
   const technician = await context.signIn(demoEmails.technician);
@@ -50,4 +68,5 @@ export async function seedReports(context: DemoContext): Promise<void> {
   await createDraft(admin, sites.warehouse, 'ese', {
     conclusion: 'The existing rod does not reach the new dock. We advise replacing its head.',
   });
+  await attachLastYearsLogbook(context);
 }

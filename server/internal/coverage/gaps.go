@@ -17,6 +17,7 @@ type Gap struct {
 
 // ListGaps returns, in order and merged, the parts of [from, to) in which no lightning source
 // delivered data for the site. A source counts from its first success, and not during its outages.
+// A simulator never counts.
 func ListGaps(tx *gorm.DB, site model.Site, from, to time.Time) ([]Gap, error) {
 	servicePeriods, err := loadServicePeriods(tx, from, to)
 	if err != nil {
@@ -61,7 +62,7 @@ func loadServicePeriods(tx *gorm.DB, from, to time.Time) ([]model.FeedPeriod, er
 	}
 	now := tx.NowFunc()
 	for _, source := range sources {
-		if source.FirstSuccessAt == nil {
+		if source.FirstSuccessAt == nil || source.IsSimulated {
 			continue
 		}
 		period := newPeriod(source, *source.FirstSuccessAt, *source.LastSuccessAt)

@@ -38,7 +38,7 @@ func RecordGap(tx *gorm.DB, source model.FeedSource, resumedAt time.Time) error 
 
 // RemoveSource deletes a source and keeps the period in which it supplied lightning data.
 func RemoveSource(tx *gorm.DB, source model.FeedSource) error {
-	if source.Kind == api.SourceKindLightning && source.FirstSuccessAt != nil && source.LastSuccessAt.After(*source.FirstSuccessAt) {
+	if source.Kind == api.SourceKindLightning && !source.IsSimulated && source.FirstSuccessAt != nil && source.LastSuccessAt.After(*source.FirstSuccessAt) {
 		period := newPeriod(source, *source.FirstSuccessAt, *source.LastSuccessAt)
 		if err := tx.Table("past_feed_periods").Create(&period).Error; err != nil {
 			return fmt.Errorf("record service period of source %q: %w", source.Name, err)

@@ -66,6 +66,13 @@ func (h ReportHandlers) DownloadReport(ctx context.Context, request DownloadRepo
 	return DownloadReport200ApplicationPdfResponse{newPDFResponse(file)}, err
 }
 
+// DownloadLogbook implements GET /sites/{id}/logbook.
+func (h ReportHandlers) DownloadLogbook(ctx context.Context, request DownloadLogbookRequestObject) (DownloadLogbookResponseObject, error) {
+	ctx, actor := getCaller(ctx)
+	file, err := h.Reports.ExportLogbook(ctx, actor, request.ID, request.Params)
+	return DownloadLogbook200ApplicationPdfResponse{newPDFResponse(file)}, err
+}
+
 // ListReportSources implements GET /report-sources.
 func (h ReportHandlers) ListReportSources(ctx context.Context, request ListReportSourcesRequestObject) (ListReportSourcesResponseObject, error) {
 	ctx, actor := getCaller(ctx)

@@ -1,7 +1,6 @@
 package report_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -123,9 +122,8 @@ func TestInspectionReportListsADefectThatAnEarlierInspectionOpened(t *testing.T)
 func TestInspectionReportPrintsARepairMadeBeforePublication(t *testing.T) {
 	f := newFixture(t)
 	inspection := f.createInspection(withFailedSPD)
-	fixPath := "/defects/" + f.admin.ListDefects(f.site.ID)[0].ID.String() + "/fix"
 
-	f.admin.Post(fixPath, testserver.JSON{"note": "Cartridge replaced"}).RequireStatus(http.StatusOK)
+	f.fixDefect()
 
 	assertContainsAll(t, f.renderText(inspection.ID), "Every repair has since been recorded as done.", "Fixed on 15 June 2027", "Cartridge replaced")
 }

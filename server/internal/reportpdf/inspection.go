@@ -37,14 +37,20 @@ func (b inspectionBody) buildVerdict() pdf.Callout {
 		tone, titleID = pdf.ToneWarning, "pdf.inspection.passed_with_reservations"
 	}
 
-	sentences := b.describeDefects()
-	if hasWarning {
-		sentences = append(sentences, b.translateWith("pdf.inspection.to_watch", locale.Params{"Items": b.listItemTitles(api.ItemVerdictWarn)}))
+	sentences := slices.Concat(b.describeDefects(), b.describeReservations())
+	return pdf.Callout{Tone: tone, Title: b.translate(titleID), Text: joinNonEmpty(" ", sentences...)}
+}
+
+// describeReservations names the items that are to be watched, and those that were not checked.
+func (b inspectionBody) describeReservations() []string {
+	var sentences []string
+	if titles := b.listItemTitles(api.ItemVerdictWarn); titles != "" {
+		sentences = append(sentences, b.translateWith("pdf.inspection.to_watch", locale.Params{"Items": titles}))
 	}
 	if titles := b.listItemTitles(api.ItemVerdictNotChecked); titles != "" {
 		sentences = append(sentences, b.translateWith("pdf.inspection.not_checked", locale.Params{"Items": titles}))
 	}
-	return pdf.Callout{Tone: tone, Title: b.translate(titleID), Text: joinNonEmpty(" ", sentences...)}
+	return sentences
 }
 
 func (b inspectionBody) describeDefects() []string {
