@@ -29,8 +29,7 @@ CREATE TABLE reports (
     revision            integer     NOT NULL CHECK (revision > 0),
     previous_id         uuid UNIQUE REFERENCES reports ON DELETE SET NULL,
     verification_code   text UNIQUE,
-    -- A draft has its key already, so that a file left by an interrupted publication is deleted with it.
-    pdf_key             text        NOT NULL,
+    pdf_key             text,
     sha256              text,
     size_bytes          bigint,
     version             integer     NOT NULL,
@@ -42,8 +41,8 @@ CREATE TABLE reports (
     listed_at           timestamptz GENERATED ALWAYS AS (COALESCE(published_at, created_at)) STORED,
     UNIQUE (company_id, number, revision),
     CONSTRAINT reports_published_is_complete CHECK (
-        num_nonnulls(number, verification_code, sha256, size_bytes, published_at, published_on)
-            = CASE state WHEN 'published' THEN 6 ELSE 0 END
+        num_nonnulls(number, verification_code, pdf_key, sha256, size_bytes, published_at, published_on)
+            = CASE state WHEN 'published' THEN 7 ELSE 0 END
     )
 );
 CREATE INDEX reports_holder ON reports (holder_id, listed_at, id);

@@ -59,7 +59,8 @@ func (s *Service) storeDocument(ctx context.Context, actor model.User, site mode
 		return false, err
 	}
 	document.SizeBytes = file.sizeBytes
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	// A cancelled commit could still succeed after discardFile has looked for the row.
+	err = s.DB.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
 		identity := uploadIdentity{SiteID: site.ID, Name: document.Name, Checksum: file.checksum}
 		if isRepeat, err = idempotency.BeginCreate(tx, actor, document.ID, identity); err != nil || isRepeat {
 			return err

@@ -29,7 +29,6 @@ type Report struct {
 	Photos     []api.PhotoReference `gorm:"serializer:json"`
 	Revision   int
 	PreviousID *uuid.UUID
-	PDFKey     string
 	Version    int
 	CreatedAt  time.Time
 	// ListedAt orders lists: PublishedAt, or CreatedAt for a draft.
@@ -39,6 +38,7 @@ type Report struct {
 	// Publication sets all of these.
 	Number           *string
 	VerificationCode *string
+	PDFKey           *string
 	SHA256           *string
 	SizeBytes        *int64
 	PublishedAt      *time.Time

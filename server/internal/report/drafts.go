@@ -44,9 +44,7 @@ func insertDraft(tx *gorm.DB, authorID, reportID uuid.UUID, input api.ReportInpu
 		State:     api.ReportStateDraft,
 		CompanyID: author.CompanyID,
 		Revision:  1,
-		// The id of a deleted draft can be used again while its key is still queued for deletion.
-		PDFKey:  fmt.Sprintf("reports/%s.pdf", uuid.New()),
-		Version: 1,
+		Version:   1,
 	}
 	if input.PreviousID != nil {
 		if err := linkToPreviousRevision(tx, author, &draft, *input.PreviousID); err != nil {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -24,8 +25,9 @@ import (
 //
 // The file is stored inside the transaction. An interruption therefore leaves a draft and uses up no number.
 func (s *Service) PublishReport(ctx context.Context, actor model.User, reportID uuid.UUID, input api.ReportPublicationInput) (api.Report, error) {
-	publish := func(tx *gorm.DB) error {
-		report, err := access.LockManagedReport(tx, actor, reportID)
+	var report model.Report
+	publish := func(tx *gorm.DB) (err error) {
+		report, err = access.LockManagedReport(tx, actor, reportID)
 		if err != nil || report.State == api.ReportStatePublished {
 			return err
 		}
@@ -44,9 +46,20 @@ func (s *Service) PublishReport(ctx context.Context, actor model.User, reportID 
 		return s.addRecipients(tx, actor, report, input.SharedWith)
 	}
 	if err := s.runRender(ctx, func() error { return s.db.WithContext(ctx).Transaction(publish) }); err != nil {
-		return api.Report{}, err
+		return api.Report{}, errors.Join(err, s.discardFile(context.WithoutCancel(ctx), report))
 	}
 	return s.GetReport(ctx, actor, reportID)
+}
+
+// discardFile queues the file of a failed publication for deletion. It waits for the report's lock
+// and compares the keys, because a commit can succeed although it returned an error.
+func (s *Service) discardFile(ctx context.Context, report model.Report) error {
+	if report.PDFKey == nil {
+		return nil
+	}
+	return s.db.WithContext(ctx).Exec(
+		"INSERT INTO file_deletions SELECT ? WHERE ? IS DISTINCT FROM (SELECT pdf_key FROM reports WHERE id = ? FOR SHARE)",
+		*report.PDFKey, *report.PDFKey, report.ID).Error
 }
 
 func (s *Service) freezeDraft(ctx context.Context, tx *gorm.DB, actor model.User, report *model.Report) error {
@@ -72,8 +85,10 @@ func (s *Service) freezeDraft(ctx context.Context, tx *gorm.DB, actor model.User
 	if err != nil {
 		return err
 	}
-	if err := s.bucket.WriteAll(ctx, report.PDFKey, file, &blob.WriterOptions{ContentType: pdf.ContentType}); err != nil {
-		return fmt.Errorf("write file %s: %w", report.PDFKey, err)
+	// Each attempt has its own key, so the late write of one that lost its lock replaces no published file.
+	report.PDFKey = new(fmt.Sprintf("reports/%s.pdf", uuid.New()))
+	if err := s.bucket.WriteAll(ctx, *report.PDFKey, file, &blob.WriterOptions{ContentType: pdf.ContentType}); err != nil {
+		return fmt.Errorf("write file %s: %w", *report.PDFKey, err)
 	}
 	report.SHA256, report.SizeBytes = new(fmt.Sprintf("%x", sha256.Sum256(file))), new(int64(len(file)))
 	return saveReport(tx, *report)

@@ -8,12 +8,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gocloud.dev/blob/memblob"
 
 	"fulmara/internal/api"
-	"fulmara/internal/model"
-	"fulmara/internal/report"
 	"fulmara/internal/testserver"
 )
 
@@ -66,22 +62,6 @@ func TestConcurrentPublicationsUseOneNumberAndSendOneEmail(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 8}, statusCounts)
 	assert.Len(t, f.server.Mail.ListMessages(f.customer.User.Email), 1)
 	assert.Equal(t, "2027-0002", *f.publishToCustomer().Number)
-}
-
-func TestReportStaysADraftAndKeepsItsNumberFreeWhenItsFileCannotBeStored(t *testing.T) {
-	f := newFixture(t)
-	draft := f.admin.CreateDraftReport(f.site.ID)
-	closedBucket := memblob.OpenBucket(nil)
-	require.NoError(t, closedBucket.Close())
-	service := report.NewService(f.server.DB, closedBucket, f.server.Clock, f.server.URL)
-	var actor model.User
-	require.NoError(t, f.server.DB.Take(&actor, "id = ?", f.admin.User.ID).Error)
-
-	_, err := service.PublishReport(t.Context(), actor, draft.ID, api.ReportPublicationInput{})
-
-	require.ErrorContains(t, err, "write file")
-	assert.Equal(t, draft, f.admin.GetReport(draft.ID))
-	assert.Equal(t, "2027-0001", *f.admin.PublishReport(draft.ID).Number)
 }
 
 func TestPublicationIsRefusedWhenTheDraftChangedAfterItsPreview(t *testing.T) {

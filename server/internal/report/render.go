@@ -30,9 +30,9 @@ func (s *Service) OpenPDF(ctx context.Context, actor model.User, reportID uuid.U
 		records.copyNames(&report, actor)
 		return s.renderFile(ctx, buildFileName(report), func() ([]byte, error) { return s.renderReport(ctx, db, report, records) })
 	}
-	reader, err := s.bucket.NewReader(ctx, report.PDFKey, nil)
+	reader, err := s.bucket.NewReader(ctx, *report.PDFKey, nil)
 	if err != nil {
-		return pdf.File{}, fmt.Errorf("open file %s: %w", report.PDFKey, err)
+		return pdf.File{}, fmt.Errorf("open file %s: %w", *report.PDFKey, err)
 	}
 	return pdf.File{Name: buildFileName(report), SizeBytes: reader.Size(), Content: reader}, nil
 }
