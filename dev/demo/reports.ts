@@ -1,9 +1,12 @@
 import type { Schemas, Site } from '../../src/api/types';
 import type { DemoContext } from './context';
 import { demoEmails } from './logins';
+import { drawLogo, uploadImage } from './messaging/images';
 import type { DemoUser } from './users';
 
 type Report = Schemas['Report'];
+
+const LOGO_COLOR = 0x0b5cad;
 
 /** Creates a draft on the site's latest source of `kind`, with all the photos that it offers. */
 async function createDraft(
@@ -43,8 +46,9 @@ async function attachLastYearsLogbook({ serverUrl, customer, sites }: DemoContex
 }
 
 export async function seedReports(context: DemoContext): Promise<void> {
-  const { admin, customer, sites } = context;
+  const { serverUrl, admin, customer, sites } = context;
   const technician = await context.signIn(demoEmails.technician);
+  await uploadImage('PUT', `${serverUrl}/company/logo`, admin.token, drawLogo(LOGO_COLOR));
 
   await publishDraft(admin, await createDraft(admin, sites.waterTower, 'conventional'), []);
   await publishDraft(admin, await createDraft(admin, sites.clinic, 'risk'), []);

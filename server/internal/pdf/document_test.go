@@ -118,3 +118,12 @@ func TestFileNameIsNeverEmptyOrLong(t *testing.T) {
 	assert.Equal(t, "document.pdf", BuildFileName("🌩 ../"))
 	assert.Equal(t, strings.Repeat("a", 60)+".pdf", BuildFileName(strings.Repeat("A", 200)))
 }
+
+func TestShortParagraphIsNotSplitAcrossPages(t *testing.T) {
+	document := newTestDocument()
+	document.y = contentBottom - 1.5*leadStyle.lineHeight
+
+	document.AddParagraph("first\nsecond")
+
+	assert.Contains(t, pdftest.ReadPages(t, encodeDocument(t, document))[1], "first second")
+}

@@ -116,7 +116,10 @@ func (d *Document) AddFootnote(text string) {
 }
 
 func (d *Document) addFlowingText(text string, style textStyle) {
-	for _, line := range d.wrapParagraphs(text, style, contentWidth) {
+	const maxUnbrokenLineCount = 6
+	lines := d.wrapParagraphs(text, style, contentWidth)
+	d.beginBlock(sumLineHeights(lines[:min(len(lines), maxUnbrokenLineCount)]))
+	for _, line := range lines {
 		d.beginBlock(style.lineHeight)
 		d.drawLines([]textLine{line}, contentLeft, d.y, alignLeft)
 		d.y += style.lineHeight

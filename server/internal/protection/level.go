@@ -20,12 +20,13 @@ var levelsByStrictness = []api.RequiredLevel{
 	api.RequiredLevelNone, api.RequiredLevelIV, api.RequiredLevelIII, api.RequiredLevelII, api.RequiredLevelI,
 }
 
-// efficiencyThresholds holds the efficiencies above which each level is required.
-type efficiencyThresholds struct{ levelI, levelII, levelIII float64 }
+// EfficiencyThresholds holds the efficiencies above which each level is required.
+type EfficiencyThresholds struct{ LevelI, LevelII, LevelIII float64 }
 
+// The thresholds of each method.
 var (
-	simplifiedThresholds  = efficiencyThresholds{levelI: 0.98, levelII: 0.95, levelIII: 0.90}
-	coefficientThresholds = efficiencyThresholds{levelI: 0.95, levelII: 0.90, levelIII: 0.80}
+	SimplifiedThresholds  = EfficiencyThresholds{LevelI: 0.98, LevelII: 0.95, LevelIII: 0.90}
+	CoefficientThresholds = EfficiencyThresholds{LevelI: 0.95, LevelII: 0.90, LevelIII: 0.80}
 )
 
 // ComputeLevel selects a protection level by the simplified method. For a building that is more
@@ -36,7 +37,7 @@ func ComputeLevel(inputs api.LevelInputs) api.LevelCalculation {
 	nd := computeStrikeFrequency(ng, ae, float64(inputs.LocationFactor))
 	nc := 5.8e-3 / ng
 	efficiency := computeEfficiency(nd, nc)
-	simplifiedLevel := simplifiedThresholds.selectLevel(efficiency)
+	simplifiedLevel := SimplifiedThresholds.selectLevel(efficiency)
 
 	calculation := api.LevelCalculation{
 		Kind:               api.StudyKindLevel,
@@ -70,7 +71,7 @@ func applyCoefficientMethod(inputs api.LevelInputs, nd float64) api.CoefficientM
 	result.C = result.C2 * result.C3 * result.C4 * result.C5
 	result.Nc = 5.5e-3 / result.C
 	result.Efficiency = computeEfficiency(nd, result.Nc)
-	result.Level = coefficientThresholds.selectLevel(result.Efficiency)
+	result.Level = CoefficientThresholds.selectLevel(result.Efficiency)
 	result.NeedsAdditionalMeasures = optional.GetOr(result.Efficiency, 0) > levelIEfficiency
 	return result
 }
@@ -83,15 +84,15 @@ func computeEfficiency(nd, nc float64) *float64 {
 	return new(1 - nc/nd)
 }
 
-func (thresholds efficiencyThresholds) selectLevel(efficiency *float64) api.RequiredLevel {
+func (thresholds EfficiencyThresholds) selectLevel(efficiency *float64) api.RequiredLevel {
 	switch {
 	case efficiency == nil:
 		return api.RequiredLevelNone
-	case *efficiency > thresholds.levelI:
+	case *efficiency > thresholds.LevelI:
 		return api.RequiredLevelI
-	case *efficiency > thresholds.levelII:
+	case *efficiency > thresholds.LevelII:
 		return api.RequiredLevelII
-	case *efficiency > thresholds.levelIII:
+	case *efficiency > thresholds.LevelIII:
 		return api.RequiredLevelIII
 	default:
 		return api.RequiredLevelIV

@@ -44,8 +44,8 @@ func TestLevelRisesOnlyAboveEachThreshold(t *testing.T) {
 		{0.98, "II", "I"},
 		{0.9801, "I", "I"},
 	} {
-		assert.Equal(t, testCase.simplified, simplifiedThresholds.selectLevel(&testCase.efficiency), testCase)
-		assert.Equal(t, testCase.coefficient, coefficientThresholds.selectLevel(&testCase.efficiency), testCase)
+		assert.Equal(t, testCase.simplified, SimplifiedThresholds.selectLevel(&testCase.efficiency), testCase)
+		assert.Equal(t, testCase.coefficient, CoefficientThresholds.selectLevel(&testCase.efficiency), testCase)
 	}
 }
 

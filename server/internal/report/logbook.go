@@ -99,7 +99,7 @@ func loadMaintenanceHistory(db *gorm.DB, siteID uuid.UUID, period reportpdf.Peri
 	if err != nil {
 		return history, fmt.Errorf("load inspections of site %s: %w", siteID, err)
 	}
-	err = db.Order("opened_on, created_at, id").
+	err = db.Order("opened_on, created_at, due_on, item_key, note, id").
 		Find(&history.Defects, "site_id = ? AND opened_on <= ? AND (fixed_on IS NULL OR fixed_on >= ?)", siteID, lastDay, firstDay).Error
 	if err != nil {
 		return history, fmt.Errorf("load defects of site %s: %w", siteID, err)

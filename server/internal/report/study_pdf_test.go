@@ -27,6 +27,12 @@ func TestLevelReportPrintsBothMethodsForASensitiveBuilding(t *testing.T) {
 	assertContainsAll(t, text, "needs level II lightning protection", "0.00055 Tolerable strikes per year", "Ng 0.0029", "= 1 × 1 × 1 × 10 10")
 }
 
+func TestLevelReportPrintsTheThresholdsOfItsMethod(t *testing.T) {
+	text := newFixture(t).renderStudyText(api.StudyKindLevel)
+
+	assert.Contains(t, text, "Level I above 98 %, II above 95 %, III above 90 %, otherwise IV")
+}
+
 func TestLevelReportPrintsNoEfficiencyWhenNoProtectionIsRequired(t *testing.T) {
 	text := newFixture(t).renderStudyText(api.StudyKindLevel, withInput("flashDensity", 0.5))
 

@@ -84,6 +84,7 @@ func (b eseBody) writePoints() {
 		b.newNumericColumn("pdf.ese.margin", 1.8),
 		b.newColumn("app.studies.result", 2.4),
 	}, rows)
+	b.AddFootnote(b.translate("pdf.ese.margin_note"))
 }
 
 func (b eseBody) writeWorking() {

@@ -37,18 +37,17 @@ func (b inspectionBody) buildVerdict() pdf.Callout {
 		tone, titleID = pdf.ToneWarning, "pdf.inspection.passed_with_reservations"
 	}
 
-	sentences := slices.Concat(b.describeDefects(), b.describeReservations())
+	sentences := slices.Concat(b.describeDefects(), b.describeItems())
 	return pdf.Callout{Tone: tone, Title: b.translate(titleID), Text: joinNonEmpty(" ", sentences...)}
 }
 
-// describeReservations names the items that are to be watched, and those that were not checked.
-func (b inspectionBody) describeReservations() []string {
+// describeItems names the checklist items that are not ok, by verdict.
+func (b inspectionBody) describeItems() []string {
 	var sentences []string
-	if titles := b.listItemTitles(api.ItemVerdictWarn); titles != "" {
-		sentences = append(sentences, b.translateWith("pdf.inspection.to_watch", locale.Params{"Items": titles}))
-	}
-	if titles := b.listItemTitles(api.ItemVerdictNotChecked); titles != "" {
-		sentences = append(sentences, b.translateWith("pdf.inspection.not_checked", locale.Params{"Items": titles}))
+	for _, verdict := range []api.ItemVerdict{api.ItemVerdictFail, api.ItemVerdictWarn, api.ItemVerdictNotChecked} {
+		if titles := b.listItemTitles(verdict); titles != "" {
+			sentences = append(sentences, b.translateWith("pdf.inspection.items."+string(verdict), locale.Params{"Items": titles}))
+		}
 	}
 	return sentences
 }

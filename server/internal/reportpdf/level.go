@@ -7,6 +7,7 @@ import (
 	"fulmara/internal/locale"
 	"fulmara/internal/optional"
 	"fulmara/internal/pdf"
+	"fulmara/internal/protection"
 )
 
 type levelBody struct {
@@ -54,7 +55,7 @@ func (b levelBody) writeDetails() {
 		b.newResultRow("app.studies.level.ae", "Ae = LW + 6H(L + W) + 9πH²", b.formatQuantity(result.Ae, "m²", 0)),
 		b.newResultRow("app.studies.level.nd", "Nd = Ng × Ae × Cd × 10⁻⁶", b.formatFrequency(result.Nd)),
 		b.newResultRow("app.studies.level.nc", b.translate("pdf.level.simplified_nc"), b.formatFrequency(result.Nc)),
-		b.newEfficiencyRow(result.Efficiency, result.SimplifiedLevel),
+		b.newEfficiencyRow(result.Efficiency, result.SimplifiedLevel, protection.SimplifiedThresholds),
 	)
 
 	if method := result.CoefficientMethod; method != nil {
@@ -64,7 +65,7 @@ func (b levelBody) writeDetails() {
 		b.writeResults(
 			b.newResultRow("app.studies.level.c", product, b.formatNumber(method.C, 3)),
 			b.newResultRow("app.studies.level.nc", b.translate("pdf.level.coefficient_nc"), b.formatFrequency(method.Nc)),
-			b.newEfficiencyRow(method.Efficiency, method.Level),
+			b.newEfficiencyRow(method.Efficiency, method.Level, protection.CoefficientThresholds),
 		)
 	}
 }
@@ -85,10 +86,13 @@ func (b levelBody) writeInputs() {
 	)
 }
 
-func (b levelBody) newEfficiencyRow(efficiency *float64, level api.RequiredLevel) pdf.Row {
+func (b levelBody) newEfficiencyRow(efficiency *float64, level api.RequiredLevel, thresholds protection.EfficiencyThresholds) pdf.Row {
 	explanation := "Nd ≤ Nc"
 	if efficiency != nil {
-		explanation = b.translateWith("app.studies.level.efficiency", locale.Params{"Value": b.formatQuantity(*efficiency*100, "%", 2)})
+		explanation = b.translateWith("app.studies.level.efficiency", locale.Params{"Value": b.formatPercent(*efficiency)})
+		explanation += "\n" + b.translateWith("pdf.level.thresholds", locale.Params{
+			"I": b.formatPercent(thresholds.LevelI), "II": b.formatPercent(thresholds.LevelII), "III": b.formatPercent(thresholds.LevelIII),
+		})
 	}
 	return b.newResultRow("app.studies.level.conclusion", explanation, b.formatRequiredLevel(level))
 }
@@ -102,4 +106,8 @@ func (b levelBody) formatRequiredLevel(level api.RequiredLevel) string {
 
 func (b levelBody) formatFrequency(strikesPerYear float64) string {
 	return b.formatSignificant(strikesPerYear, 2)
+}
+
+func (b levelBody) formatPercent(ratio float64) string {
+	return b.formatQuantity(ratio*100, "%", 2)
 }

@@ -122,11 +122,10 @@ func (w writer) writeInspections(inspections []model.Inspection, installation mo
 
 // newResultCell returns the verdict, with every finding that explains or limits it.
 func (b inspectionBody) newResultCell() pdf.Cell {
-	var findings []string
-	if titles := b.listItemTitles(api.ItemVerdictFail); titles != "" {
-		findings = append(findings, b.translateWith("pdf.logbook.failed_items", locale.Params{"Items": titles}))
+	findings := b.describeItems()
+	if b.inspection.IsPartial {
+		findings = append(findings, b.translate("app.inspections.partialNotice"))
 	}
-	findings = append(findings, b.describeReservations()...)
 	if defectCount := len(b.inspection.Defects); defectCount > 0 {
 		findings = append(findings, b.translateWith("pdf.logbook.with_defects", locale.Params{"Count": defectCount}))
 	}

@@ -3,7 +3,7 @@ package reportpdf
 import "fulmara/internal/pdf"
 
 const (
-	factorColumnCount = 7
+	factorColumnCount = 5
 	minPlainFactor    = 0.001
 )
 
