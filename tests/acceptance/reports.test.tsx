@@ -7,7 +7,7 @@ import { renderApp } from '../support/renderApp';
 import { createLevelStudy, publishLevelReport } from '../support/reports';
 
 const server = setUpServer();
-const NOT_FOUND_MESSAGE = /does not exist or is not shared with you/;
+const NOT_FOUND_MESSAGE = /is not shared with you/;
 
 async function createParties() {
   const professional = await server.createProfessional({ planId: 'pro_solo' });
