@@ -46,7 +46,10 @@ func CreateAlerts(tx *gorm.DB, now time.Time, events []model.SiteEvent) error {
 	if err != nil {
 		return err
 	}
-	alerts := buildAlerts(events, recipients, now)
+	return sendAlerts(tx, now, buildAlerts(events, recipients, now), recipients)
+}
+
+func sendAlerts(tx *gorm.DB, now time.Time, alerts []newAlert, recipients []recipient) error {
 	if len(alerts) == 0 {
 		return nil
 	}

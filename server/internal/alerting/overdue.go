@@ -44,17 +44,10 @@ func CreateOverdueNotices(tx *gorm.DB, now time.Time, inspections []OverdueInspe
 		return err
 	}
 	alerts, err := groupAlertsByUser(tx, now, buildAlerts(events, recipients, now))
-	if err != nil || len(alerts) == 0 {
-		return err
-	}
-	firstSequence, err := insertAlerts(tx, now, alerts)
 	if err != nil {
 		return err
 	}
-	if err := queueDeliveries(tx, now, listDeliveryRequests(alerts), firstSequence-1); err != nil {
-		return err
-	}
-	return publishAlerts(tx, alerts, recipients)
+	return sendAlerts(tx, now, alerts, recipients)
 }
 
 // groupAlertsByUser keeps each user's first alert. For a user with several sites, it queues a

@@ -19,7 +19,12 @@ type parsedAddress struct {
 	postcodePhrase string
 	postcode       string
 	country        string
+	// defaultCountries is empty when the address names its country.
+	defaultCountries []string
 }
+
+// A name is read as a town of this size rather than as a country: Granada is also Grenada in Spanish.
+const minCityPopulation = 100_000
 
 var (
 	segmentSeparator = regexp.MustCompile(`[,;/()\n]|\s[-–]\s`)
@@ -63,13 +68,21 @@ func parseAddress(text string) parsedAddress {
 	}
 
 	lastIndex := len(address.phrases) - 1
-	if lastIndex >= 0 {
+	if lastIndex >= 0 && !isCityName(address.phrases[lastIndex]) {
 		address.country = getCountryCodes()[address.phrases[lastIndex]]
 	}
 	if address.country != "" && lastIndex > 0 {
 		address.phrases = address.phrases[:lastIndex]
 	}
 	return address
+}
+
+func isCityName(phrase string) bool {
+	index := getIndex()
+	return slices.ContainsFunc(index.byName[phrase], func(rowIndex int32) bool {
+		locality := &index.localities[rowIndex]
+		return locality.foldedName == phrase && locality.population >= minCityPopulation
+	})
 }
 
 // addSegment splits the words at each number and adds the runs between.

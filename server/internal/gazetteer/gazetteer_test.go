@@ -21,6 +21,8 @@ func TestAddressFindsItsTown(t *testing.T) {
 		"Toledo 5, Madrid":                         madrid,
 		"Calle Mayor 1, Getafe, Madrid":            {Lat: 40.31, Lng: -3.73},
 		"Calle Colón 1, 46004 Valencia":            {Lat: 39.47, Lng: -0.38},
+		"Calle Elvira 1, 18010 Granada":            {Lat: 37.19, Lng: -3.61},
+		"Rua Chile 1, Salvador - BA":               {Lat: -12.98, Lng: -38.49},
 		"Valencia, España":                         {Lat: 39.47, Lng: -0.38},
 		"Rua de Lisboa 3, Porto":                   {Lat: 41.15, Lng: -8.61},
 		"Rua do Porto 3, 1100-148 Lisboa":          {Lat: 38.72, Lng: -9.13},

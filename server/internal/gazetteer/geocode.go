@@ -31,9 +31,13 @@ type match struct {
 }
 
 // FindLocalities returns the town of an address: none when it is unknown, and several, the most
-// likely first, when it is ambiguous.
-func FindLocalities(text string) []Locality {
+// likely first, when it is ambiguous. An address whose country and postcode do not decide is looked
+// up only in defaultCountries, when there are any.
+func FindLocalities(text string, defaultCountries ...string) []Locality {
 	address := parseAddress(text)
+	if address.country == "" {
+		address.defaultCountries = defaultCountries
+	}
 	matches := findMatches(address, address.postcodePhrase)
 	isConsistent := true
 	if len(matches) == 0 {
@@ -94,6 +98,8 @@ func findMatches(address parsedAddress, phrase string) []match {
 	}
 	if len(postcodeMatches) > 0 {
 		matches = postcodeMatches
+	} else if len(address.defaultCountries) > 0 {
+		matches = slices.DeleteFunc(matches, func(candidate match) bool { return !slices.Contains(address.defaultCountries, candidate.Country) })
 	}
 
 	var distinctMatches []match

@@ -11,6 +11,9 @@ import (
 	"fulmara/internal/textfold"
 )
 
+// A country with a smaller share of a file's towns is more likely that of a few namesakes.
+const minCountryShare = 0.15
+
 var (
 	fourDigitPattern = regexp.MustCompile(`^\d{4}$`)
 	// The postcodes of these countries have five digits and can start with 0.
@@ -46,6 +49,25 @@ func restorePostcode(postcode, town, country string) string {
 		return postcode
 	}
 	return "0" + postcode
+}
+
+// inferCountries returns the countries of the rows' towns, so that in a list of Spanish towns
+// Guadalajara is not the larger one in Mexico.
+func inferCountries(rows []*parsedRow) []string {
+	isCounted, townCounts := map[gazetteer.Locality]bool{}, map[string]float64{}
+	for _, row := range rows {
+		if towns := gazetteer.FindLocalities(row.values.GetText(api.ImportFieldAddress)); len(towns) == 1 && !isCounted[towns[0]] {
+			isCounted[towns[0]] = true
+			townCounts[towns[0].Country]++
+		}
+	}
+	var countries []string
+	for country, townCount := range townCounts {
+		if townCount >= minCountryShare*float64(len(isCounted)) {
+			countries = append(countries, country)
+		}
+	}
+	return countries
 }
 
 // getAddress returns the row's address. Without one, its coordinates serve as the address.

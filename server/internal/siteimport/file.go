@@ -24,6 +24,8 @@ type parsedFile struct {
 	columns   []column
 	rows      []*parsedRow
 	questions []api.ImportQuestion
+	// countries are those in which a town is looked up when its row names no country.
+	countries []string
 }
 
 func parseFile(upload Upload, language api.Language) (*parsedFile, error) {
@@ -52,6 +54,7 @@ func parseFile(upload Upload, language api.Language) (*parsedFile, error) {
 		}
 		file.rows = append(file.rows, row)
 	}
+	file.countries = inferCountries(file.rows)
 	return file, nil
 }
 

@@ -50,9 +50,12 @@ func (r *parsedRow) removePosition() {
 }
 
 // comparePositionWithTown reports coordinates that are far from every town that address can mean.
-func (r *parsedRow) comparePositionWithTown(address string) {
+func (r *parsedRow) comparePositionWithTown(address string, countries []string) {
 	position, _ := r.getPosition()
-	towns := gazetteer.FindLocalities(address)
+	towns := gazetteer.FindLocalities(address, countries...)
+	if len(towns) == 0 {
+		towns = gazetteer.FindLocalities(address)
+	}
 	distanceM := computeNearestDistanceM(position, towns)
 	if len(towns) == 0 || distanceM <= maxTownDistanceM {
 		return

@@ -86,6 +86,17 @@ func TestRowWithAnUnknownTownHasNoPositionAndAWarning(t *testing.T) {
 	assert.Equal(t, "town_not_found", preview.Rows[0].Warnings[0].Code)
 }
 
+func TestTownIsLookedUpInTheCountryOfTheOtherRows(t *testing.T) {
+	admin := createAdmin(t)
+	for address, expectedLongitude := range map[string]float64{
+		"Guadalajara": -3.2, "Valencia": -0.4, "Guadalajara, México": -103.3, "69006 Lyon": 4.8,
+	} {
+		content := joinLines("Name;Address", "A;"+address, "B;Madrid", "C;Bilbao", "D;Getafe", "E;Gijón", "F;Badajoz", "G;Huelva")
+
+		assert.InDelta(t, expectedLongitude, *admin.PreviewImport(content).Rows[0].Site.Lng, 0.2, address)
+	}
+}
+
 func TestRowsOfOneSiteBecomeItsInstallations(t *testing.T) {
 	admin := createAdmin(t)
 

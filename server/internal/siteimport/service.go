@@ -22,7 +22,7 @@ import (
 const ProgressEvent = "import:progress"
 
 // Bounds the memory that the files in progress take on one instance.
-var fileSlots = semaphore.NewWeighted(4)
+var fileSemaphore = semaphore.NewWeighted(4)
 
 // Service previews and applies imports.
 type Service struct {
@@ -33,10 +33,10 @@ type Service struct {
 
 // PreviewImport returns what ImportSites would do with the upload.
 func (s *Service) PreviewImport(ctx context.Context, actor model.User, upload Upload) (api.ImportPreview, error) {
-	if err := fileSlots.Acquire(ctx, 1); err != nil {
+	if err := fileSemaphore.Acquire(ctx, 1); err != nil {
 		return api.ImportPreview{}, err
 	}
-	defer fileSlots.Release(1)
+	defer fileSemaphore.Release(1)
 	file, err := parseFile(upload, actor.Language)
 	if err != nil {
 		return api.ImportPreview{}, err
@@ -61,10 +61,10 @@ func (s *Service) PreviewImport(ctx context.Context, actor model.User, upload Up
 
 // ImportSites writes the upload's valid rows in one transaction.
 func (s *Service) ImportSites(ctx context.Context, actor model.User, upload Upload) (api.ImportSummary, error) {
-	if err := fileSlots.Acquire(ctx, 1); err != nil {
+	if err := fileSemaphore.Acquire(ctx, 1); err != nil {
 		return api.ImportSummary{}, err
 	}
-	defer fileSlots.Release(1)
+	defer fileSemaphore.Release(1)
 	file, err := parseFile(upload, actor.Language)
 	if err != nil {
 		return api.ImportSummary{}, err

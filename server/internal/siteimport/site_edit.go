@@ -33,11 +33,11 @@ func (c *changeSet) editSite(site *siteRecord, row *parsedRow) siteEdit {
 		row.addInputErrors(sitesheet.SiteFields, err)
 		return edit
 	}
-	resolveLocation(&input, site, row, edit.changes)
+	c.resolveLocation(&input, site, row, edit.changes)
 	if site.isStored {
-		err = sitewrite.ApplyUpdate(&edit.result, input, c.now)
+		err = sitewrite.ApplyUpdate(&edit.result, input, c.now, c.file.countries...)
 	} else {
-		err = sitewrite.ApplyInput(&edit.result, input)
+		err = sitewrite.ApplyInput(&edit.result, input, c.file.countries...)
 	}
 	if err != nil {
 		row.addInputErrors(sitesheet.SiteFields, err)
@@ -76,7 +76,7 @@ func resolveAddress(site *siteRecord, row *parsedRow) {
 }
 
 // resolveLocation decides what new coordinates, or a new address without them, do to the location.
-func resolveLocation(input *api.SiteInput, site *siteRecord, row *parsedRow, changes []fieldChange) {
+func (c *changeSet) resolveLocation(input *api.SiteInput, site *siteRecord, row *parsedRow, changes []fieldChange) {
 	_, hasPosition := row.getPosition()
 	_, isSiteExact := site.getExactPosition()
 	switch {
@@ -84,7 +84,7 @@ func resolveLocation(input *api.SiteInput, site *siteRecord, row *parsedRow, cha
 		if _, isRowExact := row.getExactPosition(); isRowExact {
 			input.LocationPrecision = new(api.LocationPrecisionExact)
 		}
-		row.comparePositionWithTown(input.Address)
+		row.comparePositionWithTown(input.Address, c.file.countries)
 	case !hasChange(changes, api.ImportFieldAddress) || foldWords(input.Address) == foldWords(site.Address):
 	case hasPosition || isSiteExact:
 		row.addWarning(api.ImportFieldAddress, "position_kept", nil)

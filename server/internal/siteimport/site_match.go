@@ -19,7 +19,7 @@ func (i *siteIndex) matchSite(row *parsedRow) *siteRecord {
 		candidates = i.findByReference(row, identity)
 	}
 	if len(candidates) == 0 {
-		candidates = i.findByNameAndPlace(row, identity)
+		candidates = i.findByNameAndLocation(row, identity)
 	}
 	if len(candidates) > 1 {
 		row.addError(api.ImportFieldName, "ambiguous_site", nil)
@@ -40,13 +40,13 @@ func (i *siteIndex) findByReference(row *parsedRow, identity siteIdentity) []*si
 		return namesakes
 	}
 	// A row can rename a site or move it. One that does both more likely reuses the reference.
-	if len(candidates) == 1 && !isSamePlace(row, candidates[0]) {
+	if len(candidates) == 1 && !isSameLocation(row, candidates[0]) {
 		row.addError(api.ImportFieldExternalReference, "reference_taken", locale.Params{"Name": candidates[0].Name})
 	}
 	return candidates
 }
 
-func (i *siteIndex) findByNameAndPlace(row *parsedRow, identity siteIdentity) []*siteRecord {
+func (i *siteIndex) findByNameAndLocation(row *parsedRow, identity siteIdentity) []*siteRecord {
 	if identity.position == "" {
 		return i.findCandidates(identity.getAddressKey(), identity)
 	}
@@ -68,7 +68,7 @@ func isCompatible(first, second *siteIdentity) bool {
 	return !isDifferent(first.fileID, second.fileID) && !isDifferent(first.reference, second.reference)
 }
 
-func isSamePlace(row *parsedRow, site *siteRecord) bool {
+func isSameLocation(row *parsedRow, site *siteRecord) bool {
 	return row.isPartOfAddress(site.Address) && isNear(row, site)
 }
 

@@ -14,7 +14,8 @@ import (
 )
 
 // ApplyInput validates input, copies it to site and derives the location and the time zone.
-func ApplyInput(site *model.Site, input api.SiteInput) error {
+// defaultCountries is that of gazetteer.FindLocalities.
+func ApplyInput(site *model.Site, input api.SiteInput, defaultCountries ...string) error {
 	site.Name = strings.TrimSpace(input.Name)
 	site.Address = strings.TrimSpace(input.Address)
 	site.LengthM, site.WidthM, site.HeightM = input.LengthM, input.WidthM, input.HeightM
@@ -32,13 +33,13 @@ func ApplyInput(site *model.Site, input api.SiteInput) error {
 	if site.InspectionRadiusKm != nil && *site.InspectionRadiusKm > site.AlertRadiusKm {
 		return apperror.InvalidField("inspectionRadiusKm", "above_alert_radius")
 	}
-	return applyLocation(site, input)
+	return applyLocation(site, input, defaultCountries)
 }
 
 // ApplyUpdate is ApplyInput for a stored site.
-func ApplyUpdate(site *model.Site, input api.SiteInput, now time.Time) error {
+func ApplyUpdate(site *model.Site, input api.SiteInput, now time.Time, defaultCountries ...string) error {
 	hadPosition := site.Lat != nil
-	if err := ApplyInput(site, input); err != nil {
+	if err := ApplyInput(site, input, defaultCountries...); err != nil {
 		return err
 	}
 	if !hadPosition && site.Lat != nil {
@@ -49,7 +50,7 @@ func ApplyUpdate(site *model.Site, input api.SiteInput, now time.Time) error {
 
 // applyLocation sets the given coordinates, or else those of the address's town.
 // An unknown or ambiguous town leaves them empty.
-func applyLocation(site *model.Site, input api.SiteInput) error {
+func applyLocation(site *model.Site, input api.SiteInput, defaultCountries []string) error {
 	site.Lat, site.Lng, site.LocationPrecision, site.TimeZone = nil, nil, nil, "UTC"
 	switch {
 	case input.Lat != nil && input.Lng != nil:
@@ -60,7 +61,7 @@ func applyLocation(site *model.Site, input api.SiteInput) error {
 	case input.Lng != nil:
 		return apperror.InvalidField("lat", "required")
 	default:
-		if towns := gazetteer.FindLocalities(site.Address); len(towns) == 1 {
+		if towns := gazetteer.FindLocalities(site.Address, defaultCountries...); len(towns) == 1 {
 			site.Lat, site.Lng = &towns[0].Position.Lat, &towns[0].Position.Lng
 			site.LocationPrecision = new(api.LocationPrecisionLocality)
 		}
