@@ -78,19 +78,27 @@ func LoadRoles(tx *gorm.DB, actor model.User, siteIDs ...uuid.UUID) (map[uuid.UU
 	return rolesBySite, nil
 }
 
-// RequireSite returns the site when the actor has the permission on it. A site that the actor
-// cannot read is not found.
-func RequireSite(tx *gorm.DB, actor model.User, siteID uuid.UUID, permission Permission) (model.Site, error) {
+// RequireRoles returns the actor's roles on the site when they grant the permission. A site that
+// the actor cannot read is not found.
+func RequireRoles(tx *gorm.DB, actor model.User, siteID uuid.UUID, permission Permission) (Roles, error) {
 	rolesBySite, err := LoadRoles(tx, actor, siteID)
 	if err != nil {
-		return model.Site{}, err
+		return nil, err
 	}
 	roles, isVisible := rolesBySite[siteID]
 	if !isVisible {
-		return model.Site{}, apperror.NotFound()
+		return nil, apperror.NotFound()
 	}
 	if !roles.HasPermission(permission) {
-		return model.Site{}, apperror.Forbidden("forbidden")
+		return nil, apperror.Forbidden("forbidden")
+	}
+	return roles, nil
+}
+
+// RequireSite is RequireRoles that returns the site.
+func RequireSite(tx *gorm.DB, actor model.User, siteID uuid.UUID, permission Permission) (model.Site, error) {
+	if _, err := RequireRoles(tx, actor, siteID, permission); err != nil {
+		return model.Site{}, err
 	}
 	var site model.Site
 	if err := tx.Take(&site, "id = ?", siteID).Error; err != nil {

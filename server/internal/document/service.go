@@ -37,7 +37,7 @@ func (s *Service) ListDocuments(ctx context.Context, actor model.User, params ap
 		return api.DocumentPage{}, err
 	}
 	db := s.DB.WithContext(ctx)
-	roles, err := requireRoles(db, actor, params.SiteID)
+	roles, err := access.RequireRoles(db, actor, params.SiteID, access.Read)
 	if err != nil {
 		return api.DocumentPage{}, err
 	}
@@ -95,19 +95,8 @@ func loadDocument(tx *gorm.DB, actor model.User, documentID uuid.UUID) (model.Do
 	if err := tx.Take(&document, "id = ?", documentID).Error; err != nil {
 		return model.Document{}, nil, fmt.Errorf("load document %s: %w", documentID, err)
 	}
-	roles, err := requireRoles(tx, actor, document.SiteID)
+	roles, err := access.RequireRoles(tx, actor, document.SiteID, access.Read)
 	return document, roles, err
-}
-
-func requireRoles(tx *gorm.DB, actor model.User, siteID uuid.UUID) (access.Roles, error) {
-	rolesBySite, err := access.LoadRoles(tx, actor, siteID)
-	if err != nil {
-		return nil, err
-	}
-	if !rolesBySite[siteID].HasPermission(access.Read) {
-		return nil, apperror.NotFound()
-	}
-	return rolesBySite[siteID], nil
 }
 
 func convertDocument(actor model.User, roles access.Roles, document model.Document) api.Document {

@@ -9,7 +9,6 @@ import (
 
 	"fulmara/internal/access"
 	"fulmara/internal/api"
-	"fulmara/internal/apperror"
 	"fulmara/internal/membership"
 	"fulmara/internal/model"
 	"fulmara/internal/page"
@@ -22,18 +21,15 @@ func (s *Service) ListSiteMembers(ctx context.Context, actor model.User, siteID 
 		return api.SiteMemberPage{}, err
 	}
 	db := s.DB.WithContext(ctx)
-	rolesBySite, err := access.LoadRoles(db, actor, siteID)
+	roles, err := access.RequireRoles(db, actor, siteID, access.Read)
 	if err != nil {
 		return api.SiteMemberPage{}, err
-	}
-	if !rolesBySite[siteID].HasPermission(access.Read) {
-		return api.SiteMemberPage{}, apperror.NotFound()
 	}
 
 	query := db.Table("site_access").
 		Select(`DISTINCT ON (users.id) users.id AS user_id, users.display_name, site_access.role,
 			companies.name AS company_name, (users.company_id = sites.company_id) IS TRUE AS is_company_member,
-			CASE WHEN ? THEN users.email END AS email`, rolesBySite[siteID].HasPermission(access.Manage)).
+			CASE WHEN ? THEN users.email END AS email`, roles.HasPermission(access.Manage)).
 		Joins("JOIN sites ON sites.id = site_access.site_id").
 		Joins("JOIN users ON users.id = site_access.user_id").
 		Joins("LEFT JOIN companies ON companies.id = users.company_id").

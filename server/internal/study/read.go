@@ -21,11 +21,11 @@ type sortKey struct {
 
 // GetStudy returns one study.
 func (s *Service) GetStudy(ctx context.Context, actor model.User, studyID uuid.UUID) (api.Study, error) {
-	study, err := loadStudy(s.DB.WithContext(ctx), actor, studyID)
+	study, roles, err := loadStudy(s.DB.WithContext(ctx), actor, studyID)
 	if err != nil {
 		return api.Study{}, err
 	}
-	return convertStudy(study)
+	return convertStudy(actor, roles, study)
 }
 
 // ListStudies returns the studies of the sites that the actor works on, newest first.
@@ -55,23 +55,16 @@ func (s *Service) ListStudies(ctx context.Context, actor model.User, params api.
 	studies, nextCursor := page.Trim(request, studies, func(study model.Study) sortKey {
 		return sortKey{CreatedAt: study.CreatedAt, ID: study.ID}
 	})
-	items := make([]api.Study, len(studies))
-	for index, study := range studies {
-		if items[index], err = convertStudy(study); err != nil {
-			return api.StudyPage{}, err
-		}
-	}
-	return api.StudyPage{Items: items, NextCursor: nextCursor}, nil
+	items, err := convertStudies(db, actor, studies)
+	return api.StudyPage{Items: items, NextCursor: nextCursor}, err
 }
 
-// loadStudy returns the study with its site, when the actor works on that site.
-func loadStudy(tx *gorm.DB, actor model.User, studyID uuid.UUID) (model.Study, error) {
+// loadStudy returns the study with its site, and the actor's roles there, when they work on that site.
+func loadStudy(tx *gorm.DB, actor model.User, studyID uuid.UUID) (model.Study, access.Roles, error) {
 	var study model.Study
 	if err := tx.Joins("Site").Take(&study, "studies.id = ?", studyID).Error; err != nil {
-		return model.Study{}, fmt.Errorf("load study %s: %w", studyID, err)
+		return model.Study{}, nil, fmt.Errorf("load study %s: %w", studyID, err)
 	}
-	if _, err := access.RequireSite(tx, actor, study.SiteID, access.Work); err != nil {
-		return model.Study{}, err
-	}
-	return study, nil
+	roles, err := access.RequireRoles(tx, actor, study.SiteID, access.Work)
+	return study, roles, err
 }

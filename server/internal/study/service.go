@@ -10,6 +10,7 @@ import (
 
 	"fulmara/internal/access"
 	"fulmara/internal/api"
+	"fulmara/internal/apperror"
 	"fulmara/internal/event"
 	"fulmara/internal/idempotency"
 	"fulmara/internal/model"
@@ -81,9 +82,12 @@ func insertStudy(tx *gorm.DB, actor model.User, site model.Site, studyID uuid.UU
 // DeleteStudy removes a study, on any plan.
 func (s *Service) DeleteStudy(ctx context.Context, actor model.User, studyID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		study, err := loadStudy(tx, actor, studyID)
+		study, roles, err := loadStudy(tx, actor, studyID)
 		if err != nil {
 			return err
+		}
+		if !access.CanDeleteStudy(actor, roles, study) {
+			return apperror.Forbidden("forbidden")
 		}
 		if err := tx.Delete(&model.Study{}, "id = ?", studyID).Error; err != nil {
 			return fmt.Errorf("delete study %s: %w", studyID, err)

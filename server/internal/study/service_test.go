@@ -188,6 +188,23 @@ func TestDeletedStudyIsNotFound(t *testing.T) {
 	client.Get(getStudyPath(study)).RequireError(http.StatusNotFound, "not_found")
 }
 
+func TestOnlyItsAuthorOrTheSitesAdminCanDeleteAStudy(t *testing.T) {
+	t.Parallel()
+	admin := startWithProfessional(t).SetPlan(api.PlanIDProTeam)
+	author, auditor := admin.Server.CreateTechnician(admin), admin.Server.CreateCompanyAdmin(api.PlanIDProSolo)
+	site := author.CreateSite()
+	admin.Server.AddSiteMember(site.ID, auditor, api.SiteRoleProfessional)
+
+	for user, expectedStatus := range map[*testserver.Client]int{
+		author: http.StatusNoContent, admin: http.StatusNoContent, auditor: http.StatusForbidden,
+	} {
+		path := getStudyPath(author.CreateStudy(site.ID, "level"))
+
+		assert.Equal(t, user != auditor, testserver.Decode[api.Study](user.Get(path), http.StatusOK).CanDelete)
+		user.Delete(path).RequireStatus(expectedStatus)
+	}
+}
+
 func TestStudyIsFlaggedOnlyWhenTheSiteChangesToOtherDimensions(t *testing.T) {
 	t.Parallel()
 	client := startWithProfessional(t)
