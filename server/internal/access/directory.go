@@ -14,12 +14,7 @@ import (
 // ScopeToListedCompanies is a GORM scope that keeps the rows of the companies table that everyone
 // can see: those with an approved listing and a plan that still includes one.
 func ScopeToListedCompanies(query *gorm.DB) *gorm.DB {
-	var planIDs []api.PlanID
-	for _, candidate := range plan.All {
-		if candidate.DirectoryListing {
-			planIDs = append(planIDs, candidate.ID)
-		}
-	}
+	planIDs := plan.ListIDs(func(candidate api.Plan) bool { return candidate.DirectoryListing })
 	return query.Where("companies.listed AND companies.plan_id IN ?", planIDs)
 }
 

@@ -36,13 +36,7 @@ type newAlert struct {
 
 // ListDeliveringPlanIDs returns the plans that include push and e-mail alerts.
 func ListDeliveringPlanIDs() []string {
-	var planIDs []string
-	for _, candidate := range plan.All {
-		if candidate.Alerts {
-			planIDs = append(planIDs, string(candidate.ID))
-		}
-	}
-	return planIDs
+	return plan.ListIDs(func(candidate api.Plan) bool { return candidate.Alerts })
 }
 
 // GetChannels returns the channels of a kind, given a user's choices. Both are on by default.

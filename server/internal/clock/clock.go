@@ -3,6 +3,9 @@ package clock
 
 import "time"
 
+// MaxSkew is how far the clock of a phone, a feed or a sensor may run ahead of the server's.
+const MaxSkew = 2 * time.Minute
+
 // Clock returns the current time in UTC.
 type Clock interface {
 	Now() time.Time

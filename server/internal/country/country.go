@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/language/display"
 
 	"fulmara/internal/api"
+	"fulmara/internal/locale"
 )
 
 // CLDR still knows these codes of dissolved countries, and names no single successor.
@@ -35,7 +36,7 @@ func IsValid(code string) bool {
 
 // List returns every country, named and sorted in lang.
 func List(lang api.Language) []api.Country {
-	tag := getTag(lang)
+	tag := locale.GetTag(lang)
 	namer := display.Regions(tag)
 	countries := make([]api.Country, 0, len(getRegions()))
 	for code, region := range getRegions() {
@@ -46,11 +47,4 @@ func List(lang api.Language) []api.Country {
 		return collator.CompareString(left.Name, right.Name)
 	})
 	return countries
-}
-
-func getTag(lang api.Language) language.Tag {
-	if lang == api.LanguagePt {
-		return language.EuropeanPortuguese
-	}
-	return language.Make(string(lang))
 }

@@ -5,14 +5,11 @@ import (
 	"time"
 
 	"fulmara/internal/apperror"
+	"fulmara/internal/clock"
 )
 
-const (
-	// No lightning rod is older, so an earlier year is a typing error.
-	minYear = 1750
-	// How far a phone's clock may run ahead of the server's.
-	maxClockSkew = 2 * time.Minute
-)
+// No lightning rod is older, so an earlier year is a typing error.
+const minYear = 1750
 
 // RequirePlausibleYear refuses a date before minYear.
 func RequirePlausibleYear(field string, date time.Time) error {
@@ -31,12 +28,12 @@ func RequirePastDate(field string, date, today time.Time) error {
 }
 
 // ResolvePastTime returns clientTime at PostgreSQL's precision, or now when it is nil or ahead by
-// at most maxClockSkew. A later time is refused.
+// at most clock.MaxSkew. A later time is refused.
 func ResolvePastTime(field string, clientTime *time.Time, now time.Time) (time.Time, error) {
 	if clientTime == nil {
 		return now, nil
 	}
-	if clientTime.After(now.Add(maxClockSkew)) {
+	if clientTime.After(now.Add(clock.MaxSkew)) {
 		return time.Time{}, apperror.InvalidField(field, "time_in_future")
 	}
 	if clientTime.After(now) {

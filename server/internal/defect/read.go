@@ -3,7 +3,6 @@ package defect
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,11 +20,6 @@ type defectRow struct {
 	AssigneeName *string
 }
 
-type sortKey struct {
-	CreatedAt time.Time
-	ID        uuid.UUID
-}
-
 // GetDefect returns one defect.
 func (s *Service) GetDefect(ctx context.Context, actor model.User, id uuid.UUID) (api.Defect, error) {
 	db := s.DB.WithContext(ctx)
@@ -35,13 +29,13 @@ func (s *Service) GetDefect(ctx context.Context, actor model.User, id uuid.UUID)
 	if err != nil {
 		return api.Defect{}, fmt.Errorf("load defect %s: %w", id, err)
 	}
-	return toResponse(row, actor.Language), nil
+	return convertDefect(row, actor.Language), nil
 }
 
 // ListDefects returns a page of the defects that the actor can read, newest first.
 func (s *Service) ListDefects(ctx context.Context, actor model.User, params api.ListDefectsParams) (api.DefectPage, error) {
 	db := s.DB.WithContext(ctx)
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.DefectPage{}, err
 	}
@@ -56,17 +50,19 @@ func (s *Service) ListDefects(ctx context.Context, actor model.User, params api.
 		query = query.Where("assignee_id = ?", *params.AssigneeID)
 	}
 	if request.After != nil {
-		query = query.Where("(created_at, id) < (?, ?)", request.After.CreatedAt, request.After.ID)
+		query = query.Where("(created_at, id) < (?, ?)", request.After.Time, request.After.ID)
 	}
 	var rows []defectRow
 	err = query.Scopes(selectAssigneeName(db)).Order("created_at DESC, id DESC").Limit(request.QueryLimit()).Find(&rows).Error
 	if err != nil {
 		return api.DefectPage{}, fmt.Errorf("list defects of user %s: %w", actor.ID, err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row defectRow) sortKey { return sortKey{row.CreatedAt, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row defectRow) page.TimeKey {
+		return page.TimeKey{Time: row.CreatedAt, ID: row.ID}
+	})
 	items := make([]api.Defect, len(rows))
 	for index, row := range rows {
-		items[index] = toResponse(row, actor.Language)
+		items[index] = convertDefect(row, actor.Language)
 	}
 	return api.DefectPage{Items: items, NextCursor: nextCursor}, nil
 }
@@ -90,7 +86,7 @@ func formatText(defect model.Defect, language api.Language) string {
 	return locale.Translate(language, "defect.text", locale.Params{"Item": itemName, "Note": *defect.Note})
 }
 
-func toResponse(row defectRow, language api.Language) api.Defect {
+func convertDefect(row defectRow, language api.Language) api.Defect {
 	response := api.Defect{
 		ID:             row.ID,
 		Version:        row.Version,

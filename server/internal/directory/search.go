@@ -20,11 +20,6 @@ var (
 	likeEscaper       = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 )
 
-type nameKey struct {
-	Name string
-	ID   uuid.UUID
-}
-
 // Search returns a page of the listed companies that match every given filter.
 func (s *Service) Search(ctx context.Context, params api.SearchDirectoryParams) (api.DirectoryEntryPage, error) {
 	query := filterByName(selectPublicListings(s.DB.WithContext(ctx)), params.Query)
@@ -66,7 +61,7 @@ func filterByName(query *gorm.DB, text *string) *gorm.DB {
 }
 
 func readPage[T any](query *gorm.DB, limit *int, cursor *string, convertRow func(listingRow) T) ([]T, *string, error) {
-	request, err := page.Parse[nameKey](limit, cursor)
+	request, err := page.Parse[page.NameKey](limit, cursor)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -77,7 +72,9 @@ func readPage[T any](query *gorm.DB, limit *int, cursor *string, convertRow func
 	if err := query.Order("folded_name, listings.id").Limit(request.QueryLimit()).Find(&rows).Error; err != nil {
 		return nil, nil, fmt.Errorf("list listings: %w", err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row listingRow) nameKey { return nameKey{row.FoldedName, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row listingRow) page.NameKey {
+		return page.NameKey{Name: row.FoldedName, ID: row.ID}
+	})
 	items := make([]T, len(rows))
 	for index, row := range rows {
 		items[index] = convertRow(row)

@@ -4,7 +4,6 @@ package document
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -25,14 +24,9 @@ type Service struct {
 	Bucket *blob.Bucket
 }
 
-type sortKey struct {
-	CreatedAt time.Time
-	ID        uuid.UUID
-}
-
 // ListDocuments returns a site's documents, newest first.
 func (s *Service) ListDocuments(ctx context.Context, actor model.User, params api.ListDocumentsParams) (api.DocumentPage, error) {
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.DocumentPage{}, err
 	}
@@ -43,14 +37,14 @@ func (s *Service) ListDocuments(ctx context.Context, actor model.User, params ap
 	}
 	query := db.Where("site_id = ?", params.SiteID).Order("created_at DESC, id DESC").Limit(request.QueryLimit())
 	if after := request.After; after != nil {
-		query = query.Where("(created_at, id) < (?, ?)", after.CreatedAt, after.ID)
+		query = query.Where("(created_at, id) < (?, ?)", after.Time, after.ID)
 	}
 	var documents []model.Document
 	if err := query.Find(&documents).Error; err != nil {
 		return api.DocumentPage{}, fmt.Errorf("list documents of site %s: %w", params.SiteID, err)
 	}
-	documents, nextCursor := page.Trim(request, documents, func(document model.Document) sortKey {
-		return sortKey{document.CreatedAt, document.ID}
+	documents, nextCursor := page.Trim(request, documents, func(document model.Document) page.TimeKey {
+		return page.TimeKey{Time: document.CreatedAt, ID: document.ID}
 	})
 	items := make([]api.Document, len(documents))
 	for index, document := range documents {

@@ -13,15 +13,15 @@ import (
 	"gocloud.dev/blob"
 
 	"fulmara/internal/apperror"
+	"fulmara/internal/formfile"
 	"fulmara/internal/pdf"
 )
 
 const (
-	maxMegabytes  = 25
-	maxSizeBytes  = maxMegabytes * 1_000_000
-	fileFieldName = "file"
-	pdfHeader     = "%PDF-"
-	pdfEndMarker  = "%%EOF"
+	maxMegabytes = 25
+	maxSizeBytes = maxMegabytes * 1_000_000
+	pdfHeader    = "%PDF-"
+	pdfEndMarker = "%%EOF"
 )
 
 type storedFile struct {
@@ -31,7 +31,7 @@ type storedFile struct {
 
 // storePDF streams the form's file to the bucket. After an error, part of it can remain there.
 func (s *Service) storePDF(ctx context.Context, key string, form *multipart.Reader) (storedFile, error) {
-	part, err := findFilePart(form)
+	part, err := formfile.FindPart(form)
 	if err != nil {
 		return storedFile{}, err
 	}
@@ -44,18 +44,6 @@ func (s *Service) storePDF(ctx context.Context, key string, form *multipart.Read
 		return storedFile{}, fmt.Errorf("write file %s: %w", key, err)
 	}
 	return storedFile{sizeBytes: reader.sizeBytes, checksum: reader.hash.Sum(nil)}, nil
-}
-
-func findFilePart(form *multipart.Reader) (*multipart.Part, error) {
-	for {
-		part, err := form.NextPart()
-		if err != nil {
-			return nil, apperror.InvalidField(fileFieldName, "required")
-		}
-		if part.FormName() == fileFieldName {
-			return part, nil
-		}
-	}
 }
 
 // validatingReader hashes what it reads, and fails for a PDF that is too large or cut short.

@@ -17,13 +17,9 @@ func startServer(t *testing.T, options ...testserver.Option) *testserver.Server 
 	return testserver.Start(t, options...)
 }
 
-func sendSignIn(server *testserver.Server, email, password string) *testserver.Response {
-	return server.NewClient("").Post("/auth/login", api.SignInInput{Email: email, Password: password})
-}
-
 func failSignInTenTimes(server *testserver.Server, email string) {
 	for range 10 {
-		sendSignIn(server, email, "wrong-password").RequireStatus(http.StatusUnauthorized)
+		server.SubmitSignIn(email, "wrong-password").RequireStatus(http.StatusUnauthorized)
 	}
 }
 
@@ -68,23 +64,23 @@ func TestSignInRefusesA72BytePasswordWithASuffix(t *testing.T) {
 	input.Password = strings.Repeat("é", 36)
 	server.SignUp(input)
 
-	sendSignIn(server, input.Email, input.Password+"x").RequireInvalidField("password")
+	server.SubmitSignIn(input.Email, input.Password+"x").RequireInvalidField("password")
 }
 
 func TestSignInIgnoresLetterCaseAndSpacesInTheEmail(t *testing.T) {
 	server := startServer(t)
 	user := server.CreateCustomer(api.PlanIDFree).User
 
-	response := sendSignIn(server, " "+strings.ToUpper(user.Email)+" ", testserver.Password)
+	response := server.SubmitSignIn(" "+strings.ToUpper(user.Email)+" ", testserver.Password)
 
 	assert.Equal(t, user.ID, testserver.Decode[api.Session](response, http.StatusOK).User.ID)
 }
 
 func TestSignInAnswersAnUnknownEmailLikeAWrongPassword(t *testing.T) {
 	server := startServer(t)
-	expectedBody := sendSignIn(server, server.CreateCustomer(api.PlanIDFree).User.Email, "wrong-password").Body
+	expectedBody := server.SubmitSignIn(server.CreateCustomer(api.PlanIDFree).User.Email, "wrong-password").Body
 
-	response := sendSignIn(server, "unknown@example.com", "wrong-password")
+	response := server.SubmitSignIn("unknown@example.com", "wrong-password")
 
 	assert.Equal(t, expectedBody, response.RequireStatus(http.StatusUnauthorized).Body)
 }
@@ -94,7 +90,7 @@ func TestSignInIsRateLimitedAfterTenFailuresForKnownAndUnknownEmails(t *testing.
 	for _, email := range []string{server.CreateCustomer(api.PlanIDFree).User.Email, "unknown@example.com"} {
 		failSignInTenTimes(server, email)
 
-		sendSignIn(server, email, testserver.Password).RequireError(http.StatusTooManyRequests, "rate_limited")
+		server.SubmitSignIn(email, testserver.Password).RequireError(http.StatusTooManyRequests, "rate_limited")
 	}
 }
 
@@ -105,7 +101,7 @@ func TestSignInSucceedsAgainAfterTheRateLimitWindow(t *testing.T) {
 
 	server.Clock.Advance(15 * time.Minute)
 
-	sendSignIn(server, email, testserver.Password).RequireStatus(http.StatusOK)
+	server.SubmitSignIn(email, testserver.Password).RequireStatus(http.StatusOK)
 }
 
 func TestSuccessfulSignInsAreNotRateLimited(t *testing.T) {
@@ -113,7 +109,7 @@ func TestSuccessfulSignInsAreNotRateLimited(t *testing.T) {
 	email := server.CreateCustomer(api.PlanIDFree).User.Email
 
 	for range 12 {
-		sendSignIn(server, email, testserver.Password).RequireStatus(http.StatusOK)
+		server.SubmitSignIn(email, testserver.Password).RequireStatus(http.StatusOK)
 	}
 }
 

@@ -13,15 +13,13 @@ func (MessagingHandlers) ListCountries(_ context.Context, request ListCountriesR
 
 // SearchDirectory implements GET /directory.
 func (h MessagingHandlers) SearchDirectory(ctx context.Context, request SearchDirectoryRequestObject) (SearchDirectoryResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	entries, err := h.Directory.Search(ctx, request.Params)
+	entries, err := h.Directory.Search(getRequestContext(ctx), request.Params)
 	return SearchDirectory200JSONResponse(entries), err
 }
 
 // GetDirectoryEntry implements GET /directory/{id}.
 func (h MessagingHandlers) GetDirectoryEntry(ctx context.Context, request GetDirectoryEntryRequestObject) (GetDirectoryEntryResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	entry, err := h.Directory.GetEntry(ctx, request.ID)
+	entry, err := h.Directory.GetEntry(getRequestContext(ctx), request.ID)
 	return GetDirectoryEntry200JSONResponse(entry), err
 }
 

@@ -10,15 +10,13 @@ func (h MessagingHandlers) ReportMessage(ctx context.Context, request ReportMess
 
 // ListListings implements GET /admin/listings.
 func (h MessagingHandlers) ListListings(ctx context.Context, request ListListingsRequestObject) (ListListingsResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	listings, err := h.Directory.ListListings(ctx, request.Params)
+	listings, err := h.Directory.ListListings(getRequestContext(ctx), request.Params)
 	return ListListings200JSONResponse(listings), err
 }
 
 // GetListing implements GET /admin/listings/{id}.
 func (h MessagingHandlers) GetListing(ctx context.Context, request GetListingRequestObject) (GetListingResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	listing, err := h.Directory.GetListing(ctx, request.ID)
+	listing, err := h.Directory.GetListing(getRequestContext(ctx), request.ID)
 	return GetListing200JSONResponse(listing), err
 }
 
@@ -30,8 +28,7 @@ func (h MessagingHandlers) ReviewListing(ctx context.Context, request ReviewList
 
 // ListMessageReports implements GET /admin/message-reports.
 func (h MessagingHandlers) ListMessageReports(ctx context.Context, request ListMessageReportsRequestObject) (ListMessageReportsResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	reports, err := h.Messaging.ListMessageReports(ctx, request.Params)
+	reports, err := h.Messaging.ListMessageReports(getRequestContext(ctx), request.Params)
 	return ListMessageReports200JSONResponse(reports), err
 }
 
@@ -50,8 +47,7 @@ func (h MessagingHandlers) DecideMessageReport(ctx context.Context, request Deci
 
 // ListSuspensions implements GET /admin/suspensions.
 func (h MessagingHandlers) ListSuspensions(ctx context.Context, request ListSuspensionsRequestObject) (ListSuspensionsResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	suspensions, err := h.Messaging.ListSuspensions(ctx, request.Params)
+	suspensions, err := h.Messaging.ListSuspensions(getRequestContext(ctx), request.Params)
 	return ListSuspensions200JSONResponse(suspensions), err
 }
 
@@ -63,7 +59,6 @@ func (h MessagingHandlers) LiftSuspension(ctx context.Context, request LiftSuspe
 
 // ListModerationLog implements GET /admin/moderation-log.
 func (h MessagingHandlers) ListModerationLog(ctx context.Context, request ListModerationLogRequestObject) (ListModerationLogResponseObject, error) {
-	ctx, _ = getCaller(ctx)
-	entries, err := h.ModerationLog.ListEntries(ctx, request.Params)
+	entries, err := h.ModerationLog.ListEntries(getRequestContext(ctx), request.Params)
 	return ListModerationLog200JSONResponse(entries), err
 }

@@ -3,7 +3,6 @@ package inspection
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,11 +13,6 @@ import (
 	"fulmara/internal/page"
 )
 
-type sortKey struct {
-	Date time.Time
-	ID   uuid.UUID
-}
-
 // GetInspection returns one inspection.
 func (s *Service) GetInspection(ctx context.Context, actor model.User, id uuid.UUID) (api.Inspection, error) {
 	return loadResponse(s.DB.WithContext(ctx), actor, id)
@@ -27,7 +21,7 @@ func (s *Service) GetInspection(ctx context.Context, actor model.User, id uuid.U
 // ListInspections returns a page of the inspections that the actor can read, latest date first.
 func (s *Service) ListInspections(ctx context.Context, actor model.User, params api.ListInspectionsParams) (api.InspectionPage, error) {
 	db := s.DB.WithContext(ctx)
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.InspectionPage{}, err
 	}
@@ -42,7 +36,7 @@ func (s *Service) ListInspections(ctx context.Context, actor model.User, params 
 		query = query.Where("is_current = ?", *params.IsCurrent)
 	}
 	if request.After != nil {
-		query = query.Where("(date, id) < (?, ?)", request.After.Date, request.After.ID)
+		query = query.Where("(date, id) < (?, ?)", request.After.Time, request.After.ID)
 	}
 	var rows []model.Inspection
 	err = query.Scopes(access.ScopeToVisibleInspections(actor)).
@@ -50,7 +44,9 @@ func (s *Service) ListInspections(ctx context.Context, actor model.User, params 
 	if err != nil {
 		return api.InspectionPage{}, fmt.Errorf("list inspections of user %s: %w", actor.ID, err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row model.Inspection) sortKey { return sortKey{row.Date, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row model.Inspection) page.TimeKey {
+		return page.TimeKey{Time: row.Date, ID: row.ID}
+	})
 	items, err := buildResponses(db, rows)
 	return api.InspectionPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -34,7 +34,7 @@ func buildResponses(tx *gorm.DB, inspections []model.Inspection) ([]api.Inspecti
 		missingPhotoIDs := slices.DeleteFunc(inspection.ListPhotoIDs(), func(photoID uuid.UUID) bool {
 			return siteIDByPhoto[photoID] == inspection.SiteID
 		})
-		responses[index] = toResponse(inspection, missingPhotoIDs)
+		responses[index] = convertInspection(inspection, missingPhotoIDs)
 	}
 	return responses, nil
 }
@@ -56,7 +56,7 @@ func loadPhotoSiteIDs(tx *gorm.DB, inspections []model.Inspection) (map[uuid.UUI
 	return siteIDByPhoto, nil
 }
 
-func toResponse(inspection model.Inspection, missingPhotoIDs []uuid.UUID) api.Inspection {
+func convertInspection(inspection model.Inspection, missingPhotoIDs []uuid.UUID) api.Inspection {
 	return api.Inspection{
 		ID:              inspection.ID,
 		Version:         inspection.Version,

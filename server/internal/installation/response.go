@@ -35,7 +35,7 @@ func buildResponses(tx *gorm.DB, installations []model.Installation) ([]api.Inst
 	}
 	responses := make([]api.Installation, len(installations))
 	for index, installation := range installations {
-		responses[index] = toResponse(installation, assigneesBySite[installation.SiteID])
+		responses[index] = convertInstallation(installation, assigneesBySite[installation.SiteID])
 	}
 	return responses, nil
 }
@@ -62,7 +62,7 @@ func loadAssignees(tx *gorm.DB, siteIDs []uuid.UUID) (map[uuid.UUID][]api.Assign
 	return assigneesBySite, nil
 }
 
-func toResponse(installation model.Installation, assignees []api.Assignee) api.Installation {
+func convertInstallation(installation model.Installation, assignees []api.Assignee) api.Installation {
 	return api.Installation{
 		ID:                       installation.ID,
 		Version:                  installation.Version,

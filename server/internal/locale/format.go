@@ -22,6 +22,11 @@ var tags = map[api.Language]language.Tag{
 	api.LanguagePt: language.EuropeanPortuguese,
 }
 
+// GetTag returns the regional variant in which the language is written.
+func GetTag(userLanguage api.Language) language.Tag {
+	return tags[userLanguage]
+}
+
 // MatchLanguage returns the first supported language of an Accept-Language header, or English.
 func MatchLanguage(acceptLanguage string) api.Language {
 	acceptedTags, _, _ := language.ParseAcceptLanguage(acceptLanguage) // A malformed header gives no tags.

@@ -42,7 +42,7 @@ func (s *Service) UnblockUser(ctx context.Context, actor model.User, userID uuid
 
 // ListBlockedUsers returns a page of the users whom the actor has blocked, latest first.
 func (s *Service) ListBlockedUsers(ctx context.Context, actor model.User, params api.ListBlockedUsersParams) (api.BlockedUserPage, error) {
-	request, err := page.Parse[timeKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.BlockedUserPage{}, err
 	}
@@ -57,6 +57,8 @@ func (s *Service) ListBlockedUsers(ctx context.Context, actor model.User, params
 	if err := query.Order("blocked_at DESC, blocked_id DESC").Limit(request.QueryLimit()).Find(&users).Error; err != nil {
 		return api.BlockedUserPage{}, fmt.Errorf("list blocks of user %s: %w", actor.ID, err)
 	}
-	users, nextCursor := page.Trim(request, users, func(user api.BlockedUser) timeKey { return timeKey{user.BlockedAt, user.ID} })
+	users, nextCursor := page.Trim(request, users, func(user api.BlockedUser) page.TimeKey {
+		return page.TimeKey{Time: user.BlockedAt, ID: user.ID}
+	})
 	return api.BlockedUserPage{Items: users, NextCursor: nextCursor}, nil
 }

@@ -78,7 +78,7 @@ func (s *Service) ReportMessage(ctx context.Context, actor model.User, messageID
 
 // ListMessageReports returns, for a platform admin, a page of the open reports, oldest first.
 func (s *Service) ListMessageReports(ctx context.Context, params api.ListMessageReportsParams) (api.MessageReportPage, error) {
-	request, err := page.Parse[timeKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.MessageReportPage{}, err
 	}
@@ -90,7 +90,9 @@ func (s *Service) ListMessageReports(ctx context.Context, params api.ListMessage
 	if err := query.Order("report.created_at, report.id").Limit(request.QueryLimit()).Find(&rows).Error; err != nil {
 		return api.MessageReportPage{}, fmt.Errorf("list open message reports: %w", err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row messageReportRow) timeKey { return timeKey{row.CreatedAt, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row messageReportRow) page.TimeKey {
+		return page.TimeKey{Time: row.CreatedAt, ID: row.ID}
+	})
 	reports := make([]api.MessageReport, len(rows))
 	for index, row := range rows {
 		reports[index] = row.toMessageReport()

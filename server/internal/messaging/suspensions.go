@@ -16,7 +16,7 @@ import (
 
 // ListSuspensions returns, for a platform admin, a page of the suspended users, latest first.
 func (s *Service) ListSuspensions(ctx context.Context, params api.ListSuspensionsParams) (api.SuspensionPage, error) {
-	request, err := page.Parse[timeKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.SuspensionPage{}, err
 	}
@@ -31,8 +31,8 @@ func (s *Service) ListSuspensions(ctx context.Context, params api.ListSuspension
 	if err := query.Order("suspensions.created_at DESC, user_id DESC").Limit(request.QueryLimit()).Find(&suspensions).Error; err != nil {
 		return api.SuspensionPage{}, fmt.Errorf("list suspensions: %w", err)
 	}
-	suspensions, nextCursor := page.Trim(request, suspensions, func(suspension api.Suspension) timeKey {
-		return timeKey{suspension.CreatedAt, suspension.ID}
+	suspensions, nextCursor := page.Trim(request, suspensions, func(suspension api.Suspension) page.TimeKey {
+		return page.TimeKey{Time: suspension.CreatedAt, ID: suspension.ID}
 	})
 	return api.SuspensionPage{Items: suspensions, NextCursor: nextCursor}, nil
 }

@@ -5,11 +5,26 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"time"
+
+	"github.com/google/uuid"
 
 	"fulmara/internal/apperror"
 )
 
 const defaultLimit = 50
+
+// TimeKey is the sort key of a list ordered by a time, then by id.
+type TimeKey struct {
+	Time time.Time
+	ID   uuid.UUID
+}
+
+// NameKey is the sort key of a list ordered by a name, then by id.
+type NameKey struct {
+	Name string
+	ID   uuid.UUID
+}
 
 // Request is a parsed `limit` and `cursor`. K is the list's sort key: an id, or a struct of columns.
 type Request[K any] struct {

@@ -37,6 +37,17 @@ func Get(id api.PlanID) api.Plan {
 	return All[slices.IndexFunc(All, func(plan api.Plan) bool { return plan.ID == id })]
 }
 
+// ListIDs returns the ids of the plans for which isIncluded is true.
+func ListIDs(isIncluded func(api.Plan) bool) []string {
+	var planIDs []string
+	for _, plan := range All {
+		if isIncluded(plan) {
+			planIDs = append(planIDs, string(plan.ID))
+		}
+	}
+	return planIDs
+}
+
 // GetHolderID returns who holds the user's plan: their company, or else the user.
 func GetHolderID(user model.User) uuid.UUID {
 	if user.CompanyID != nil {

@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"fulmara/internal/api"
+	"fulmara/internal/model"
 	"fulmara/internal/optional"
 )
 
@@ -52,7 +53,7 @@ func ComputeConventional(inputs api.ConventionalInputs) api.ConventionalCalculat
 		MaxDownConductorSpacingM: class.downConductorSpacingM,
 		Separation:               computeSeparation(inputs, conductorCount, spacingM),
 		Electrode:                computeElectrode(inputs),
-		MaxEarthResistanceOhm:    maxEarthResistanceOhm,
+		MaxEarthResistanceOhm:    model.EarthLimitOhm,
 		NeedsSideProtection:      inputs.HeightM > sideStrikeHeightM,
 	}
 	if calculation.IsAngleMethodApplicable {

@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"fulmara/internal/api"
+	"fulmara/internal/model"
 	"fulmara/internal/optional"
 )
 
@@ -35,7 +36,7 @@ func ComputeEse(inputs api.EseInputs) api.EseCalculation {
 		Points:                      make([]api.EsePointResult, len(inputs.Points)),
 		DownConductorCount:          downConductorsPerRod * len(inputs.Masts),
 		DedicatedDownConductorCount: len(inputs.Masts),
-		MaxEarthResistanceOhm:       maxEarthResistanceOhm,
+		MaxEarthResistanceOhm:       model.EarthLimitOhm,
 		NeedsSideProtection:         inferBuildingHeight(inputs) > sideStrikeHeightM,
 	}
 	if calculation.NeedsSideProtection {

@@ -11,8 +11,7 @@ import (
 )
 
 const (
-	squareKmPerSquareM    = 1e-6
-	maxEarthResistanceOhm = 10
+	squareKmPerSquareM = 1e-6
 
 	// A building above this height can be struck on its sides.
 	sideStrikeHeightM = 60

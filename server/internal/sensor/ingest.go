@@ -10,15 +10,13 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
+	"fulmara/internal/clock"
 	"fulmara/internal/model"
 	"fulmara/internal/optional"
 	"fulmara/internal/ratelimit"
 )
 
-const (
-	maxClockSkew     = 2 * time.Minute
-	readingRetention = 365 * 24 * time.Hour
-)
+const readingRetention = 365 * 24 * time.Hour
 
 var messageRule = ratelimit.Rule{Name: "sensor_message", MaxCount: 1000, Window: time.Hour}
 
@@ -88,7 +86,7 @@ func (s *Service) ingestMessage(ctx context.Context, sensor model.Sensor, messag
 		return api.SensorIngestResult{}, err
 	}
 	now := s.Clock.Now()
-	if age := now.Sub(message.readAt); age < -maxClockSkew || age > readingRetention {
+	if age := now.Sub(message.readAt); age < -clock.MaxSkew || age > readingRetention {
 		return api.SensorIngestResult{}, apperror.InvalidField("time", "sensor_time")
 	}
 	var readings []model.SensorReading

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,11 +13,6 @@ import (
 	"fulmara/internal/model"
 	"fulmara/internal/page"
 )
-
-type sortKey struct {
-	CreatedAt time.Time
-	ID        uuid.UUID
-}
 
 // Each subquery reads a fixed number of index entries, however often the sensor reports.
 const chartReadingsQuery = `
@@ -38,7 +32,7 @@ const chartReadingsQuery = `
 
 // ListSensors returns the sensors of an installation, oldest first.
 func (s *Service) ListSensors(ctx context.Context, actor model.User, installationID uuid.UUID, params api.ListSensorsParams) (api.SensorPage, error) {
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.SensorPage{}, err
 	}
@@ -48,13 +42,15 @@ func (s *Service) ListSensors(ctx context.Context, actor model.User, installatio
 	}
 	query := queryActiveSensors(db, installationID)
 	if request.After != nil {
-		query = query.Where("(created_at, id) > (?, ?)", request.After.CreatedAt, request.After.ID)
+		query = query.Where("(created_at, id) > (?, ?)", request.After.Time, request.After.ID)
 	}
 	var sensors []model.Sensor
 	if err := query.Order("created_at, id").Limit(request.QueryLimit()).Find(&sensors).Error; err != nil {
 		return api.SensorPage{}, fmt.Errorf("list sensors of installation %s: %w", installationID, err)
 	}
-	sensors, nextCursor := page.Trim(request, sensors, func(sensor model.Sensor) sortKey { return sortKey{sensor.CreatedAt, sensor.ID} })
+	sensors, nextCursor := page.Trim(request, sensors, func(sensor model.Sensor) page.TimeKey {
+		return page.TimeKey{Time: sensor.CreatedAt, ID: sensor.ID}
+	})
 	items := make([]api.Sensor, len(sensors))
 	for index, sensor := range sensors {
 		items[index] = s.convertSensor(sensor)

@@ -8,12 +8,12 @@ import (
 	"unicode/utf8"
 
 	"fulmara/internal/api"
+	"fulmara/internal/clock"
 	"fulmara/internal/model"
 	"fulmara/internal/strikestore"
 )
 
 const (
-	maxClockSkew        = 2 * time.Minute
 	maxExternalIDLength = 200
 	maxIntensityKA      = 1000
 	invalidTimeReason   = "time must be an RFC 3339 timestamp with an offset"
@@ -87,7 +87,7 @@ func findRejectionReason(input api.WeatherEventInput, now time.Time) string {
 		return "lng must be a number from -180 to 180"
 	case input.Time.IsZero():
 		return invalidTimeReason
-	case input.Time.Sub(now) > maxClockSkew:
+	case input.Time.Sub(now) > clock.MaxSkew:
 		return "time is more than 2 minutes ahead of the server's clock"
 	case input.IntensityKA != nil && !isInRange(*input.IntensityKA, maxIntensityKA):
 		return "intensityKA must be from -1000 to 1000 kiloamperes"

@@ -3,7 +3,6 @@ package study
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,11 +12,6 @@ import (
 	"fulmara/internal/model"
 	"fulmara/internal/page"
 )
-
-type sortKey struct {
-	CreatedAt time.Time
-	ID        uuid.UUID
-}
 
 // GetStudy returns one study.
 func (s *Service) GetStudy(ctx context.Context, actor model.User, studyID uuid.UUID) (api.Study, error) {
@@ -30,7 +24,7 @@ func (s *Service) GetStudy(ctx context.Context, actor model.User, studyID uuid.U
 
 // ListStudies returns the studies of the sites that the actor works on, newest first.
 func (s *Service) ListStudies(ctx context.Context, actor model.User, params api.ListStudiesParams) (api.StudyPage, error) {
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.StudyPage{}, err
 	}
@@ -45,15 +39,15 @@ func (s *Service) ListStudies(ctx context.Context, actor model.User, params api.
 		query = query.Where("studies.site_id = ?", *params.SiteID)
 	}
 	if after := request.After; after != nil {
-		query = query.Where("(studies.created_at, studies.id) < (?, ?)", after.CreatedAt, after.ID)
+		query = query.Where("(studies.created_at, studies.id) < (?, ?)", after.Time, after.ID)
 	}
 
 	var studies []model.Study
 	if err := query.Find(&studies).Error; err != nil {
 		return api.StudyPage{}, fmt.Errorf("list studies of user %s: %w", actor.ID, err)
 	}
-	studies, nextCursor := page.Trim(request, studies, func(study model.Study) sortKey {
-		return sortKey{CreatedAt: study.CreatedAt, ID: study.ID}
+	studies, nextCursor := page.Trim(request, studies, func(study model.Study) page.TimeKey {
+		return page.TimeKey{Time: study.CreatedAt, ID: study.ID}
 	})
 	items, err := convertStudies(db, actor, studies)
 	return api.StudyPage{Items: items, NextCursor: nextCursor}, err
