@@ -12,7 +12,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"fulmara/internal/api"
 	"fulmara/internal/contract"
@@ -105,21 +104,6 @@ func containsRecordID(reference *openapi3.SchemaRef) bool {
 		slices.ContainsFunc(slices.Concat(schema.OneOf, schema.AllOf), containsRecordID)
 }
 
-// hashTables returns a digest of each table that holds users' records.
-func hashTables(t *testing.T, server *testserver.Server) map[string]string {
-	var rows []struct{ Name, Digest string }
-	require.NoError(t, server.DB.Raw(`
-		SELECT tablename AS name,
-			md5(query_to_xml(format('SELECT t::text FROM %I t ORDER BY 1', tablename), false, false, '')::text) AS digest
-		FROM pg_tables
-		WHERE schemaname = 'public' AND tablename <> 'rate_limit_windows' AND tablename NOT LIKE 'outbox%'`).Scan(&rows).Error)
-	digests := map[string]string{}
-	for _, row := range rows {
-		digests[row.Name] = row.Digest
-	}
-	return digests
-}
-
 func TestEveryOperationThatAcceptsAnIDHasACase(t *testing.T) {
 	isCovered := map[string]bool{}
 	for name := range listCases() {
@@ -133,6 +117,19 @@ func TestEveryOperationThatAcceptsAnIDHasACase(t *testing.T) {
 	}
 }
 
+// An unknown route also answers 404, so its case would pass without testing anything.
+func TestEveryCaseNamesAnOperation(t *testing.T) {
+	var operationIDs []string
+	for _, operation := range listOperations() {
+		operationIDs = append(operationIDs, operation.OperationID)
+	}
+
+	for name := range listCases() {
+		operationID, _, _ := strings.Cut(name, "/")
+		assert.Contains(t, operationIDs, operationID)
+	}
+}
+
 func TestOperationIsNotFoundAndChangesNothingWithAnotherAccountsID(t *testing.T) {
 	for name, prepareCase := range listCases() {
 		t.Run(name, func(t *testing.T) {
@@ -141,11 +138,14 @@ func TestOperationIsNotFoundAndChangesNothingWithAnotherAccountsID(t *testing.T)
 			owner := server.CreateCompanyAdmin(api.PlanIDEnterprise)
 			outsider := server.CreateCompanyAdmin(api.PlanIDEnterprise)
 			sendRequest := prepareCase(fixture{server: server, owner: owner, site: owner.CreateSite(), outsider: outsider})
+			server.WaitForOutbox()
 			expectedDigests := hashTables(t, server)
+			listEvents := recordEvents(t, server)
 
 			sendRequest().RequireError(http.StatusNotFound, "not_found")
 
 			assert.Equal(t, expectedDigests, hashTables(t, server))
+			assert.Empty(t, listEvents())
 		})
 	}
 }

@@ -2,6 +2,7 @@ package membership_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -17,8 +18,9 @@ type history struct {
 	server                      *testserver.Server
 	admin, technician, customer *testserver.Client
 	site                        api.Site
-	// recordPaths are readable by everyone who can read the site.
+	// recordPaths and filePaths are readable by everyone who can read the site.
 	recordPaths []string
+	filePaths   []string
 	studyPath   string
 	// The technician published this report to the customer and the admin.
 	reportID uuid.UUID
@@ -43,9 +45,32 @@ func createHistory(t *testing.T) history {
 		"/inspections/" + inspection.ID.String(),
 		defectPath,
 	}
+	recordPaths = append(recordPaths, createSiteActivity(technician, customer, site, installation.ID)...)
+	filePaths := []string{
+		"/photos/" + technician.CreatePhoto(site.ID).ID.String(),
+		"/documents/" + technician.CreateDocument(site.ID).ID.String() + "/pdf",
+	}
 	studyPath := "/studies/" + technician.CreateStudy(site.ID, api.StudyKindLevel).ID.String()
 	report := technician.PublishReport(technician.CreateReport(site.ID, inspection.ID).ID, customer, admin)
-	return history{server, admin, technician, customer, site, recordPaths, studyPath, report.ID}
+	return history{server, admin, technician, customer, site, recordPaths, filePaths, studyPath, report.ID}
+}
+
+// createSiteActivity returns the paths of a sensor, the site's timeline and its conversation.
+func createSiteActivity(technician, customer *testserver.Client, site api.Site, installationID uuid.UUID) []string {
+	server := technician.Server
+	pairing := technician.PairSensor(installationID)
+	for strikeCount := range 2 {
+		server.Clock.Advance(time.Second)
+		server.PostReadings(pairing.Key, testserver.JSON{"strike_count": strikeCount}).RequireStatus(http.StatusOK)
+	}
+	viewer := server.CreateCustomer(api.PlanIDFree)
+	server.AddSiteMember(site.ID, viewer, api.SiteRoleViewer)
+	message := viewer.SendText(customer.CreateConversation(api.ConversationInput{SiteID: &site.ID}).ID, "Hello")
+	return []string{
+		"/sensors/" + pairing.Sensor.ID.String(),
+		"/sites/" + site.ID.String() + "/events",
+		"/conversations/" + message.ConversationID.String() + "/messages",
+	}
 }
 
 // readRecords leaves out the assignments, and the authors' ids: a purge keeps only their names.
@@ -61,6 +86,9 @@ func (h history) readRecords(reader *testserver.Client) []testserver.JSON {
 			delete(record, field)
 		}
 		records = append(records, record)
+	}
+	for _, path := range h.filePaths {
+		records = append(records, testserver.JSON{"content": reader.Get(path).RequireStatus(http.StatusOK).Body})
 	}
 	return records
 }
@@ -132,6 +160,18 @@ func (h history) endAppointment() {
 	h.customer.Delete("/sites/" + h.site.ID.String() + "/company").RequireStatus(http.StatusNoContent)
 }
 
+func TestFormerContractorReadsNothingOfTheSite(t *testing.T) {
+	t.Parallel()
+	history := createHistory(t)
+
+	history.endAppointment()
+
+	for _, path := range slices.Concat(history.recordPaths, history.filePaths, []string{history.studyPath}) {
+		history.admin.Get(path).RequireError(http.StatusNotFound, "not_found")
+		history.technician.Get(path).RequireError(http.StatusNotFound, "not_found")
+	}
+}
+
 func TestNewContractorReadsTheWholeHistory(t *testing.T) {
 	t.Parallel()
 	history := createHistory(t)
@@ -152,7 +192,7 @@ func TestOnlyPublishedReportsRemainWhenTheLastPartyDeletesTheSite(t *testing.T) 
 
 	history.customer.Delete("/sites/" + history.site.ID.String()).RequireStatus(http.StatusNoContent)
 
-	for _, table := range []string{"installations", "inspections", "defects", "studies"} {
+	for _, table := range []string{"installations", "inspections", "defects", "studies", "photos", "documents", "sensors", "site_events", "messages"} {
 		assert.Zero(t, history.server.CountRows(table, "true"), table)
 	}
 	assert.Equal(t, 1, history.server.CountRows("reports", "true"))

@@ -3,6 +3,7 @@ package outbox_test
 import (
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
@@ -72,6 +73,16 @@ func TestEntryFailsAndLosesItsPayloadAfterOneReply550(t *testing.T) {
 	server.WaitForOutbox()
 	assert.Equal(t, 1, smtpServer.CountAttempts())
 	assert.Equal(t, 1, server.CountRows("outbox_entries", "payload IS NULL AND last_error LIKE '%550%'"))
+}
+
+func TestEmailIsStillRetriedJustBefore24Hours(t *testing.T) {
+	server, smtpServer := startWithSMTPReply(t, 451)
+	require.NoError(t, outbox.EnqueueEmails(server.DB, server.Clock.Now().Add(time.Second-outbox.RetryPeriod), invitation))
+	smtpServer.WaitForAttempts(t, 1)
+
+	smtpServer.SetReplyCode(0)
+
+	assert.Len(t, smtpServer.WaitForMessages(t, 1), 1)
 }
 
 func TestRetriesStopAfter24Hours(t *testing.T) {
