@@ -4,10 +4,8 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"fulmara/internal/api"
-	"fulmara/internal/event"
 	"fulmara/internal/picture/picturetest"
 )
 
@@ -92,17 +90,4 @@ func (c *Client) ListMessages(conversationID uuid.UUID) []api.Message {
 func (c *Client) ReportMessage(messageID uuid.UUID) *Response {
 	c.Server.T.Helper()
 	return c.Post("/messages/"+messageID.String()+"/reports", api.MessageReportInput{Reason: api.MessageReportReasonSpam})
-}
-
-// ConnectReadySocket is ConnectSocket for a test that uses it at once. The Socket.IO library confirms
-// a connection just before it registers it, and closes one that emits in between; the app then
-// reconnects. A delivered event proves that the registration is complete.
-func (c *Client) ConnectReadySocket() *Socket {
-	c.Server.T.Helper()
-	const probeName = "test:probe"
-	socket := c.ConnectSocket()
-	require.Eventually(c.Server.T, func() bool {
-		return event.PublishToUsers(c.Server.DB, probeName, c.User.ID) == nil && len(socket.ListEvents(probeName)) > 0
-	}, WaitTimeout, PollInterval)
-	return socket
 }
