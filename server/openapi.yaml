@@ -5320,7 +5320,7 @@ components:
           risk: '#/components/schemas/RiskCalculation'
     Study:
       type: object
-      required: [id, siteId, authorName, createdAt, hasSiteChanged]
+      required: [id, siteId, authorName, createdAt, hasSiteChanged, canDelete]
       properties:
         id: {type: string, format: uuid}
         siteId: {type: string, format: uuid}
@@ -5330,6 +5330,9 @@ components:
         createdAt: {type: string, format: date-time}
         hasSiteChanged:
           description: The site's dimensions have changed since, to values that the study did not use.
+          type: boolean
+        canDelete:
+          description: The caller wrote the study or manages its site.
           type: boolean
       oneOf: *calculations
       discriminator: *calculationDiscriminator

@@ -39,7 +39,8 @@ type Site struct {
 	ExternalReference  *string
 	Version            int
 	CreatedAt          time.Time
-	// LocatedAt is when a site that had no coordinates received them. It was not monitored before.
+	// LocatedAt is when the site received its first coordinates, or last moved beyond its alert radius.
+	// Its position was not monitored before.
 	LocatedAt *time.Time
 }
 

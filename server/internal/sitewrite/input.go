@@ -9,6 +9,7 @@ import (
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
 	"fulmara/internal/gazetteer"
+	"fulmara/internal/geo"
 	"fulmara/internal/model"
 	"fulmara/internal/textfold"
 )
@@ -38,11 +39,13 @@ func ApplyInput(site *model.Site, input api.SiteInput, defaultCountries ...strin
 
 // ApplyUpdate is ApplyInput for a stored site.
 func ApplyUpdate(site *model.Site, input api.SiteInput, now time.Time, defaultCountries ...string) error {
-	hadPosition := site.Lat != nil
+	previousPosition, hadPosition := site.Position()
+	previousRadiusM := site.AlertRadiusKm * 1000
 	if err := ApplyInput(site, input, defaultCountries...); err != nil {
 		return err
 	}
-	if !hadPosition && site.Lat != nil {
+	position, hasPosition := site.Position()
+	if hasPosition && (!hadPosition || geo.ComputeDistanceM(previousPosition, position) > previousRadiusM) {
 		site.LocatedAt = &now
 	}
 	return nil
