@@ -19,6 +19,8 @@ func readEnvironment() map[string]string {
 		"BCRYPT_COST":        "8",
 		"PLAN_PRICES":        "customer:9,pro_solo:39,pro_team:129",
 		"DEV_DATA_DIRECTORY": ".data",
+		// Around the demo data's two northern sites.
+		"DEV_STORM_AREA": "45.85,4.55,46.05,4.75",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	return environment
