@@ -17,7 +17,7 @@ const pollCheckInterval = 2 * time.Second
 func (a *App) wireMonitoring() error {
 	ingester := strike.NewIngester(a.DB, a.Clock)
 	service := &monitoring.Service{
-		DB: a.DB, Clock: a.Clock,
+		DB: a.DB, Clock: a.Clock, Logger: a.Logger,
 		IngestEvents: func(ctx context.Context, sourceName string, isSimulated bool, events []api.WeatherEventInput) (api.IngestResult, error) {
 			return ingester.IngestBatch(ctx, strike.Batch{Source: sourceName, IsSimulated: isSimulated, Events: events})
 		},

@@ -61,6 +61,10 @@ func (s *Service) ingestStrikes(ctx context.Context, client provider.LightningSo
 		if err != nil {
 			return err
 		}
+		if len(result.RejectedEvents) > 0 {
+			s.Logger.WarnContext(ctx, "polled records were rejected",
+				"source", source.Name, "rejected_count", len(result.RejectedEvents), "first_reason", result.RejectedEvents[0].Reason)
+		}
 		if fetchError == nil && len(result.RejectedEvents) == len(strikes) {
 			fetchError = fmt.Errorf("%w: all %d records were rejected: %s", provider.ErrMalformed, len(strikes), result.RejectedEvents[0].Reason)
 		}

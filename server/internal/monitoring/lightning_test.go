@@ -141,3 +141,13 @@ func TestHeartbeatCannotMakeAPolledSourceLive(t *testing.T) {
 
 	assert.Equal(t, api.MonitoringStateStale, f.getState())
 }
+
+func TestOneInvalidRecordDoesNotFailThePoll(t *testing.T) {
+	f, feed := startWithFeed(t)
+	feed.AddStrikes(f.server.NewStrike(f.site, 1000), f.server.NewStrike(f.site, 2000, testserver.WithPeakCurrent(5000)))
+
+	f.server.RunJob(pollJob)
+
+	assert.Equal(t, 1, f.server.CountRows("weather_events", "true"))
+	assert.Equal(t, api.MonitoringStateLive, f.getState())
+}

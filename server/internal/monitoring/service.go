@@ -3,6 +3,7 @@ package monitoring
 
 import (
 	"context"
+	"log/slog"
 
 	"gorm.io/gorm"
 
@@ -12,8 +13,9 @@ import (
 
 // Service holds the monitoring operations and jobs.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Logger *slog.Logger
 	// IngestEvents stores a source's new events and creates their alerts.
 	IngestEvents func(ctx context.Context, sourceName string, isSimulated bool, events []api.WeatherEventInput) (api.IngestResult, error)
 }
