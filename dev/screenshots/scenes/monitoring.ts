@@ -1,4 +1,3 @@
-import type { Schemas } from '../../../src/api/types';
 import { demoInstallations } from '../../demo/fieldwork/installations';
 import { demoEmails } from '../../demo/logins';
 import type { Scene, SceneContext } from '../scene';
@@ -19,26 +18,6 @@ async function fillPairingForm(context: SceneContext): Promise<void> {
   await pressControl(t('monitoring.sensors.pair'));
   await fillField(t('monitoring.editor.name'), 'Dome counter');
   await fillField('DevEUI', '24E124136D000001');
-}
-
-/** The simulated sources never fail and need no credit. */
-function buildOutageReport(): Schemas['SourceHealthReport'] {
-  const getPastTime = (ageMinutes: number): string =>
-    new Date(Date.now() - ageMinutes * 60_000).toISOString();
-  const source: Schemas['MonitoringSource'] = {
-    name: 'xweather',
-    label: 'Vaisala Xweather',
-    kind: 'lightning',
-    isLive: false,
-    isSimulated: false,
-    accuracyM: 1000,
-    lastSuccessAt: getPastTime(42),
-    attribution: 'Powered by Vaisala Xweather',
-    attributionUrl: 'https://www.xweather.com/',
-  };
-  const recentGaps = [{ startedAt: getPastTime(5000), endedAt: getPastTime(4970) }];
-  const failure = { failureReason: 'throttled', failedAt: getPastTime(1) } as const;
-  return { sources: [{ source, expectedIntervalS: 300, recentGaps, ...failure }] };
 }
 
 export const scenes: Scene[] = [
@@ -87,15 +66,12 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'health',
-    account: demoEmails.platformAdmin,
-    async prepare({ page, t, pressControl }) {
-      await page.route('**/admin/source-health', (route) =>
-        route.fulfill({ json: buildOutageReport() }),
-      );
-      await pressControl(t('navigation.tabs.More'));
-      await pressControl(t('navigation.menu.BackOffice'));
-      await pressControl(t('monitoring.health.title'));
+    name: 'settings',
+    account: demoEmails.admin,
+    async prepare(context) {
+      await openSensors(context, 'school');
+      await context.pressControl(context.t('common.actions.more'));
+      await context.pressControl(context.t('monitoring.editor.title'));
     },
   },
 ];
