@@ -93,12 +93,17 @@ components:
       properties:
         radiusKm: { type: number, format: double }
         summary: { $ref: '#/components/schemas/StrikeSummary' }
+        completeSince:
+          type: string
+          format: date-time
+          description: The end of the last gap in the site's lightning data, when the period has one.
     StrikeDay:
       type: object
       required: [day, source, isSimulated, strikeCount, groundStrikeCount, nearestDistanceM]
       properties:
         day: { type: string, format: date, description: In the site's time zone. }
         source: { type: string }
+        sourceLabel: { type: string, description: Present while the source is configured. }
         isSimulated: { type: boolean }
         strikeCount: { type: integer }
         groundStrikeCount: { type: integer }

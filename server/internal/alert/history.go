@@ -9,6 +9,7 @@ import (
 
 	"fulmara/internal/access"
 	"fulmara/internal/api"
+	"fulmara/internal/coverage"
 	"fulmara/internal/model"
 	"fulmara/internal/page"
 )
@@ -76,11 +77,20 @@ func (s *Service) ListStrikeDays(ctx context.Context, actor model.User, siteID u
 	days, nextCursor := page.Trim(request, days, func(day model.StrikeDay) strikeDayKey {
 		return strikeDayKey{Day: day.Day, Source: day.Source, IsSimulated: day.IsSimulated}
 	})
+	sources, err := coverage.LoadLightningSources(db)
+	if err != nil {
+		return api.StrikeDayPage{}, err
+	}
+	labelBySource := map[string]*string{}
+	for _, source := range sources {
+		labelBySource[source.Name] = &source.Label
+	}
 	items := make([]api.StrikeDay, len(days))
 	for index, day := range days {
 		items[index] = api.StrikeDay{
-			Day: api.Date{Time: day.Day}, Source: day.Source, IsSimulated: day.IsSimulated, StrikeCount: day.StrikeCount,
-			GroundStrikeCount: day.GroundStrikeCount, NearestDistanceM: day.NearestDistanceM, PeakCurrentKA: day.PeakCurrentKA,
+			Day: api.Date{Time: day.Day}, Source: day.Source, SourceLabel: labelBySource[day.Source],
+			IsSimulated: day.IsSimulated, StrikeCount: day.StrikeCount, GroundStrikeCount: day.GroundStrikeCount,
+			NearestDistanceM: day.NearestDistanceM, PeakCurrentKA: day.PeakCurrentKA,
 		}
 	}
 	return api.StrikeDayPage{Items: items, NextCursor: nextCursor}, nil

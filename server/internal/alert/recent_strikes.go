@@ -8,6 +8,7 @@ import (
 	"fulmara/internal/access"
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
+	"fulmara/internal/coverage"
 	"fulmara/internal/model"
 	"fulmara/internal/strike"
 	"fulmara/internal/strikestore"
@@ -20,15 +21,25 @@ func (s *Service) GetRecentStrikes(ctx context.Context, actor model.User, siteID
 	if err != nil {
 		return api.RecentStrikes{}, err
 	}
-	nearbyStrikes, err := strikestore.ListNearbyStrikes(db, site, site.AlertRadiusKm, s.Clock.Now().Add(-strike.RecentPeriod))
+	now := s.Clock.Now()
+	startTime := now.Add(-strike.RecentPeriod)
+	gaps, err := coverage.ListGaps(db, site, startTime, now)
+	if err != nil {
+		return api.RecentStrikes{}, err
+	}
+	recent := api.RecentStrikes{RadiusKm: site.AlertRadiusKm}
+	if len(gaps) > 0 {
+		recent.CompleteSince = &gaps[len(gaps)-1].EndedAt
+	}
+	nearbyStrikes, err := strikestore.ListNearbyStrikes(db, site, site.AlertRadiusKm, startTime)
 	if err != nil || len(nearbyStrikes) == 0 {
-		return api.RecentStrikes{RadiusKm: site.AlertRadiusKm}, err
+		return recent, err
 	}
-	var summary api.StrikeSummary
+	recent.Summary = &api.StrikeSummary{}
 	for _, nearbyStrike := range nearbyStrikes {
-		strike.AddToSummary(&summary, nearbyStrike)
+		strike.AddToSummary(recent.Summary, nearbyStrike)
 	}
-	return api.RecentStrikes{RadiusKm: site.AlertRadiusKm, Summary: &summary}, nil
+	return recent, nil
 }
 
 // GetStrikeOverlay returns the map's strikes for an area.

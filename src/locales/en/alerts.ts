@@ -70,6 +70,7 @@ export const alerts = {
   },
   recent: {
     period: 'Last 24 hours',
+    partialPeriod: 'Data before {{time}} is incomplete.',
     withinRadius: '{{strikes}} within {{radius}}',
     latest: 'latest {{time}}',
     none: 'No strikes detected within {{radius}}',

@@ -76,6 +76,7 @@ export const alerts: Translation<'alerts'> = {
   },
   recent: {
     period: 'Últimas 24 horas',
+    partialPeriod: 'Datos incompletos antes de: {{time}}',
     withinRadius: '{{strikes}} a menos de {{radius}}',
     latest: 'último {{time}}',
     none: 'Ningún impacto detectado a menos de {{radius}}',

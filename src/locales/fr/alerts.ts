@@ -76,6 +76,7 @@ export const alerts: Translation<'alerts'> = {
   },
   recent: {
     period: 'Dernières 24 heures',
+    partialPeriod: 'Données incomplètes avant : {{time}}',
     withinRadius: '{{strikes}} à moins de {{radius}}',
     latest: 'dernier {{time}}',
     none: 'Aucun impact détecté à moins de {{radius}}',

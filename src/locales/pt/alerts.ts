@@ -76,6 +76,7 @@ export const alerts: Translation<'alerts'> = {
   },
   recent: {
     period: 'Últimas 24 horas',
+    partialPeriod: 'Dados incompletos antes de: {{time}}',
     withinRadius: '{{strikes}} a menos de {{radius}}',
     latest: 'mais recente {{time}}',
     none: 'Nenhuma descarga detetada a menos de {{radius}}',

@@ -33,8 +33,11 @@ export function SiteStrikeSummary({ siteId }: { siteId: string }): ReactElement 
     if (error || isOffline) {
       return { title: t('alerts.recent.noData'), detail: t('alerts.recent.notLoaded') };
     }
+    const period = data?.completeSince
+      ? t('alerts.recent.partialPeriod', { time: format.formatShortDateTime(data.completeSince) })
+      : t('alerts.recent.period');
     return isMonitored
-      ? { title: t('alerts.recent.none', { radius }), detail: t('alerts.recent.period') }
+      ? { title: t('alerts.recent.none', { radius }), detail: period }
       : { title: t('alerts.recent.noData'), detail: t('alerts.recent.notMonitored') };
   }
 

@@ -8,17 +8,17 @@ import { renderScreen } from '../../support/render';
 
 function renderSummary(
   monitoringState: Schemas['MonitoringState'],
-  summary?: Schemas['StrikeSummary'],
+  recentStrikes?: Partial<Schemas['RecentStrikes']>,
 ) {
   const site = buildSite({ monitoringState });
   return renderScreen(() => <SiteStrikeSummary siteId={site.id} />, {
     sites: [site],
-    routes: { 'GET /sites/{id}/recent-strikes': { radiusKm: 5, summary } },
+    routes: { 'GET /sites/{id}/recent-strikes': { radiusKm: 5, ...recentStrikes } },
   });
 }
 
 it('gives the count, nearest distance and peak current', async () => {
-  await renderSummary('live', buildStrikeSummary());
+  await renderSummary('live', { summary: buildStrikeSummary() });
 
   expect(await screen.findByText('3 strikes within 5 km')).toBeVisible();
   expect(screen.getByText(/Nearest 1\.2 km · peak .34 kA/)).toBeVisible();
@@ -28,6 +28,13 @@ it('reports no strikes while monitoring is live', async () => {
   await renderSummary('live');
 
   expect(await screen.findByText('No strikes detected within 5 km')).toBeVisible();
+});
+
+it('limits an absence of strikes to the time since the last gap', async () => {
+  await renderSummary('live', { completeSince: new Date().toISOString() });
+
+  expect(await screen.findByText(/^Data before .* is incomplete/)).toBeVisible();
+  expect(screen.queryByText('Last 24 hours')).toBeNull();
 });
 
 it.each(['stale', 'unavailable'] as const)(
