@@ -13,17 +13,17 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SiteMonitoring' }
         default: { $ref: '#/components/responses/Error' }
-  /lightning-sources:
+  /sources:
     get:
-      operationId: getLightningSources
-      summary: Returns the lightning sources, whose credits must be shown beside their strikes.
+      operationId: getSources
+      summary: Returns the lightning and forecast sources, whose credits must be shown beside their data.
       tags: [monitoring]
       responses:
         '200':
           description: Every configured one.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/LightningSources' }
+              schema: { $ref: '#/components/schemas/MonitoringSources' }
         default: { $ref: '#/components/responses/Error' }
   /forecast-overlay:
     get:
@@ -106,7 +106,7 @@ components:
         lastSuccessAt: { type: string, format: date-time }
         attribution: { type: string, description: The credit to show beside the source's data. }
         attributionUrl: { type: string }
-    LightningSources:
+    MonitoringSources:
       type: object
       required: [sources]
       properties:

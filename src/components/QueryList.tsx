@@ -13,6 +13,7 @@ interface QueryListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   empty: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
   getSectionTitle?: (item: Item) => string;
   isGrouped?: boolean;
   hasFloatingButton?: boolean;

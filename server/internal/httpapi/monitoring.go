@@ -21,10 +21,10 @@ func (h MonitoringHandlers) GetSiteMonitoring(ctx context.Context, request GetSi
 	return GetSiteMonitoring200JSONResponse(result), err
 }
 
-// GetLightningSources implements GET /lightning-sources.
-func (h MonitoringHandlers) GetLightningSources(ctx context.Context, _ GetLightningSourcesRequestObject) (GetLightningSourcesResponseObject, error) {
-	sources, err := h.Monitoring.GetLightningSources(getRequestContext(ctx))
-	return GetLightningSources200JSONResponse(sources), err
+// GetSources implements GET /sources.
+func (h MonitoringHandlers) GetSources(ctx context.Context, _ GetSourcesRequestObject) (GetSourcesResponseObject, error) {
+	sources, err := h.Monitoring.GetSources(getRequestContext(ctx))
+	return GetSources200JSONResponse(sources), err
 }
 
 // GetForecastOverlay implements GET /forecast-overlay.

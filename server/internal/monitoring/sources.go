@@ -101,13 +101,13 @@ func buildSource(description provider.Description, kind api.SourceKind, expected
 	}
 }
 
-// GetLightningSources returns the sources of strikes, with their credits.
-func (s *Service) GetLightningSources(ctx context.Context) (api.LightningSources, error) {
-	sources, err := loadSources(s.DB.WithContext(ctx).Where("kind = ?", api.SourceKindLightning))
+// GetSources returns every source with its credit.
+func (s *Service) GetSources(ctx context.Context) (api.MonitoringSources, error) {
+	sources, err := loadSources(s.DB.WithContext(ctx))
 	if err != nil {
-		return api.LightningSources{}, err
+		return api.MonitoringSources{}, err
 	}
-	result := api.LightningSources{Sources: make([]api.MonitoringSource, len(sources))}
+	result := api.MonitoringSources{Sources: make([]api.MonitoringSource, len(sources))}
 	for index, source := range sources {
 		result.Sources[index] = convertSource(source, s.Clock.Now())
 	}

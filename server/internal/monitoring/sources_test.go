@@ -172,10 +172,10 @@ func TestMetricIsTheAgeOfTheLastData(t *testing.T) {
 	assert.Equal(t, 120.0, families[0].GetMetric()[0].GetGauge().GetValue())
 }
 
-func TestLightningSourcesHaveTheCreditThatTheirTermsRequire(t *testing.T) {
+func TestSourcesHaveTheCreditThatTheirTermsRequire(t *testing.T) {
 	f, _ := startWithFeed(t)
 
-	sources := testserver.Decode[api.LightningSources](f.customer.Get("/lightning-sources"), http.StatusOK).Sources
+	sources := testserver.Decode[api.MonitoringSources](f.customer.Get("/sources"), http.StatusOK).Sources
 
 	require.Len(t, sources, 1)
 	assert.Equal(t, new("Powered by Vaisala Xweather"), sources[0].Attribution)

@@ -31,6 +31,4 @@ export interface ForecastArea extends Coordinate {
 
 export interface ForecastOverlay {
   areas: readonly ForecastArea[];
-  /** The credit that the provider's terms require beside its data. */
-  attribution?: string;
 }

@@ -6,7 +6,6 @@ import { useQuery } from '../useQuery';
 
 function convertOverlay({ cells, source }: Schemas['ForecastOverlay']): ForecastOverlay {
   return {
-    attribution: source?.attribution,
     areas: cells.flatMap(({ hazards, ...circle }) =>
       hazards.map(({ hazard, startsAt }) => ({
         ...circle,

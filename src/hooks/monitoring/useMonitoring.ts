@@ -4,15 +4,17 @@ import { type PagedQueryResult, usePagedQuery } from '../usePagedQuery';
 import { type QueryResult, useQuery } from '../useQuery';
 
 export function useSiteMonitoring(siteId: string): QueryResult<Schemas['SiteMonitoring']> {
-  return useQuery({
+  const query = useQuery({
     key: ['siteMonitoring', siteId],
     fetch: (api) => api.get('/sites/{id}/monitoring', { params: { path: { id: siteId } } }),
     siteId,
   });
+  useStrikePolling(query.refresh);
+  return query;
 }
 
-export function useLightningSources(): QueryResult<Schemas['LightningSources']> {
-  return useQuery({ key: ['lightningSources'], fetch: (api) => api.get('/lightning-sources') });
+export function useSources(): QueryResult<Schemas['MonitoringSources']> {
+  return useQuery({ key: ['sources'], fetch: (api) => api.get('/sources') });
 }
 
 export function useStormChecks(): PagedQueryResult<Schemas['StormCheck']> {

@@ -21,6 +21,7 @@ import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { useAlertReadActions, useUnreadAlerts } from '../../hooks/alerts/useUnreadAlerts';
 import { useAction } from '../../hooks/useAction';
 import { formatDayTitle } from '../../utils/alerts/describeEvent';
+import { SourceCredits } from '../monitoring/SourceCredit';
 import { AlertRow } from './AlertRow';
 import { ALERT_KINDS } from './eventKinds';
 
@@ -86,6 +87,7 @@ export function AlertsScreen(): ReactElement {
             onChange={setFilter}
           />
         }
+        footer={<SourceCredits />}
         empty={
           <EmptyState
             icon={Bell}

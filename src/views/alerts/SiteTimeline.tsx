@@ -7,6 +7,7 @@ import { EmptyState, ListRow, Text, useFormat } from '../../components';
 import { QueryList } from '../../components/QueryList';
 import { useSiteEvents } from '../../hooks/alerts/useSiteHistory';
 import { describeEvent, formatDayTitle } from '../../utils/alerts/describeEvent';
+import { SourceCredits } from '../monitoring/SourceCredit';
 import { EVENT_ICONS } from './eventKinds';
 import { SimulatedBadge } from './SimulatedBadge';
 
@@ -40,6 +41,7 @@ export function SiteTimeline({ siteId, header }: SiteTimelineProps): ReactElemen
       getSectionTitle={(event) => formatDayTitle(event.occurredAt, t, format)}
       renderItem={renderEvent}
       header={header}
+      footer={<SourceCredits />}
       empty={
         <EmptyState
           icon={CloudLightning}

@@ -7,6 +7,7 @@ import { EmptyState, ListRow, Text, useFormat } from '../../components';
 import { QueryList } from '../../components/QueryList';
 import { useStrikeDays } from '../../hooks/alerts/useSiteHistory';
 import { describeStrikes } from '../../utils/alerts/describeEvent';
+import { SourceCredits } from '../monitoring/SourceCredit';
 import { SimulatedBadge } from './SimulatedBadge';
 
 interface StrikeDayListProps {
@@ -23,7 +24,7 @@ export function StrikeDayList({ siteId, header }: StrikeDayListProps): ReactElem
     return (
       <ListRow title={title} detail={detail}>
         <Text variant="caption" color="textSecondary">
-          {t('alerts.history.source', { source: strikeDay.source })}
+          {t('alerts.history.source', { source: strikeDay.sourceLabel ?? strikeDay.source })}
         </Text>
         {strikeDay.isSimulated && <SimulatedBadge />}
       </ListRow>
@@ -37,6 +38,7 @@ export function StrikeDayList({ siteId, header }: StrikeDayListProps): ReactElem
       getSectionTitle={({ day }) => format.formatDate(day)}
       renderItem={renderDay}
       header={header}
+      footer={<SourceCredits />}
       empty={
         <EmptyState
           icon={CalendarDays}

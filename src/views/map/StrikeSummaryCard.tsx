@@ -10,6 +10,7 @@ import type { ForecastOverlay, StrikeOverlay } from '../../hooks/map/overlays';
 import type { MapRegion } from '../../services/mapView';
 import { computeVisibleBounds, isWithinBounds } from '../../utils/mapViewport';
 import { summarizeMonitoring } from '../../utils/sites/monitoringSummary';
+import { SourceCredits } from '../monitoring/SourceCredit';
 import { MapLegend } from './MapLegend';
 import { isLocated } from './siteShapes';
 
@@ -50,7 +51,6 @@ export function StrikeSummaryCard({
   const notes = [
     [...visibleCells, ...forecasts.areas].some((event) => event.isSimulated) && t('map.simulated'),
     unlocatedSiteCount > 0 && t('map.unlocated', { count: unlocatedSiteCount }),
-    forecasts.areas.length > 0 && forecasts.attribution,
   ].filter(Boolean);
 
   return (
@@ -64,6 +64,7 @@ export function StrikeSummaryCard({
             {note}
           </Text>
         ))}
+        <SourceCredits />
       </View>
       {hasFailed && (
         <IconButton icon={RotateCw} label={t('common.actions.retry')} onPress={strikes.refresh} />

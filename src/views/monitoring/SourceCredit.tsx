@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
-import { Text, TOUCH_TARGET, Touchable } from '../../components';
 import type { Schemas } from '../../api/types';
-import { useLightningSources } from '../../hooks/monitoring/useMonitoring';
+import { spacing, Text, Touchable } from '../../components';
+import { useSources } from '../../hooks/monitoring/useMonitoring';
 import { useCommand } from '../accounts/useCommand';
 
 /** The credit that a source's terms require beside its data. */
@@ -17,14 +17,14 @@ export function SourceCredit({
     return null;
   }
   const text = (
-    <Text variant="caption" color={attributionUrl ? 'primary' : 'textSecondary'}>
+    <Text variant="small" style={styles.text} color={attributionUrl ? 'primary' : 'textSecondary'}>
       {attribution}
     </Text>
   );
   return attributionUrl ? (
     <Touchable
       role="link"
-      style={styles.link}
+      hitSlop={spacing.md}
       onPress={() => runCommand({ execute: () => Linking.openURL(attributionUrl) })}
     >
       {text}
@@ -34,16 +34,19 @@ export function SourceCredit({
   );
 }
 
-/** For the screens that show strikes without naming their sources. */
-export function LightningCredits(): ReactElement {
-  const { data } = useLightningSources();
+/** For the screens that show strikes or forecasts without naming their sources. */
+export function SourceCredits(): ReactElement | null {
+  const sources = useSources().data?.sources.filter(({ attribution }) => attribution) ?? [];
+  if (sources.length === 0) {
+    return null;
+  }
   return (
-    <>
-      {data?.sources.map((source) => (
+    <View>
+      {sources.map((source) => (
         <SourceCredit key={source.name} source={source} />
       ))}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });
+const styles = StyleSheet.create({ text: { paddingVertical: spacing.xs } });

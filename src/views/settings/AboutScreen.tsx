@@ -16,6 +16,7 @@ import { useServices } from '../../hooks/useServices';
 import { joinDetails } from '../../utils/text';
 import { useCommand } from '../accounts/useCommand';
 import { Brand } from '../auth/Brand';
+import { SourceCredits } from '../monitoring/SourceCredit';
 
 const CREDITS = [
   { name: 'GeoNames', use: 'places', license: 'CC BY 4.0', url: 'https://www.geonames.org' },
@@ -60,6 +61,7 @@ export function AboutScreen(): ReactElement {
             />
           ))}
         </ListGroup>
+        <SourceCredits />
         <Text variant="caption" color="textSecondary">
           {t('settings.about.sourceNote')}
         </Text>
