@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
     async prepare({ page, t, demo, pressControl, scrollToText }) {
       await page.getByRole('searchbox').fill(demo.sites.winery.name);
       await pressControl(demo.sites.winery.name);
-      await scrollToText(t('alerts.storm.hazards.thunder'));
+      await scrollToText(t('monitoring.forecast.title'));
     },
   },
   {

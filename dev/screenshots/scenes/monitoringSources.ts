@@ -67,7 +67,7 @@ const screenOpeners: Record<string, (context: SceneContext) => Promise<void>> = 
   site: openSite,
   async sources(context) {
     await openSite(context);
-    await context.scrollToText(context.t('monitoring.sources.uncovered'));
+    await context.scrollToText(context.t('monitoring.title'));
   },
 };
 
