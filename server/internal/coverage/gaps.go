@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"fulmara/internal/model"
+	"fulmara/internal/optional"
 )
 
 // Gap is a period without lightning data.
@@ -40,8 +41,9 @@ func ListGaps(tx *gorm.DB, site model.Site, from, to time.Time) ([]Gap, error) {
 		if !hasPosition || !period.Area.Contains(position) {
 			continue
 		}
-		if site.LocatedAt != nil && site.LocatedAt.After(period.StartedAt) {
-			period.StartedAt = *site.LocatedAt
+		// Strikes are requested and matched only for the sites that have a position at the time.
+		if locatedAt := optional.GetOr(site.LocatedAt, site.CreatedAt); locatedAt.After(period.StartedAt) {
+			period.StartedAt = locatedAt
 		}
 		for _, part := range subtractPeriods(period.StartedAt, period.EndedAt, outagesBySource[period.SourceName]) {
 			coveredPeriods = append(coveredPeriods, model.FeedPeriod{StartedAt: part.StartedAt, EndedAt: part.EndedAt})

@@ -1,7 +1,6 @@
 package report
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -122,8 +121,6 @@ func loadLightningHistory(db *gorm.DB, site model.Site, period reportpdf.Period)
 	if history.Sources, err = coverage.LoadLightningSources(db); err != nil {
 		return history, err
 	}
-	// A site that was created with coordinates was not monitored before its creation.
-	site.LocatedAt = cmp.Or(site.LocatedAt, &site.CreatedAt)
 	history.Gaps, err = coverage.ListGaps(db, site, period.StartedAt, period.EndedAt)
 	return history, err
 }
