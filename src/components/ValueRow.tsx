@@ -19,7 +19,7 @@ export function ValueRow({ label, value, color, isPadded = true }: ValueRowProps
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="captionStrong" color={color} selectable>
+      <Text variant="captionStrong" color={color} style={styles.value} selectable>
         {value}
       </Text>
     </View>
@@ -33,5 +33,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
+  // A value without spaces, such as a key, would otherwise overflow the row.
+  value: { maxWidth: '100%' },
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListGroup, ListRow, Section } from '../../components';
+import { ListGroup, ListRow, Section } from '../../components';
 import { useSourceHealth } from '../../hooks/monitoring/useMonitoring';
+import { SourceStateBadge } from './SourceStateBadge';
 
 export function SourceHealthMenuSection(): ReactElement {
   const { t } = useTranslation();
@@ -18,14 +18,10 @@ export function SourceHealthMenuSection(): ReactElement {
         <ListRow
           icon={Radio}
           title={t('monitoring.health.title')}
-          trailing={
-            lacksData && (
-              <Badge tone="alert" icon={TriangleAlert} label={t('monitoring.sources.down')} />
-            )
-          }
-          hasChevron
           onPress={() => navigation.navigate('SourceHealth')}
-        />
+        >
+          {lacksData && <SourceStateBadge isLive={false} />}
+        </ListRow>
       </ListGroup>
     </Section>
   );
