@@ -1532,17 +1532,17 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/SiteMonitoring'}
         default: {$ref: '#/components/responses/Error'}
-  /lightning-sources:
+  /sources:
     get:
-      operationId: getLightningSources
-      summary: Returns the lightning sources, whose credits must be shown beside their strikes.
+      operationId: getSources
+      summary: Returns the lightning and forecast sources, whose credits must be shown beside their data.
       tags: [monitoring]
       responses:
         '200':
           description: Every configured one.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/LightningSources'}
+              schema: {$ref: '#/components/schemas/MonitoringSources'}
         default: {$ref: '#/components/responses/Error'}
   /forecast-overlay:
     get:
@@ -3821,7 +3821,7 @@ components:
         lastSuccessAt: {type: string, format: date-time}
         attribution: {type: string, description: The credit to show beside the source's data.}
         attributionUrl: {type: string}
-    LightningSources:
+    MonitoringSources:
       type: object
       required: [sources]
       properties:
@@ -4718,12 +4718,17 @@ components:
       properties:
         radiusKm: {type: number, format: double}
         summary: {$ref: '#/components/schemas/StrikeSummary'}
+        completeSince:
+          type: string
+          format: date-time
+          description: The end of the last gap in the site's lightning data, when the period has one.
     StrikeDay:
       type: object
       required: [day, source, isSimulated, strikeCount, groundStrikeCount, nearestDistanceM]
       properties:
         day: {type: string, format: date, description: In the site's time zone.}
         source: {type: string}
+        sourceLabel: {type: string, description: Present while the source is configured.}
         isSimulated: {type: boolean}
         strikeCount: {type: integer}
         groundStrikeCount: {type: integer}
