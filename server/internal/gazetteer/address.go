@@ -79,7 +79,7 @@ func parseAddress(text string) parsedAddress {
 
 func isCityName(phrase string) bool {
 	index := getIndex()
-	return slices.ContainsFunc(index.byName[phrase], func(rowIndex int32) bool {
+	return slices.ContainsFunc(index.listRowsByName(phrase), func(rowIndex int32) bool {
 		locality := &index.localities[rowIndex]
 		return locality.foldedName == phrase && locality.population >= minCityPopulation
 	})

@@ -82,7 +82,7 @@ func findMatches(address parsedAddress, phrase string) []match {
 	}
 	index := getIndex()
 	var matches, postcodeMatches []match
-	for _, rowIndex := range index.byName[phrase] {
+	for _, rowIndex := range index.listRowsByName(phrase) {
 		locality := index.localities[rowIndex]
 		candidate := match{Locality: locality, weight: max(locality.population, minPopulation)}
 		if locality.foldedName != phrase {

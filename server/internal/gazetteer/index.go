@@ -4,12 +4,14 @@ package gazetteer
 
 import (
 	"bytes"
+	"cmp"
 	"compress/gzip"
 	_ "embed"
 	"errors"
 	"fmt"
 	"io"
 	"math"
+	"slices"
 	"strconv"
 	"strings"
 	"sync"
@@ -37,11 +39,31 @@ type cell struct {
 	lat, lng int
 }
 
+// searchName is one of the folded names of the locality at rowIndex.
+type searchName struct {
+	text     string
+	rowIndex int32
+}
+
 type index struct {
 	localities []Locality
-	// Both maps hold positions in localities.
-	byName map[string][]int32
+	// searchNames is sorted. A map would take three times the memory.
+	searchNames []searchName
+	// byCell holds positions in localities.
 	byCell map[cell][]int32
+}
+
+func (i *index) listRowsByName(text string) []int32 {
+	position, _ := slices.BinarySearchFunc(i.searchNames, searchName{text: text}, compareSearchNames)
+	var rowIndexes []int32
+	for ; position < len(i.searchNames) && i.searchNames[position].text == text; position++ {
+		rowIndexes = append(rowIndexes, i.searchNames[position].rowIndex)
+	}
+	return rowIndexes
+}
+
+func compareSearchNames(first, second searchName) int {
+	return cmp.Or(strings.Compare(first.text, second.text), cmp.Compare(first.rowIndex, second.rowIndex))
 }
 
 var getIndex = sync.OnceValue(func() *index {
@@ -68,9 +90,9 @@ func loadIndex() (*index, error) {
 	}
 	rowCount := bytes.Count(table, []byte("\n"))
 	loaded := &index{
-		localities: make([]Locality, 0, rowCount),
-		byName:     make(map[string][]int32, 2*rowCount),
-		byCell:     map[cell][]int32{},
+		localities:  make([]Locality, 0, rowCount),
+		searchNames: make([]searchName, 0, 3*rowCount),
+		byCell:      map[cell][]int32{},
 	}
 	var rowIndex int32
 	for line := range strings.Lines(string(table)) {
@@ -80,12 +102,13 @@ func loadIndex() (*index, error) {
 		}
 		loaded.localities = append(loaded.localities, locality)
 		for _, name := range names {
-			loaded.byName[name] = append(loaded.byName[name], rowIndex)
+			loaded.searchNames = append(loaded.searchNames, searchName{text: name, rowIndex: rowIndex})
 		}
 		key := getCell(locality.Position)
 		loaded.byCell[key] = append(loaded.byCell[key], rowIndex)
 		rowIndex++
 	}
+	slices.SortFunc(loaded.searchNames, compareSearchNames)
 	return loaded, nil
 }
 
