@@ -132,7 +132,9 @@ ALTER TABLE installations
 -- +goose StatementBegin
 CREATE FUNCTION reset_deadlines_started_at() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE sites SET deadlines_started_at = NULL WHERE id = NEW.site_id;
+    -- The lock waits for an ingest that is about to set the column.
+    PERFORM FROM sites WHERE id = NEW.site_id FOR NO KEY UPDATE;
+    UPDATE sites SET deadlines_started_at = NULL WHERE id = NEW.site_id AND deadlines_started_at IS NOT NULL;
     RETURN NULL;
 END
 $$;

@@ -52,14 +52,18 @@ func GetChannels(choices []model.AlertChannel, kind api.AlertKind) api.AlertChan
 func loadRecipients(tx *gorm.DB, events []model.SiteEvent) ([]recipient, error) {
 	siteIDs := database.Column(events, func(event model.SiteEvent) uuid.UUID { return event.SiteID })
 	var recipients []recipient
+	// OFFSET 0 keeps the planner from computing the plan of every site in the database.
 	err := tx.Raw(`
-		SELECT site_id, user_id, site_plan.plan_id IN ? OR user_plan.plan_id IN ? AS is_in_plan
-		FROM (SELECT DISTINCT site_id, user_id FROM site_access WHERE site_id = ANY(?)) AS readers
-		JOIN sites ON sites.id = site_id AND sites.id = ANY(?)
-		JOIN users ON users.id = user_id
-		JOIN plan_holders AS site_plan ON site_plan.id = sites.plan_holder_id
-		JOIN plan_holders AS user_plan ON user_plan.id = coalesce(users.company_id, users.id)`,
-		ListDeliveringPlanIDs(), ListDeliveringPlanIDs(), siteIDs, siteIDs).Scan(&recipients).Error
+		SELECT site_id, user_id,
+			EXISTS (
+				SELECT FROM users JOIN plan_holders AS holder ON holder.id = coalesce(company_id, users.id)
+				WHERE users.id = user_id AND holder.plan_id IN ?
+			) OR EXISTS (
+				SELECT FROM sites JOIN plan_holders AS holder ON holder.id = plan_holder_id
+				WHERE sites.id = site_id AND holder.plan_id IN ? OFFSET 0
+			) AS is_in_plan
+		FROM (SELECT DISTINCT site_id, user_id FROM site_access WHERE site_id = ANY(?)) AS readers`,
+		ListDeliveringPlanIDs(), ListDeliveringPlanIDs(), siteIDs).Scan(&recipients).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the recipients of %d site events: %w", len(events), err)
 	}

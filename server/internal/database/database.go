@@ -38,6 +38,8 @@ func OpenPool(databaseURL string) (*sql.DB, error) {
 	config.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
 	// JIT compilation takes longer than any query of this server.
 	config.RuntimeParams["jit"] = "off"
+	// The default of 4 describes a spinning disk, and makes the planner scan a table to find 100 rows.
+	config.RuntimeParams["random_page_cost"] = "1"
 	config.RuntimeParams["timezone"] = "UTC"
 	return stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsAsUTC)), nil
 }

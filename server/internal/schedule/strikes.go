@@ -12,7 +12,10 @@ import (
 	"fulmara/internal/database"
 )
 
-const strikeDeadlineMonths = 1
+const (
+	strikeDeadlineMonths = 1
+	deadlineColumns      = "id AS installation_id, site_id, strikes_cleared_at, uninspected_strike_at"
+)
 
 // strikeDeadline is the state of one installation's check after a strike.
 type strikeDeadline struct {
@@ -56,19 +59,25 @@ func (d SiteDeadlines) GetStartedAt() *time.Time {
 	return &d.lastStartTime
 }
 
-// StartStrikeDeadlines applies ground strikes within the inspection radius to every installation of
-// the sites, whose rows the caller has locked.
-func StartStrikeDeadlines(tx *gorm.DB, strikeTimesBySite map[uuid.UUID][]time.Time) (map[uuid.UUID]SiteDeadlines, error) {
-	siteIDs := database.Array(slices.Collect(maps.Keys(strikeTimesBySite)))
-	deadlines, err := loadStrikeDeadlines(tx.Where("installations.site_id = ANY(?)", siteIDs))
-	if err != nil {
-		return nil, err
+// SiteStrikes holds the times of the ground strikes within a site's inspection radius.
+type SiteStrikes struct {
+	TimeZone string
+	Times    []time.Time
+}
+
+// StartStrikeDeadlines applies strikes to every installation of the sites, whose rows the caller has locked.
+func StartStrikeDeadlines(tx *gorm.DB, strikesBySite map[uuid.UUID]SiteStrikes) (map[uuid.UUID]SiteDeadlines, error) {
+	siteIDs := database.Array(slices.Collect(maps.Keys(strikesBySite)))
+	var deadlines []*strikeDeadline
+	if err := tx.Table("installations").Select(deadlineColumns).Find(&deadlines, "site_id = ANY(?)", siteIDs).Error; err != nil {
+		return nil, fmt.Errorf("load the strike deadlines of %d sites: %w", len(strikesBySite), err)
 	}
 	var changedDeadlines []*strikeDeadline
-	stateBySite := make(map[uuid.UUID]SiteDeadlines, len(strikeTimesBySite))
+	stateBySite := make(map[uuid.UUID]SiteDeadlines, len(strikesBySite))
 	for _, deadline := range deadlines {
-		previousStrikeTime := deadline.UninspectedStrikeAt
-		for _, strikeTime := range strikeTimesBySite[deadline.SiteID] {
+		strikes, previousStrikeTime := strikesBySite[deadline.SiteID], deadline.UninspectedStrikeAt
+		deadline.TimeZone = strikes.TimeZone
+		for _, strikeTime := range strikes.Times {
 			deadline.applyStrike(strikeTime)
 		}
 		state := stateBySite[deadline.SiteID]
@@ -102,26 +111,13 @@ func RecordCounterIncrease(tx *gorm.DB, installationID uuid.UUID, increasedAt ti
 }
 
 func loadStrikeDeadline(tx *gorm.DB, installationID uuid.UUID) (*strikeDeadline, error) {
-	deadlines, err := loadStrikeDeadlines(tx.Where("installations.id = ?", installationID))
+	var deadline strikeDeadline
+	err := tx.Table("installations").Select(deadlineColumns+", (SELECT time_zone FROM sites WHERE sites.id = site_id)").
+		Take(&deadline, "id = ?", installationID).Error
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("load the strike deadline of installation %s: %w", installationID, err)
 	}
-	if len(deadlines) == 0 {
-		return nil, fmt.Errorf("load installation %s: %w", installationID, gorm.ErrRecordNotFound)
-	}
-	return deadlines[0], nil
-}
-
-func loadStrikeDeadlines(query *gorm.DB) ([]*strikeDeadline, error) {
-	var deadlines []*strikeDeadline
-	err := query.Table("installations").
-		Select(`id AS installation_id, site_id, strikes_cleared_at, uninspected_strike_at,
-			(SELECT time_zone FROM sites WHERE sites.id = site_id)`).
-		Scan(&deadlines).Error
-	if err != nil {
-		return nil, fmt.Errorf("load strike deadlines: %w", err)
-	}
-	return deadlines, nil
+	return &deadline, nil
 }
 
 func saveStrikeDeadlines(tx *gorm.DB, deadlines ...*strikeDeadline) error {

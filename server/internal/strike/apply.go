@@ -77,17 +77,21 @@ func applyStrikes(tx *gorm.DB, now time.Time, matches Matches) error {
 
 // startDeadlines also updates the DeadlinesStartedAt of sites.
 func startDeadlines(tx *gorm.DB, sites []*matchedSite, matches Matches) (map[uuid.UUID]schedule.SiteDeadlines, error) {
-	strikeTimesBySite := map[uuid.UUID][]time.Time{}
+	strikesBySite := map[uuid.UUID]schedule.SiteStrikes{}
 	for _, site := range sites {
+		var strikeTimes []time.Time
 		for _, strike := range matches[site.ID] {
 			if site.requiresInspection(strike) && (site.DeadlinesStartedAt == nil || strike.Time.Before(*site.DeadlinesStartedAt)) {
-				strikeTimesBySite[site.ID] = append(strikeTimesBySite[site.ID], strike.Time)
+				strikeTimes = append(strikeTimes, strike.Time)
 			}
 		}
+		if len(strikeTimes) > 0 {
+			strikesBySite[site.ID] = schedule.SiteStrikes{TimeZone: site.TimeZone, Times: strikeTimes}
+		}
 	}
-	deadlinesBySite, err := schedule.StartStrikeDeadlines(tx, strikeTimesBySite)
+	deadlinesBySite, err := schedule.StartStrikeDeadlines(tx, strikesBySite)
 	for _, site := range sites {
-		if len(strikeTimesBySite[site.ID]) > 0 {
+		if _, hasStrikes := strikesBySite[site.ID]; hasStrikes {
 			site.DeadlinesStartedAt = deadlinesBySite[site.ID].GetStartedAt()
 		}
 	}

@@ -7,6 +7,7 @@ import (
 	"slices"
 	"time"
 
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"fulmara/internal/alerting"
@@ -30,13 +31,16 @@ type Matcher func(tx *gorm.DB, strikes []*model.WeatherEvent) (Matches, error)
 type Ingester struct {
 	db    *gorm.DB
 	clock clock.Clock
+	// Batches wait here before they wait for the alerting lock. There, each would hold a pooled
+	// connection, and a backlog would leave none for requests and live alerts.
+	transactionSemaphore *semaphore.Weighted
 	// Matcher is exported so that the benchmark can compare designs with the same writes.
 	Matcher Matcher
 }
 
 // NewIngester returns an Ingester.
 func NewIngester(db *gorm.DB, clock clock.Clock) Ingester {
-	return Ingester{db: db, clock: clock, Matcher: matchChangeableSites}
+	return Ingester{db: db, clock: clock, transactionSemaphore: semaphore.NewWeighted(1), Matcher: matchChangeableSites}
 }
 
 // IngestBatch stores the batch's new events and creates their alerts and deadlines, in one
@@ -52,6 +56,10 @@ func (i Ingester) IngestBatch(ctx context.Context, batch Batch) (api.IngestResul
 func (i Ingester) storeEvents(ctx context.Context, filter *eventFilter) (api.IngestResult, error) {
 	result := filter.result
 	slices.SortStableFunc(filter.events, func(first, second *model.WeatherEvent) int { return first.Time.Compare(second.Time) })
+	if err := i.transactionSemaphore.Acquire(ctx, 1); err != nil {
+		return result, fmt.Errorf("wait to ingest %d events of source %q: %w", len(filter.events), filter.source, err)
+	}
+	defer i.transactionSemaphore.Release(1)
 	err := i.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := alerting.Lock(tx); err != nil {
 			return err
@@ -77,9 +85,6 @@ func (i Ingester) applyEvents(tx *gorm.DB, now time.Time, events []*model.Weathe
 	if len(events) == 0 {
 		return nil
 	}
-	if err := preferIndexScans(tx); err != nil {
-		return err
-	}
 	var strikes, stormReports []*model.WeatherEvent
 	for _, event := range events {
 		if event.Kind == api.WeatherEventKindStrike {
@@ -96,13 +101,4 @@ func (i Ingester) applyEvents(tx *gorm.DB, now time.Time, events []*model.Weathe
 		return err
 	}
 	return applyStormReports(tx, now, stormReports)
-}
-
-// preferIndexScans applies until tx ends. The planner assumes that each of a batch's keys costs a
-// disk read, and would read all the sites instead, although the pages under a storm are in memory.
-func preferIndexScans(tx *gorm.DB) error {
-	if err := tx.Exec("SET LOCAL random_page_cost = 1").Error; err != nil {
-		return fmt.Errorf("set random_page_cost: %w", err)
-	}
-	return nil
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"fulmara/internal/alerting"
 	"fulmara/internal/api"
 	"fulmara/internal/model"
 	"fulmara/internal/testserver"
@@ -102,6 +103,29 @@ func TestOneAlertAndOneEmailResultWhenTwoInstancesGetTheSameBatch(t *testing.T) 
 	assert.Equal(t, 9, server.CountRows("weather_events", "true"))
 	assert.Len(t, customer.ListAlerts(), 1)
 	assert.Len(t, server.Mail.ListMessages(customer.User.Email), 1)
+}
+
+func TestBacklogOfBatchesHoldsOneDatabaseConnection(t *testing.T) {
+	server, _, site := startWithSite(t)
+	lockHolder := server.DB.Begin()
+	defer lockHolder.Rollback()
+	require.NoError(t, alerting.Lock(lockHolder))
+	countLockWaiters := func() (waiterCount int64) {
+		assert.NoError(t, lockHolder.Table("pg_locks").Where("NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))").Count(&waiterCount).Error)
+		return waiterCount
+	}
+
+	statuses := make(chan map[int]int, 1)
+	go func() {
+		statuses <- testserver.CountStatuses(20, func(int) *testserver.Response {
+			return server.PostBatch(testserver.JSON{"source": "test", "events": []any{server.NewStrike(site, 1000)}})
+		})
+	}()
+	require.Eventually(t, func() bool { return countLockWaiters() > 0 }, testserver.WaitTimeout, 200*time.Millisecond)
+
+	assert.EqualValues(t, 1, countLockWaiters())
+	require.NoError(t, lockHolder.Commit().Error)
+	assert.Equal(t, map[int]int{http.StatusOK: 20}, <-statuses)
 }
 
 func TestCloudDischargesAndExpiredEventsAreIgnored(t *testing.T) {
