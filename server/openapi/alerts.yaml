@@ -117,7 +117,7 @@ components:
       description: mostUrgent is the nearest strike of the last 24 hours, or else the newest alert.
       required: [count, lastSequence]
       properties:
-        count: { type: integer, description: 'Counting stops at 1,000.' }
+        count: { type: integer, description: 'Counting stops at 100.' }
         lastSequence:
           { type: integer, format: int64, description: The count includes no later alert. }
         mostUrgent: { $ref: '#/components/schemas/Alert' }

@@ -115,8 +115,18 @@ func ScopeToSites(actor model.User, siteIDColumn string) func(*gorm.DB) *gorm.DB
 // ScopeToPermission is ScopeToSites for any permission. siteIDColumn must include its table.
 func ScopeToPermission(actor model.User, siteIDColumn string, permission Permission) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
-		return query.Where(siteIDColumn+" IN (SELECT site_id FROM site_grants WHERE grantee_id IN ? AND role IN ?)",
+		// The view has no statistics: without the join, the planner assumes that it yields at most 200 sites.
+		return query.Where(siteIDColumn+" IN (SELECT id FROM sites JOIN site_grants ON site_id = id WHERE grantee_id IN ? AND role IN ?)",
 			getGranteeIDs(actor), []api.SiteRole(rolesByPermission[permission]))
+	}
+}
+
+// ScopeToSitesPerRow is ScopeToSites for a query whose other conditions select few rows, or mostly
+// readable ones. ScopeToSites may first list all the actor's sites; OFFSET 0 prevents that join.
+func ScopeToSitesPerRow(actor model.User, siteIDColumn string) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where("EXISTS (SELECT FROM site_grants WHERE site_id = "+siteIDColumn+" AND grantee_id IN ? AND role IN ? OFFSET 0)",
+			getGranteeIDs(actor), []api.SiteRole(rolesByPermission[Read]))
 	}
 }
 

@@ -157,3 +157,17 @@ func TestMostUrgentAlertIsTheNearestRecentStrike(t *testing.T) {
 
 	assert.InDelta(t, 1200, unread.MostUrgent.Details.Strike.NearestDistanceM, 0.01)
 }
+
+func TestMostUrgentAlertIsNotOfASiteThatTheUserLeft(t *testing.T) {
+	server, admin, site := startWithSite(t)
+	otherSite := admin.CreateSite(func(input *api.SiteInput) { input.Lat = new(48.85) })
+	viewer := server.CreateCustomer(api.PlanIDFree)
+	server.AddSiteMember(site.ID, viewer, api.SiteRoleViewer)
+	server.AddSiteMember(otherSite.ID, viewer, api.SiteRoleViewer)
+	server.IngestEvents(server.NewStrike(site, 100), server.NewStrike(otherSite, 4000))
+
+	server.ExecuteSQL("DELETE FROM site_members WHERE site_id = ?", site.ID)
+
+	unread := testserver.Decode[api.UnreadAlerts](viewer.Get("/unread-alerts"), http.StatusOK)
+	assert.Equal(t, otherSite.ID, unread.MostUrgent.SiteID)
+}

@@ -8,39 +8,54 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"fulmara/internal/access"
 	"fulmara/internal/alerting"
 	"fulmara/internal/api"
-	"fulmara/internal/database"
 	"fulmara/internal/event"
 	"fulmara/internal/model"
 	"fulmara/internal/strike"
 )
 
-const maxUnreadCount = 1000
+const (
+	maxUnreadCount = 100
+	// The most urgent alert is one of this many newest unread alerts.
+	maxUrgencyCandidates = 1000
+)
 
-// SummarizeUnreadAlerts counts the actor's newest unread alerts and picks the most urgent one.
+// SummarizeUnreadAlerts counts the actor's unread alerts and picks the most urgent one.
 func (s *Service) SummarizeUnreadAlerts(ctx context.Context, actor model.User) (api.UnreadAlerts, error) {
 	db := s.DB.WithContext(ctx)
 	lastSequence, err := alerting.LoadLastSequence(db, actor.ID)
 	if err != nil {
 		return api.UnreadAlerts{}, err
 	}
-	var unreadIDs []uuid.UUID
-	err = alerting.QueryUserAlerts(db, actor).Where("read_at IS NULL AND sequence <= ?", lastSequence).
-		Order("sequence DESC").Limit(maxUnreadCount).Pluck("id", &unreadIDs).Error
+	isUnread := gorm.Expr("read_at IS NULL AND sequence <= ?", lastSequence)
+	var unreadCount int64
+	err = db.Table("(?) AS unread", alerting.QueryUserAlerts(db, actor).Where(isUnread).Limit(maxUnreadCount)).Count(&unreadCount).Error
 	if err != nil {
-		return api.UnreadAlerts{}, fmt.Errorf("list unread alerts of user %s: %w", actor.ID, err)
+		return api.UnreadAlerts{}, fmt.Errorf("count unread alerts of user %s: %w", actor.ID, err)
 	}
-	urgency := gorm.Expr("CASE WHEN occurred_at >= ? THEN details -> 'strike' -> 'nearestDistanceM' END, sequence DESC",
-		s.Clock.Now().Add(-strike.RecentPeriod))
-	alerts, err := alerting.LoadDetailedAlerts(db.Table("alerts").
-		Where("alerts.id = ANY(?)", database.Array(unreadIDs)).Order(clause.OrderBy{Expression: urgency}).Limit(1))
-
-	unread := api.UnreadAlerts{Count: len(unreadIDs), LastSequence: lastSequence}
+	alerts, err := alerting.LoadDetailedAlerts(db.Table("alerts").Where("alerts.id = (?)", s.queryMostUrgentID(db, actor, isUnread)))
+	unread := api.UnreadAlerts{Count: int(unreadCount), LastSequence: lastSequence}
 	if len(alerts) > 0 {
 		unread.MostUrgent = new(alerts[0].ToAPI())
 	}
 	return unread, err
+}
+
+// queryMostUrgentID ranks the candidates first, so that access is only checked until one is readable.
+func (s *Service) queryMostUrgentID(db *gorm.DB, actor model.User, isUnread clause.Expr) *gorm.DB {
+	candidates := db.Table("alerts").Select("id, site_id, event_id, sequence, created_at").
+		Where("user_id = ?", actor.ID).Where(isUnread).Order("sequence DESC").Limit(maxUrgencyCandidates)
+	startTime := s.Clock.Now().Add(-strike.RecentPeriod)
+	ranked := db.Raw(`
+		SELECT id, site_id, sequence, CASE WHEN created_at >= ? THEN (
+			SELECT (details -> 'strike' -> 'nearestDistanceM')::float8 FROM site_events WHERE id = event_id AND occurred_at >= ?
+		) END AS distance_m
+		FROM (?) AS candidates ORDER BY distance_m, sequence DESC LIMIT ?`,
+		startTime, startTime, candidates, maxUrgencyCandidates)
+	return db.Table("(?) AS ranked", ranked).Select("id").Scopes(access.ScopeToSitesPerRow(actor, "ranked.site_id")).
+		Order("distance_m, sequence DESC").Limit(1)
 }
 
 // MarkAlertRead marks one alert as read, on all the actor's devices.

@@ -36,7 +36,7 @@ func (a DetailedAlert) ToAPI() api.Alert {
 
 // QueryUserAlerts starts a query of the user's alerts about the sites that they can still read.
 func QueryUserAlerts(tx *gorm.DB, user model.User) *gorm.DB {
-	return tx.Table("alerts").Where("alerts.user_id = ?", user.ID).Scopes(access.ScopeToSites(user, "alerts.site_id"))
+	return tx.Table("alerts").Where("alerts.user_id = ?", user.ID).Scopes(access.ScopeToSitesPerRow(user, "alerts.site_id"))
 }
 
 // LoadDetailedAlerts runs a query of the alerts table.

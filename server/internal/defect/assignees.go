@@ -37,5 +37,5 @@ func (s *Service) ListAssignees(ctx context.Context, actor model.User, siteID uu
 
 func queryAssignees(tx *gorm.DB, siteID uuid.UUID) *gorm.DB {
 	workerIDs := access.QueryWorkers(tx).Select("user_id").Where("site_id = ?", siteID)
-	return tx.Table("users").Select("id", "display_name").Where("id IN (?)", workerIDs)
+	return tx.Table("users").Select("id", "display_name").Where("id = ANY(ARRAY(?))", workerIDs)
 }

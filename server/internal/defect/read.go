@@ -24,7 +24,7 @@ type defectRow struct {
 func (s *Service) GetDefect(ctx context.Context, actor model.User, id uuid.UUID) (api.Defect, error) {
 	db := s.DB.WithContext(ctx)
 	var row defectRow
-	err := db.Table("defects").Scopes(selectAssigneeName(db), access.ScopeToSites(actor, "defects.site_id")).
+	err := db.Table("defects").Scopes(selectAssigneeName(db), access.ScopeToSitesPerRow(actor, "defects.site_id")).
 		Take(&row, "id = ?", id).Error
 	if err != nil {
 		return api.Defect{}, fmt.Errorf("load defect %s: %w", id, err)

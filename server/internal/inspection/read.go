@@ -53,7 +53,7 @@ func (s *Service) ListInspections(ctx context.Context, actor model.User, params 
 
 func loadVisible(tx *gorm.DB, actor model.User, id uuid.UUID) (model.Inspection, error) {
 	var inspection model.Inspection
-	err := tx.Scopes(access.ScopeToSites(actor, "inspections.site_id"), access.ScopeToVisibleInspections(actor)).
+	err := tx.Scopes(access.ScopeToSitesPerRow(actor, "inspections.site_id"), access.ScopeToVisibleInspections(actor)).
 		Take(&inspection, "id = ?", id).Error
 	if err != nil {
 		return model.Inspection{}, fmt.Errorf("load inspection %s: %w", id, err)

@@ -45,6 +45,9 @@ func loadPhotoSiteIDs(tx *gorm.DB, inspections []model.Inspection) (map[uuid.UUI
 	for _, inspection := range inspections {
 		photoIDs = append(photoIDs, inspection.ListPhotoIDs()...)
 	}
+	if len(photoIDs) == 0 {
+		return map[uuid.UUID]uuid.UUID{}, nil
+	}
 	var photos []model.Photo
 	if err := tx.Select("id", "site_id").Where("id = ANY(?)", database.Array(photoIDs)).Find(&photos).Error; err != nil {
 		return nil, fmt.Errorf("look up %d photos: %w", len(photoIDs), err)

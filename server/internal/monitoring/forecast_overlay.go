@@ -20,7 +20,9 @@ func (s *Service) GetForecastOverlay(ctx context.Context, actor model.User, area
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	siteCells := coverage.QuerySitesInArea(db, area).Scopes(access.ScopeToSites(actor, "sites.id")).Select("cell_lat, cell_lng")
 	var forecasts []model.Forecast
-	if err := queryHazardousCells(db, now).Find(&forecasts, "(cell_lat, cell_lng) IN (?)", siteCells).Error; err != nil {
+	err := queryHazardousCells(db, now).Select("cell_lat, cell_lng, source_name, hazard_hours").
+		Find(&forecasts, "(cell_lat, cell_lng) IN (?)", siteCells).Error
+	if err != nil {
 		return api.ForecastOverlay{}, fmt.Errorf("list the forecasts in %+v: %w", area, err)
 	}
 	cells := []api.ForecastCell{}

@@ -96,7 +96,7 @@ func (s *Service) storePhoto(ctx context.Context, tx *gorm.DB, id, siteID uuid.U
 // OpenPhoto returns a reader of the photo's JPEG in the given size. The caller closes it.
 func (s *Service) OpenPhoto(ctx context.Context, actor model.User, id uuid.UUID, size api.PhotoSize) (*blob.Reader, error) {
 	var photo model.Photo
-	err := s.DB.WithContext(ctx).Scopes(access.ScopeToSites(actor, "photos.site_id")).Take(&photo, "id = ?", id).Error
+	err := s.DB.WithContext(ctx).Scopes(access.ScopeToSitesPerRow(actor, "photos.site_id")).Take(&photo, "id = ?", id).Error
 	if err != nil {
 		return nil, fmt.Errorf("load photo %s: %w", id, err)
 	}

@@ -46,7 +46,10 @@ func (s *Service) ListReports(ctx context.Context, actor model.User, params api.
 		if _, err := access.RequireSite(db, actor, *params.SiteID, access.Read); err != nil {
 			return api.ReportPage{}, err
 		}
-		grants = grants.Where("report_id = ANY(ARRAY(SELECT id FROM reports WHERE site_id = ?))", *params.SiteID)
+		// OFFSET 0 keeps the planner from scanning all the actor's reports in list order.
+		grants = grants.Table(`(
+			SELECT * FROM report_grants WHERE report_id = ANY(ARRAY(SELECT id FROM reports WHERE site_id = ?)) OFFSET 0
+		) AS report_grants`, *params.SiteID)
 	}
 	if params.Category != nil {
 		grants = grants.Where("category = ?", *params.Category)

@@ -63,7 +63,7 @@ func queryCandidates(db *gorm.DB, actor model.User, report model.Report) *gorm.D
 		sharedReportID = report.PreviousID
 	}
 	members := db.Table("site_access").Select("user_id, role, role = 'customer' AND ?", isDraft).
-		Where("site_id = ?", report.SiteID).Scopes(access.ScopeToSites(actor, "site_access.site_id"))
+		Where("site_id = ?", report.SiteID).Scopes(access.ScopeToSitesPerRow(actor, "site_access.site_id"))
 	return db.Table("users").
 		Select("id, display_name, jsonb_agg(site_role) FILTER (WHERE site_role IS NOT NULL) AS roles, bool_or(is_selected) AS is_selected").
 		Joins(`JOIN (

@@ -11,7 +11,7 @@ import { joinDetails } from '../../utils/text';
 import { EVENT_ICONS } from './eventKinds';
 
 /** The server stops counting here. */
-const MAX_UNREAD_COUNT = 1000;
+const MAX_UNREAD_COUNT = 100;
 
 export function UnreadAlertsCard(): ReactElement | null {
   const { t } = useTranslation();
