@@ -32,11 +32,20 @@ func (s *Service) CreateReport(ctx context.Context, actor model.User, input api.
 	return report, isRepeat, err
 }
 
-func insertDraft(tx *gorm.DB, authorID, reportID uuid.UUID, input api.ReportInput) error {
-	// The lock makes the author's concurrent departure wait, so that it transfers this draft too.
+// lockAuthor returns the user's current row. Their concurrent departure from the company waits
+// until tx ends, so that it also transfers the report that tx gives them.
+func lockAuthor(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	var author model.User
-	if err := tx.Clauses(clause.Locking{Strength: "SHARE"}).Take(&author, "id = ?", authorID).Error; err != nil {
-		return fmt.Errorf("lock user %s: %w", authorID, err)
+	if err := tx.Clauses(clause.Locking{Strength: "SHARE"}).Take(&author, "id = ?", userID).Error; err != nil {
+		return model.User{}, fmt.Errorf("lock user %s: %w", userID, err)
+	}
+	return author, nil
+}
+
+func insertDraft(tx *gorm.DB, authorID, reportID uuid.UUID, input api.ReportInput) error {
+	author, err := lockAuthor(tx, authorID)
+	if err != nil {
+		return err
 	}
 	draft := model.Report{
 		ID:        reportID,
@@ -85,14 +94,18 @@ func (s *Service) UpdateReport(ctx context.Context, actor model.User, reportID u
 		if isRepeat, err := idempotency.BeginUpdate(tx, actor, idempotencyKey, reportID, input); err != nil || isRepeat {
 			return err
 		}
-		draft, err := lockDraft(tx, actor, reportID)
+		author, err := lockAuthor(tx, actor.ID)
+		if err != nil {
+			return err
+		}
+		draft, err := lockDraft(tx, author, reportID)
 		if err != nil {
 			return err
 		}
 		if err := idempotency.RequireVersion(input.Version, draft.Version); err != nil {
 			return err
 		}
-		if err := applyInput(tx, actor, &draft, input); err != nil {
+		if err := applyInput(tx, author, &draft, input); err != nil {
 			return err
 		}
 		if err := saveReport(tx, draft); err != nil {

@@ -26,24 +26,28 @@ import (
 // The file is stored inside the transaction. An interruption therefore leaves a draft and uses up no number.
 func (s *Service) PublishReport(ctx context.Context, actor model.User, reportID uuid.UUID, input api.ReportPublicationInput) (api.Report, error) {
 	var report model.Report
-	publish := func(tx *gorm.DB) (err error) {
-		report, err = access.LockManagedReport(tx, actor, reportID)
+	publish := func(tx *gorm.DB) error {
+		author, err := lockAuthor(tx, actor.ID)
+		if err != nil {
+			return err
+		}
+		report, err = access.LockManagedReport(tx, author, reportID)
 		if err != nil || report.State == api.ReportStatePublished {
 			return err
 		}
 		if optional.GetOr(input.Version, report.Version) != report.Version {
 			return apperror.Conflict("version_conflict")
 		}
-		if err := requireWritableDraft(tx, actor, report); err != nil {
+		if err := requireWritableDraft(tx, author, report); err != nil {
 			return err
 		}
 		if err := requireUsers(tx, input.SharedWith); err != nil {
 			return err
 		}
-		if err := s.freezeDraft(ctx, tx, actor, &report); err != nil {
+		if err := s.freezeDraft(ctx, tx, author, &report); err != nil {
 			return err
 		}
-		return s.addRecipients(tx, actor, report, input.SharedWith)
+		return s.addRecipients(tx, author, report, input.SharedWith)
 	}
 	if err := s.runRender(ctx, func() error { return s.db.WithContext(ctx).Transaction(publish) }); err != nil {
 		return api.Report{}, errors.Join(err, s.discardFile(context.WithoutCancel(ctx), report))
