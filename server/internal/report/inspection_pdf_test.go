@@ -29,7 +29,7 @@ func TestInspectionReportPrintsItsMeasurementsAndDefects(t *testing.T) {
 	text := f.renderText(f.createInspection(withEarthMeasurements(api.ItemVerdictFail, new(6.4), new(12.8))).ID)
 
 	assertContainsAll(t, text,
-		"The installation failed its inspection", "found 1 defect. 1 repair is due by 15 July 2027. Defective: Earth resistance.",
+		"The installation failed its inspection", "found 1 defect. 1 repair is due by 15 July 2027. Found defective: Earth resistance.",
 		"12.8 Ω Highest earth resistance", "North pit 6.4 Ω Within the 10 Ω limit", "South pit 12.8 Ω Above the 10 Ω limit",
 		"Earth resistance – Rocky ground Found on 15 June 2027 High", "15 June 2028 Next inspection")
 }

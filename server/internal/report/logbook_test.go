@@ -48,7 +48,7 @@ func TestLogbookListsInspectionsDefectsRepairsAndCounterReadings(t *testing.T) {
 	f.fixDefect()
 
 	assertContainsAll(t, f.readLogbook(wholeYear),
-		"1 Inspections 0 Open defects 1 Fixed defects", "Failed Defective: Surge protectors. 6.4 Ω",
+		"1 Inspections 0 Open defects 1 Fixed defects", "Failed Found defective: Surge protectors. 6.4 Ω",
 		"Fixed on 17 June 2027", "Cartridge replaced", "15 June 2027 Inspection 7")
 }
 

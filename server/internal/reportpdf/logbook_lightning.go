@@ -100,12 +100,12 @@ func (s lightningSections) writeStrikeDays() {
 		}
 	}
 	s.AddTable([]pdf.Column{
-		s.newColumn("pdf.logbook.date", 3.8),
-		s.newColumn("pdf.logbook.source", 4.2),
+		s.newColumn("pdf.logbook.date", 4.6),
+		s.newColumn("pdf.logbook.source", 3.7),
 		s.newNumericColumn("pdf.logbook.strike_count", 2),
 		s.newNumericColumn("pdf.logbook.ground_count", 2.4),
 		s.newNumericColumn("pdf.logbook.nearest", 2.3),
-		s.newNumericColumn("pdf.logbook.peak_current", 2.8),
+		s.newNumericColumn("pdf.logbook.peak_current", 2.5),
 	}, rows)
 }
 

@@ -113,10 +113,10 @@ func (w writer) writeInspections(inspections []model.Inspection, installation mo
 		}
 	}
 	w.AddTable([]pdf.Column{
-		w.newColumn("pdf.logbook.date", 3.8),
+		w.newColumn("pdf.logbook.date", 4.6),
 		w.newColumn("app.inspections.fields.author", 3.6),
-		w.newColumn("app.studies.result", 6.6),
-		w.newNumericColumn("pdf.inspection.highest_resistance", 3.5),
+		w.newColumn("app.studies.result", 6.3),
+		w.newNumericColumn("pdf.inspection.highest_resistance", 3),
 	}, rows)
 }
 
@@ -150,8 +150,8 @@ func (w writer) writeCounterReadings(readings []model.CounterReading, _ model.In
 		}
 	}
 	w.AddTable([]pdf.Column{
-		w.newColumn("pdf.logbook.date", 3.8),
-		w.newColumn("pdf.logbook.source", 9.2),
+		w.newColumn("pdf.logbook.date", 4.6),
+		w.newColumn("pdf.logbook.source", 8.4),
 		w.newNumericColumn("app.installations.fields.counterReading", 4.5),
 	}, rows)
 }

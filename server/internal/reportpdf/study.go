@@ -61,12 +61,12 @@ func (b studyBody) buildSummary() summary {
 func (b studyBody) writeDetails() {
 	b.kindBody.writeDetails()
 	b.AddHeading(b.translate("app.studies.method.title"))
+	b.AddParagraph(b.getMethodText("scope") + " " + b.translate("app.studies.method.secondarySources"))
 	b.AddFacts(3,
 		b.newFact("pdf.study.method", b.getMethodText("name")),
 		b.newFact("pdf.study.author", b.study.AuthorName),
 		b.newFact("pdf.study.date", b.formatLocalDate(b.study.CreatedAt)),
 	)
-	b.AddParagraph(b.getMethodText("scope") + " " + b.translate("app.studies.method.secondarySources"))
 }
 
 func (b studyBody) getMethodText(name string) string {
