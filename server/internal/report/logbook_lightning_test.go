@@ -32,6 +32,12 @@ func (f fixture) recordStrikes(strikes ...api.WeatherEventInput) {
 	f.server.RunJob("summarize_strikes")
 }
 
+func (f fixture) recordSimulatedStrike() {
+	batch := testserver.JSON{"source": "test", "isSimulated": true, "events": []api.WeatherEventInput{f.server.NewStrike(f.site, 800)}}
+	f.server.PostBatch(batch).RequireStatus(http.StatusOK)
+	f.server.RunJob("summarize_strikes")
+}
+
 func TestLogbookListsADayOfStrikesWithItsSource(t *testing.T) {
 	f := newMonitoredFixture(t)
 
@@ -52,11 +58,31 @@ func TestLogbookSaysThatAPeakCurrentWasNotMeasured(t *testing.T) {
 func TestLogbookLeavesOutSimulatedStrikes(t *testing.T) {
 	f := newMonitoredFixture(t)
 
-	batch := testserver.JSON{"source": "test", "isSimulated": true, "events": []api.WeatherEventInput{f.server.NewStrike(f.site, 800)}}
-	f.server.PostBatch(batch).RequireStatus(http.StatusOK)
-	f.server.RunJob("summarize_strikes")
+	f.recordSimulatedStrike()
 
 	assertContainsAll(t, f.readLogbook(secondDay), "0 Days with lightning", "no source reported a flash")
+}
+
+func TestNoPDFWarnsOfASimulatedStrike(t *testing.T) {
+	f := newFixture(t)
+	inspection := f.createInspection()
+	f.server.AdvanceClock(time.Hour)
+
+	f.recordSimulatedStrike()
+
+	assert.NotContains(t, f.readLogbook(wholeYear), "A strike was recorded")
+	assert.NotContains(t, f.renderText(inspection.ID), "A strike was recorded")
+}
+
+func TestLogbookWarnsOfARealStrikeThatFollowsASimulatedOne(t *testing.T) {
+	f := newFixture(t)
+	f.createInspection()
+	f.server.AdvanceClock(time.Hour)
+	f.recordSimulatedStrike()
+
+	f.recordStrikes(f.server.NewStrike(f.site, 800))
+
+	assert.Contains(t, f.readLogbook(wholeYear), "A strike was recorded")
 }
 
 func TestLogbookGivesNoNumberOfDaysForASiteThatWasNotMonitored(t *testing.T) {

@@ -32,6 +32,9 @@ func loadSource(tx *gorm.DB, site model.Site, sourceID uuid.UUID) (reportpdf.Sou
 	if err := tx.Take(&source.Installations, "id = ?", inspection.InstallationID).Error; err != nil {
 		return reportpdf.Source{}, fmt.Errorf("load installation %s: %w", inspection.InstallationID, err)
 	}
+	if err := clearSimulatedStrikes(tx, site.ID, source.Installations); err != nil {
+		return reportpdf.Source{}, err
+	}
 	source.Defects, err = loadDefects(tx, inspection)
 	return source, err
 }
@@ -44,14 +47,6 @@ func loadStudySource(tx *gorm.DB, site model.Site, studyID uuid.UUID) (reportpdf
 	study.Site = &site
 	installations, err := loadInstallations(tx, site.ID)
 	return reportpdf.Source{Study: &study, Installations: installations}, err
-}
-
-func loadInstallations(tx *gorm.DB, siteID uuid.UUID) ([]model.Installation, error) {
-	var installations []model.Installation
-	if err := tx.Order("created_at, id").Find(&installations, "site_id = ?", siteID).Error; err != nil {
-		return nil, fmt.Errorf("load installations of site %s: %w", siteID, err)
-	}
-	return installations, nil
 }
 
 // loadDefects returns the defect of each failed item, then those outside the checklist as they were entered.
