@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { getToday } from '../../../src/utils/dates';
 import { demoEmails } from '../../demo/logins';
 import type { Scene, SceneContext } from '../scene';
 
@@ -24,6 +27,25 @@ async function openReport(context: SceneContext, rowText: string): Promise<void>
 async function openSources(context: SceneContext): Promise<void> {
   await openDocuments(context);
   await context.pressControl(context.t('reports.create'));
+}
+
+async function createInspectionWithMissingPhoto(
+  { demo }: SceneContext,
+  name: string,
+): Promise<void> {
+  const { api } = demo.admin;
+  const installation = await api.post('/installations', {
+    body: { siteId: demo.sites.warehouse.id, name, standard: 'iec_62305', type: 'surge_protector' },
+  });
+  await api.post('/inspections', {
+    body: {
+      installationId: installation.id,
+      date: getToday(),
+      kind: 'visual',
+      state: 'final',
+      items: [{ key: 'spd', verdict: 'ok', photos: [{ id: randomUUID() }] }],
+    },
+  });
 }
 
 export const scenes: Scene[] = [
@@ -74,6 +96,16 @@ export const scenes: Scene[] = [
       await context.pressControl(context.t('reports.logbook.title'));
       await context.pressControl(context.t('reports.logbook.open'));
       await waitForPdf(context);
+    },
+  },
+  {
+    name: 'missing-photo',
+    account: demoEmails.admin,
+    async prepare(context) {
+      await createInspectionWithMissingPhoto(context, 'Dock panel');
+      await openSources(context);
+      await context.page.getByText('– Dock panel').click();
+      await context.scrollToText(context.t('reports.builder.conclusionHint'));
     },
   },
 ];
