@@ -4,7 +4,7 @@ import type { PhotoResult, PhotoService } from '../../src/services/photos';
 import { writeFile } from './files';
 
 const MAX_PHOTO_SIZE_PX = 2048;
-const acceptedTypes = { csv: '.csv', xlsx: '.xlsx', pdf: '.pdf', image: 'image/*' };
+const acceptedTypes = { csv: '.csv,.tsv,.txt', xlsx: '.xlsx', pdf: '.pdf', image: 'image/*' };
 
 /** Resolves with no file when the dialog is cancelled. */
 function chooseFiles(accept: string, maxCount: number): Promise<File[]> {

@@ -1,3 +1,145 @@
 import type { Translation } from '../translation';
 
-export const transfer: Translation<'transfer'> = {};
+export const transfer: Translation<'transfer'> = {
+  offline: 'No hay conexión. Para importar o exportar hace falta una.',
+  template: {
+    title: 'Obtener una plantilla vacía',
+    description: 'Un libro de Excel para rellenar e importar',
+  },
+  file: {
+    title: 'Traiga su lista tal como está',
+    message: 'Cada sitio solo necesita un nombre y una dirección, una localidad o coordenadas.',
+    formats: {
+      title: 'Excel o CSV',
+      description: 'Hasta 20 000 filas y {{megabytes}} MB',
+    },
+    columns: {
+      title: 'Sus propias columnas',
+      description: 'Cliente, referencia, dimensiones, instalación y última inspección',
+    },
+    preview: {
+      title: 'Primero, una vista previa',
+      description: 'No se guarda nada hasta que confirme',
+    },
+    choose: 'Elegir un archivo',
+    change: 'Otro archivo',
+    tooLarge: 'Este archivo supera los {{megabytes}} MB. Divídalo en varios archivos.',
+  },
+  progress: {
+    uploading: 'Enviando el archivo',
+    reading: 'Leyendo las filas',
+    writing: 'Importando el sitio {{writtenCount, number}} de {{totalCount, number}}',
+    previewHint: 'Todavía no se guarda nada.',
+    importHint: 'Mantenga Fulmara abierta. Se guardan todos los sitios o ninguno.',
+    wait: 'Espere a que termine la importación.',
+  },
+  columns: {
+    title: 'Revise las columnas',
+    message: 'Toque una columna para indicar qué contiene.',
+    rowCount_one: '{{count, number}} fila',
+    rowCount_many: '{{count, number}} filas',
+    rowCount_other: '{{count, number}} filas',
+    sheet: 'Hoja',
+    column: 'Columna {{letter}}',
+    empty: 'Sin valores',
+    missing: {
+      name: 'Indique la columna con los nombres de los sitios.',
+      location: 'Indique una columna con la dirección, la localidad o las coordenadas.',
+    },
+  },
+  questions: {
+    title_one: 'Una pregunta sobre su archivo',
+    title_many: '{{count, number}} preguntas sobre su archivo',
+    title_other: '{{count, number}} preguntas sobre su archivo',
+    message: 'Cada respuesta vale para todas las filas con la misma duda.',
+  },
+  preview: {
+    map: 'Sitios del archivo',
+    openMap: 'Ampliar el mapa',
+    submit_one: 'Importar {{count, number}} sitio',
+    submit_many: 'Importar {{count, number}} sitios',
+    submit_other: 'Importar {{count, number}} sitios',
+    nothingToImport: 'Este archivo no añade ni cambia ningún sitio.',
+    planLimit: 'Demasiados sitios para su plan',
+    seePlans: 'Ver planes',
+    skipTitle_one: '¿Omitir la fila con error?',
+    skipTitle_many: '¿Omitir las {{count, number}} filas con errores?',
+    skipTitle_other: '¿Omitir las {{count, number}} filas con errores?',
+    skipMessage:
+      'Podrá corregir el archivo e importarlo de nuevo. Ningún sitio se añade dos veces.',
+  },
+  summary: {
+    createdSiteCount: 'Sitios nuevos',
+    updatedSiteCount: 'Actualizados',
+    createdInstallationCount: 'Instalaciones',
+    invalidRowCount_one: '{{count, number}} fila tiene un error y se omite',
+    invalidRowCount_many: '{{count, number}} filas tienen errores y se omiten',
+    invalidRowCount_other: '{{count, number}} filas tienen errores y se omiten',
+    unlocatedSiteCount_one: '{{count, number}} sitio no tiene ubicación y no se vigila',
+    unlocatedSiteCount_many: '{{count, number}} sitios no tienen ubicación y no se vigilan',
+    unlocatedSiteCount_other: '{{count, number}} sitios no tienen ubicación y no se vigilan',
+    overdueSiteCount_one: '{{count, number}} sitio tiene la inspección vencida',
+    overdueSiteCount_many: '{{count, number}} sitios tienen la inspección vencida',
+    overdueSiteCount_other: '{{count, number}} sitios tienen la inspección vencida',
+    approximateSiteCount_one: '{{count, number}} sitio se sitúa en el centro de su localidad',
+    approximateSiteCount_many: '{{count, number}} sitios se sitúan en el centro de su localidad',
+    approximateSiteCount_other: '{{count, number}} sitios se sitúan en el centro de su localidad',
+  },
+  filters: {
+    label: 'Filas que se muestran',
+    all: 'Todas',
+    invalid: 'Errores',
+    warning: 'Por revisar',
+    create: 'Nuevos',
+    update: 'Cambios',
+    unchanged: 'Sin cambios',
+  },
+  actions: {
+    create: 'Nuevo',
+    merge: 'Mismo sitio',
+    update: 'Cambio',
+    unchanged: 'Sin cambios',
+    invalid: 'Error',
+  },
+  row: {
+    number: 'Fila {{number}}',
+    unnamed: 'Sin nombre',
+    inspectedOn: 'inspección del {{date}}',
+    addition: '{{label}}: {{newValue}}',
+    change: '{{label}}: {{newValue}} en lugar de {{oldValue}}',
+  },
+  result: {
+    title: 'Importación terminada',
+    message: 'Cuando cambie su archivo, impórtelo de nuevo para actualizar estos sitios.',
+    seeSites: 'Ver mis sitios',
+  },
+  export: {
+    introduction:
+      'Obtenga en un libro de Excel los datos de todos los sitios a los que tiene acceso, con cualquier plan.',
+    content: 'Datos que se exportan',
+    all: {
+      title: 'Todo',
+      description: 'Las tres hojas siguientes en un libro',
+    },
+    sites: {
+      title: 'Sitios e instalaciones',
+      description: 'Puede editar esta hoja y volver a importarla',
+    },
+    inspections: {
+      title: 'Inspecciones',
+      description: 'Resultados, mediciones y observaciones',
+    },
+    defects: {
+      title: 'Defectos',
+      description: 'Abiertos y reparados, con sus plazos',
+    },
+    submit: 'Exportar',
+  },
+  fileNames: {
+    all: 'datos',
+    sites: 'sitios',
+    inspections: 'inspecciones',
+    defects: 'defectos',
+    template: 'plantilla',
+  },
+};

@@ -1,3 +1,146 @@
 import type { Translation } from '../translation';
 
-export const transfer: Translation<'transfer'> = {};
+export const transfer: Translation<'transfer'> = {
+  offline: 'Vous êtes hors ligne. L’import et l’export demandent une connexion.',
+  template: {
+    title: 'Obtenir un modèle vierge',
+    description: 'Un classeur Excel à remplir puis à importer',
+  },
+  file: {
+    title: 'Reprenez votre liste telle quelle',
+    message:
+      'Pour chaque site, il suffit d’un nom et d’une adresse, d’une commune ou de coordonnées.',
+    formats: {
+      title: 'Excel ou CSV',
+      description: 'Jusqu’à 20 000 lignes et {{megabytes}} Mo',
+    },
+    columns: {
+      title: 'Vos propres colonnes',
+      description: 'Client, référence, dimensions, installation et dernière vérification',
+    },
+    preview: {
+      title: 'D’abord un aperçu',
+      description: 'Rien n’est enregistré avant votre confirmation',
+    },
+    choose: 'Choisir un fichier',
+    change: 'Autre fichier',
+    tooLarge: 'Ce fichier dépasse {{megabytes}} Mo. Scindez-le en plusieurs fichiers.',
+  },
+  progress: {
+    uploading: 'Envoi du fichier',
+    reading: 'Lecture des lignes',
+    writing: 'Import du site {{writtenCount, number}} sur {{totalCount, number}}',
+    previewHint: 'Rien n’est encore enregistré.',
+    importHint: 'Gardez Fulmara ouvert. Les sites sont enregistrés tous ensemble ou pas du tout.',
+    wait: 'Attendez la fin de l’import.',
+  },
+  columns: {
+    title: 'Vérifiez les colonnes',
+    message: 'Touchez une colonne pour indiquer ce qu’elle contient.',
+    rowCount_one: '{{count, number}} ligne',
+    rowCount_many: '{{count, number}} lignes',
+    rowCount_other: '{{count, number}} lignes',
+    sheet: 'Feuille',
+    column: 'Colonne {{letter}}',
+    empty: 'Aucune valeur',
+    missing: {
+      name: 'Indiquez la colonne qui contient le nom des sites.',
+      location: 'Indiquez une colonne d’adresse, de commune ou de coordonnées.',
+    },
+  },
+  questions: {
+    title_one: 'Une question sur votre fichier',
+    title_many: '{{count, number}} questions sur votre fichier',
+    title_other: '{{count, number}} questions sur votre fichier',
+    message: 'Une réponse vaut pour toutes les lignes qui posent la même question.',
+  },
+  preview: {
+    map: 'Sites du fichier',
+    openMap: 'Agrandir la carte',
+    submit_one: 'Importer {{count, number}} site',
+    submit_many: 'Importer {{count, number}} sites',
+    submit_other: 'Importer {{count, number}} sites',
+    nothingToImport: 'Ce fichier n’ajoute et ne modifie aucun site.',
+    planLimit: 'Trop de sites pour votre offre',
+    seePlans: 'Voir les offres',
+    skipTitle_one: 'Écarter la ligne en erreur ?',
+    skipTitle_many: 'Écarter les {{count, number}} lignes en erreur ?',
+    skipTitle_other: 'Écarter les {{count, number}} lignes en erreur ?',
+    skipMessage:
+      'Vous pourrez corriger le fichier et l’importer de nouveau. Aucun site n’est ajouté deux fois.',
+  },
+  summary: {
+    createdSiteCount: 'Nouveaux sites',
+    updatedSiteCount: 'Mises à jour',
+    createdInstallationCount: 'Installations',
+    invalidRowCount_one: '{{count, number}} ligne en erreur est écartée',
+    invalidRowCount_many: '{{count, number}} lignes en erreur sont écartées',
+    invalidRowCount_other: '{{count, number}} lignes en erreur sont écartées',
+    unlocatedSiteCount_one: '{{count, number}} site sans position n’est pas surveillé',
+    unlocatedSiteCount_many: '{{count, number}} sites sans position ne sont pas surveillés',
+    unlocatedSiteCount_other: '{{count, number}} sites sans position ne sont pas surveillés',
+    overdueSiteCount_one: '{{count, number}} site est en retard de vérification',
+    overdueSiteCount_many: '{{count, number}} sites sont en retard de vérification',
+    overdueSiteCount_other: '{{count, number}} sites sont en retard de vérification',
+    approximateSiteCount_one: '{{count, number}} site est placé au centre de sa commune',
+    approximateSiteCount_many: '{{count, number}} sites sont placés au centre de leur commune',
+    approximateSiteCount_other: '{{count, number}} sites sont placés au centre de leur commune',
+  },
+  filters: {
+    label: 'Lignes à afficher',
+    all: 'Toutes',
+    invalid: 'Erreurs',
+    warning: 'À contrôler',
+    create: 'Nouveaux',
+    update: 'Mises à jour',
+    unchanged: 'Inchangés',
+  },
+  actions: {
+    create: 'Nouveau',
+    merge: 'Même site',
+    update: 'Mise à jour',
+    unchanged: 'Inchangé',
+    invalid: 'Erreur',
+  },
+  row: {
+    number: 'Ligne {{number}}',
+    unnamed: 'Sans nom',
+    inspectedOn: 'vérification du {{date}}',
+    addition: '{{label}} : {{newValue}}',
+    change: '{{label}} : {{newValue}} au lieu de {{oldValue}}',
+  },
+  result: {
+    title: 'Import terminé',
+    message: 'Quand votre fichier change, importez-le de nouveau pour mettre ces sites à jour.',
+    seeSites: 'Voir mes sites',
+  },
+  export: {
+    introduction:
+      'Récupérez dans un classeur Excel les données de tous les sites auxquels vous avez accès, quelle que soit votre offre.',
+    content: 'Données à exporter',
+    all: {
+      title: 'Tout',
+      description: 'Les trois feuilles ci-dessous dans un classeur',
+    },
+    sites: {
+      title: 'Sites et installations',
+      description: 'Vous pouvez modifier cette feuille et la réimporter',
+    },
+    inspections: {
+      title: 'Vérifications',
+      description: 'Résultats, mesures et remarques',
+    },
+    defects: {
+      title: 'Défauts',
+      description: 'Ouverts et corrigés, avec leurs échéances',
+    },
+    submit: 'Exporter',
+  },
+  fileNames: {
+    all: 'donnees',
+    sites: 'sites',
+    inspections: 'verifications',
+    defects: 'defauts',
+    template: 'modele',
+  },
+};

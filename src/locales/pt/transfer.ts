@@ -1,3 +1,145 @@
 import type { Translation } from '../translation';
 
-export const transfer: Translation<'transfer'> = {};
+export const transfer: Translation<'transfer'> = {
+  offline: 'Está sem ligação. Importar e exportar exigem uma ligação.',
+  template: {
+    title: 'Obter um modelo em branco',
+    description: 'Um livro Excel para preencher e importar',
+  },
+  file: {
+    title: 'Traga a sua lista tal como está',
+    message: 'Cada local só precisa de um nome e de uma morada, localidade ou coordenadas.',
+    formats: {
+      title: 'Excel ou CSV',
+      description: 'Até 20 000 linhas e {{megabytes}} MB',
+    },
+    columns: {
+      title: 'As suas próprias colunas',
+      description: 'Cliente, referência, dimensões, instalação e última inspeção',
+    },
+    preview: {
+      title: 'Primeiro, uma pré-visualização',
+      description: 'Nada é guardado até confirmar',
+    },
+    choose: 'Escolher um ficheiro',
+    change: 'Outro ficheiro',
+    tooLarge: 'Este ficheiro excede {{megabytes}} MB. Divida-o em vários ficheiros.',
+  },
+  progress: {
+    uploading: 'A enviar o ficheiro',
+    reading: 'A ler as linhas',
+    writing: 'A importar o local {{writtenCount, number}} de {{totalCount, number}}',
+    previewHint: 'Ainda nada é guardado.',
+    importHint: 'Mantenha a Fulmara aberta. São guardados todos os locais ou nenhum.',
+    wait: 'Aguarde o fim da importação.',
+  },
+  columns: {
+    title: 'Verifique as colunas',
+    message: 'Toque numa coluna para indicar o que contém.',
+    rowCount_one: '{{count, number}} linha',
+    rowCount_many: '{{count, number}} linhas',
+    rowCount_other: '{{count, number}} linhas',
+    sheet: 'Folha',
+    column: 'Coluna {{letter}}',
+    empty: 'Sem valores',
+    missing: {
+      name: 'Indique a coluna com os nomes dos locais.',
+      location: 'Indique uma coluna com a morada, a localidade ou as coordenadas.',
+    },
+  },
+  questions: {
+    title_one: 'Uma pergunta sobre o ficheiro',
+    title_many: '{{count, number}} perguntas sobre o ficheiro',
+    title_other: '{{count, number}} perguntas sobre o ficheiro',
+    message: 'Cada resposta vale para todas as linhas com a mesma dúvida.',
+  },
+  preview: {
+    map: 'Locais do ficheiro',
+    openMap: 'Ampliar o mapa',
+    submit_one: 'Importar {{count, number}} local',
+    submit_many: 'Importar {{count, number}} locais',
+    submit_other: 'Importar {{count, number}} locais',
+    nothingToImport: 'Este ficheiro não adiciona nem altera nenhum local.',
+    planLimit: 'Demasiados locais para o seu plano',
+    seePlans: 'Ver planos',
+    skipTitle_one: 'Ignorar a linha com erro?',
+    skipTitle_many: 'Ignorar as {{count, number}} linhas com erros?',
+    skipTitle_other: 'Ignorar as {{count, number}} linhas com erros?',
+    skipMessage:
+      'Pode corrigir o ficheiro e importá-lo de novo. Nenhum local é adicionado duas vezes.',
+  },
+  summary: {
+    createdSiteCount: 'Locais novos',
+    updatedSiteCount: 'Atualizações',
+    createdInstallationCount: 'Instalações',
+    invalidRowCount_one: '{{count, number}} linha tem um erro e é ignorada',
+    invalidRowCount_many: '{{count, number}} linhas têm erros e são ignoradas',
+    invalidRowCount_other: '{{count, number}} linhas têm erros e são ignoradas',
+    unlocatedSiteCount_one: '{{count, number}} local sem localização não é monitorizado',
+    unlocatedSiteCount_many: '{{count, number}} locais sem localização não são monitorizados',
+    unlocatedSiteCount_other: '{{count, number}} locais sem localização não são monitorizados',
+    overdueSiteCount_one: '{{count, number}} local tem a inspeção em atraso',
+    overdueSiteCount_many: '{{count, number}} locais têm a inspeção em atraso',
+    overdueSiteCount_other: '{{count, number}} locais têm a inspeção em atraso',
+    approximateSiteCount_one: '{{count, number}} local fica no centro da sua localidade',
+    approximateSiteCount_many: '{{count, number}} locais ficam no centro da sua localidade',
+    approximateSiteCount_other: '{{count, number}} locais ficam no centro da sua localidade',
+  },
+  filters: {
+    label: 'Linhas a mostrar',
+    all: 'Todas',
+    invalid: 'Erros',
+    warning: 'A confirmar',
+    create: 'Novos',
+    update: 'Atualizações',
+    unchanged: 'Sem alterações',
+  },
+  actions: {
+    create: 'Novo',
+    merge: 'Mesmo local',
+    update: 'Atualização',
+    unchanged: 'Sem alterações',
+    invalid: 'Erro',
+  },
+  row: {
+    number: 'Linha {{number}}',
+    unnamed: 'Sem nome',
+    inspectedOn: 'inspeção de {{date}}',
+    addition: '{{label}}: {{newValue}}',
+    change: '{{label}}: {{newValue}} em vez de {{oldValue}}',
+  },
+  result: {
+    title: 'Importação concluída',
+    message: 'Quando o ficheiro mudar, importe-o de novo para atualizar estes locais.',
+    seeSites: 'Ver os meus locais',
+  },
+  export: {
+    introduction:
+      'Obtenha num livro Excel os dados de todos os locais a que tem acesso, em qualquer plano.',
+    content: 'Dados a exportar',
+    all: {
+      title: 'Tudo',
+      description: 'As três folhas seguintes num só livro',
+    },
+    sites: {
+      title: 'Locais e instalações',
+      description: 'Pode editar esta folha e voltar a importá-la',
+    },
+    inspections: {
+      title: 'Inspeções',
+      description: 'Resultados, medições e observações',
+    },
+    defects: {
+      title: 'Deficiências',
+      description: 'Em aberto e reparadas, com os prazos',
+    },
+    submit: 'Exportar',
+  },
+  fileNames: {
+    all: 'dados',
+    sites: 'locais',
+    inspections: 'inspecoes',
+    defects: 'deficiencias',
+    template: 'modelo',
+  },
+};

@@ -6,6 +6,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { getFileName } from '../../utils/filePath';
@@ -14,8 +15,12 @@ import type { LocalFile } from '../files';
 import { convertUriToPath } from './filePaths';
 import { storeFile } from './files';
 
+const tabSeparatedType =
+  Platform.OS === 'ios' ? 'public.tab-separated-values-text' : 'text/tab-separated-values';
+
 const nativeTypes: Record<DocumentType, string | readonly string[]> = {
-  csv: types.csv,
+  // Excel gives a tab-separated file the extension .txt.
+  csv: [types.csv, tabSeparatedType, types.plainText].flat(),
   xlsx: types.xlsx,
   pdf: types.pdf,
   image: types.images,

@@ -7,7 +7,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./memoryFileS
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
-  types: { csv: ['text/csv', 'text/comma-separated-values'] },
+  types: { csv: ['text/csv', 'text/comma-separated-values'], plainText: 'text/plain' },
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
@@ -24,6 +24,16 @@ test('stores a copy of the document in the cache', async () => {
   const { file } = await documentPickerService.pickDocument(['csv']);
 
   expect(contentsByPath.get(`/cache/files/${file.path}`)).toBe('name;address');
+});
+
+test('offers plain text files as CSV', async () => {
+  mockPickedDocument('sites.txt');
+
+  await documentPickerService.pickDocument(['csv']);
+
+  expect(pick).toHaveBeenLastCalledWith({
+    type: expect.arrayContaining(['text/csv', 'text/plain']),
+  });
 });
 
 test('drops the directories of a name that contains a path', async () => {
