@@ -2,6 +2,7 @@ package siteimport
 
 import (
 	"slices"
+	"time"
 
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
@@ -39,7 +40,7 @@ func buildColumns(table spreadsheet.Table, chosenFields *[]api.ImportField) ([]c
 		}
 		column := column{letter: spreadsheet.FormatColumnLetter(index), header: header, field: findField(fieldID)}
 		if len(texts) > 0 {
-			column.firstValue = new(shortenText(texts[0]))
+			column.firstValue = new(describeCell(texts[0], column.field, table.Workbook))
 		}
 		if column.field.Kind == sitesheet.Date {
 			column.dateOrder = cellvalue.InferDateOrder(texts)
@@ -51,6 +52,16 @@ func buildColumns(table spreadsheet.Table, chosenFields *[]api.ImportField) ([]c
 		columns[index] = column
 	}
 	return columns, nil
+}
+
+// describeCell shows the day count of a workbook's date cell as a date.
+func describeCell(text string, field sitesheet.Field, workbook *spreadsheet.WorkbookInfo) string {
+	if field.Kind == sitesheet.Date && workbook != nil {
+		if date, err := cellvalue.ParseDate(text, "", workbook.IsDate1904); err == nil {
+			return date.Format(time.DateOnly)
+		}
+	}
+	return shortenText(text)
 }
 
 func validateChosenFields(fieldIDs []api.ImportField, columnCount int) error {

@@ -74,11 +74,13 @@ func TestEachEncodingReadsLikeTheCleanFile(t *testing.T) {
 }
 
 func TestEachNumberNotationReadsLikeTheCleanFile(t *testing.T) {
+	centimeterFile := splitCleanFile().withValues("Height (m)", "3250", "1200", "825").encodeCSV(t, ',')
 	assertFilesReadLikeTheCleanFile(t, map[string][]byte{
 		"decimal commas":        replaceText(splitCleanFile().encodeCSV(t, ';'), ".", ","),
 		"quoted decimal commas": splitCleanFile().withValues("Height (m)", "32,5", "12", "8,250").encodeCSV(t, ','),
 		"units in cells":        splitCleanFile().withValues("Height (m)", "32.5 m", "12m", "825 cm").encodeCSV(t, ','),
-		"unit in the header":    replaceText(splitCleanFile().withValues("Height (m)", "3250", "1200", "825").encodeCSV(t, ','), "(m)", "(cm)"),
+		"unit in the header":    replaceText(centimeterFile, "(m)", "(cm)"),
+		"row of units":          replaceText(centimeterFile, " (m)", "", "inspection\n", "inspection\n,,,,,°,°,,[cm],,\n"),
 	})
 }
 

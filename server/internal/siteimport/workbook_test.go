@@ -60,6 +60,12 @@ func TestNumericCellWithThreeDecimalsIsNotAmbiguous(t *testing.T) {
 	assert.Equal(t, new(12.125), preview.Rows[0].Site.HeightM)
 }
 
+func TestFirstValueOfADateColumnIsADate(t *testing.T) {
+	preview := createAdmin(t).PreviewImport(encodeWithColumn(t, buildWorkbook(t), "K", "dd/mm/yyyy", 46470))
+
+	assert.Equal(t, new("2027-03-24"), preview.Columns[10].FirstValue)
+}
+
 func TestChosenSheetIsReadInsteadOfTheRecognizedOne(t *testing.T) {
 	workbook := buildWorkbook(t)
 	cells{{"Name", "Town"}, {"Barn", "Corbas"}}.writeSheet(t, workbook, "Prospects")

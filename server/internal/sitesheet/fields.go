@@ -35,9 +35,9 @@ type Field struct {
 var (
 	meters = map[string]float64{
 		"m": 1, "metre": 1, "metres": 1, "meter": 1, "meters": 1, "metro": 1, "metros": 1,
-		"mm": 0.001, "cm": 0.01, "km": 1000, "ft": 0.3048, "feet": 0.3048,
+		"mm": 0.001, "cm": 0.01, "km": 1000, "ft": 0.3048, "feet": 0.3048, "pieds": 0.3048, "pies": 0.3048, "pes": 0.3048,
 	}
-	kilometers   = map[string]float64{"km": 1, "m": 0.001}
+	kilometers   = map[string]float64{"km": 1, "m": 0.001, "mi": 1.609344, "miles": 1.609344}
 	microseconds = map[string]float64{"μs": 1, "us": 1}
 	months       = map[string]float64{
 		"months": 1, "mois": 1, "meses": 1, "year": 12, "years": 12, "an": 12, "ans": 12, "ano": 12, "anos": 12,

@@ -46,6 +46,12 @@ func GetHeaderUnit(header string) string {
 	return words[len(words)-1]
 }
 
+// IsUnit reports whether text is only a unit of some field, as "ft" and "(m)" are.
+func IsUnit(text string) bool {
+	words := textfold.SplitWords(text)
+	return len(words) == 1 && slices.ContainsFunc(Fields, func(field Field) bool { return field.Units[words[0]] != 0 })
+}
+
 func splitHeader(header string) []string {
 	return removeWords(textfold.SplitWords(bracketPattern.ReplaceAllString(textfold.Fold(header), " ")), ignoredWords)
 }

@@ -19,8 +19,10 @@ const (
 )
 
 var (
-	zeroPaddedPattern = regexp.MustCompile(`^0[\d .-]+$`)
-	digitGroupRemover = strings.NewReplacer(" ", "", ".", "", "-", "")
+	// Matches the number formats 00000 and 0#" "##, but not #,##0.00.
+	zeroPaddedFormatPattern = regexp.MustCompile(`^[^.]*0[^.]*[0#]`)
+	zeroPaddedPattern       = regexp.MustCompile(`^0[\d .-]+$`)
+	digitGroupRemover       = strings.NewReplacer(" ", "", ".", "", "-", "")
 )
 
 // WorkbookInfo describes the workbook of a table, whose numbers have a decimal point and whose
@@ -66,7 +68,9 @@ func readWorkbook(content []byte, sheetName string, scoreHeader HeaderScorer) (T
 	if err != nil {
 		return Table{}, err
 	}
-	err = restoreLeadingZeros(rows, iterateSheet(file, info.SheetName, excelize.Options{}))
+	if hasZeroPaddedFormat(file) {
+		err = restoreLeadingZeros(rows, iterateSheet(file, info.SheetName, excelize.Options{}))
+	}
 	return Table{Header: header, Rows: rows, Workbook: &info}, err
 }
 
@@ -110,6 +114,19 @@ func iterateSheet(file *excelize.File, sheetName string, options excelize.Option
 		}
 		if err := rows.Error(); err != nil {
 			yield(Row{}, err)
+		}
+	}
+}
+
+// hasZeroPaddedFormat spares most workbooks a second reading. No built-in format pads a number.
+func hasZeroPaddedFormat(file *excelize.File) bool {
+	for styleID := 0; ; styleID++ {
+		style, err := file.GetStyle(styleID)
+		if err != nil { // styleID is past the last style.
+			return false
+		}
+		if style.CustomNumFmt != nil && zeroPaddedFormatPattern.MatchString(*style.CustomNumFmt) {
+			return true
 		}
 	}
 }

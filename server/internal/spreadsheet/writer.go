@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"iter"
+	"slices"
 	"time"
 	"unicode/utf8"
 
@@ -98,14 +99,16 @@ func addDropDownLists(file *excelize.File, sheet Sheet) error {
 
 func formatColumns(file *excelize.File, stream *excelize.StreamWriter, columns []Column) (styleIDs []int, err error) {
 	minWidths := map[Format]int{NumberFormat: 12, DateFormat: 14, TextFormat: 28}
-	for index, column := range columns {
+	styleIDs = make([]int, len(columns))
+	// The stream writes the last formatted column first, and Excel lists columns in ascending order.
+	for index, column := range slices.Backward(columns) {
 		styleID, err := file.NewStyle(&excelize.Style{NumFmt: int(column.Format)})
 		number, width := index+1, max(utf8.RuneCountInString(column.Header)+4, minWidths[column.Format])
 		err = errors.Join(err, stream.SetColStyle(number, number, styleID), stream.SetColWidth(number, number, float64(width)))
 		if err != nil {
 			return nil, err
 		}
-		styleIDs = append(styleIDs, styleID)
+		styleIDs[index] = styleID
 	}
 	return styleIDs, nil
 }

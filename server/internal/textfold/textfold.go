@@ -17,6 +17,9 @@ var (
 
 // Fold returns text in lower case and without accents.
 func Fold(text string) string {
+	if !strings.ContainsFunc(text, func(character rune) bool { return character > unicode.MaxASCII }) {
+		return strings.ToLower(text)
+	}
 	return letterReplacer.Replace(strings.ToLower(markRemover.String(norm.NFKD.String(text))))
 }
 
