@@ -7,6 +7,7 @@ import (
 	"math/rand/v2"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 
@@ -21,9 +22,9 @@ import (
 
 const requestsPerOperation = 120
 
-// createRecords gives a company admin one record of each kind, and returns their ids.
-func createRecords(server *testserver.Server) (*testserver.Client, map[string][]uuid.UUID) {
-	admin := server.CreateListedCompanyAdmin().SetPlan(api.PlanIDEnterprise)
+// createRecords gives a company admin one record of each kind.
+func createRecords(server *testserver.Server) (admin *testserver.Client, sensorKey string, idsByResource map[string][]uuid.UUID) {
+	admin = server.CreateListedCompanyAdmin().SetPlan(api.PlanIDEnterprise)
 	technician, customer := server.CreateTechnician(admin), server.CreateCustomer(api.PlanIDCustomer)
 	site := admin.CreateSite()
 	server.AddSiteMember(site.ID, technician, api.SiteRoleProfessional)
@@ -32,10 +33,11 @@ func createRecords(server *testserver.Server) (*testserver.Client, map[string][]
 	inspection := admin.CreateInspection(installation.ID, testserver.WithFailedItem(api.InspectionItemKeyRodHead))
 	study := admin.CreateStudy(site.ID, api.StudyKindEse)
 	conversation := admin.CreateConversation(api.ConversationInput{SiteID: &site.ID})
+	pairing := admin.PairSensor(installation.ID)
 	server.IngestEvents(server.NewStrike(site, 1000))
 	userIDs := []uuid.UUID{admin.User.ID, technician.User.ID, customer.User.ID}
 
-	return admin, map[string][]uuid.UUID{
+	return admin, pairing.Key, map[string][]uuid.UUID{
 		"user": userIDs, "member": userIDs, "assignee": userIDs, "shared": userIDs, "block": userIDs,
 		"compan":       {*admin.User.CompanyID},
 		"site":         {site.ID},
@@ -50,12 +52,15 @@ func createRecords(server *testserver.Server) (*testserver.Client, map[string][]
 		"message":      {customer.SendText(conversation.ID, "Hello").ID},
 		"invitation":   {admin.Invite(api.InvitationKindTechnician, "guest@example.com", nil).ID},
 		"listing":      {admin.SubmitListing(testserver.NewListingInput()).ID},
+		"/reports":     {admin.CreateReport(site.ID, study.ID).ID, admin.CreatePublishedReport(site.ID, customer).ID},
+		"document":     {admin.CreateDocument(site.ID).ID},
+		"sensor":       {pairing.Sensor.ID},
 	}
 }
 
-func generatePath(generator valueGenerator, pathTemplate string, operation *openapi3.Operation) string {
+func generatePath(generator valueGenerator, pathTemplate string, parameters openapi3.Parameters) string {
 	path, query := pathTemplate, url.Values{}
-	for _, reference := range operation.Parameters {
+	for _, reference := range parameters {
 		parameter := reference.Value
 		placeholder := "{" + parameter.Name + "}"
 		resourceName := parameter.Name
@@ -88,7 +93,8 @@ func sendGeneratedRequest(
 	if generator.invalidRate > 0 {
 		return client.SendBytes(method, path, "multipart/form-data; boundary=x", []byte("--x\r\n"+text)), text
 	}
-	return client.Upload(method, path, nil, "file.csv", []byte(text)), text
+	content := pickElement(generator.random, []string{text, "Name,Address\n" + text + "," + text, testserver.MinimalPDF})
+	return client.Upload(method, path, nil, "file.csv", []byte(content)), content
 }
 
 func TestGeneratedRequestsGetNoServerError(t *testing.T) {
@@ -97,11 +103,14 @@ func TestGeneratedRequestsGetNoServerError(t *testing.T) {
 			t.Run(operation.OperationID, func(t *testing.T) {
 				t.Parallel()
 				server := testserver.Start(t)
-				client, idsByResource := createRecords(server)
-				if strings.HasPrefix(pathTemplate, "/admin/") {
+				client, sensorKey, idsByResource := createRecords(server)
+				switch {
+				case strings.HasPrefix(pathTemplate, "/admin/"):
 					client = server.CreatePlatformAdmin()
-				} else if pathTemplate == "/ingest/weather-events" {
+				case pathTemplate == "/ingest/weather-events":
 					client = server.NewClient(testserver.IngestAPIKey)
+				case strings.HasPrefix(pathTemplate, "/ingest/"):
+					client = server.NewClient(sensorKey)
 				}
 				generator := valueGenerator{random: rand.New(rand.NewPCG(1, 0)), now: server.Clock.Now(), idsByResource: idsByResource}
 
@@ -109,7 +118,7 @@ func TestGeneratedRequestsGetNoServerError(t *testing.T) {
 					generator.invalidRate = []float64{0, 0, 0.2}[index%3]
 					generator.limitRate = []float64{0.1, 0.6}[index%2]
 					server.ExecuteSQL("DELETE FROM rate_limit_windows")
-					path := generatePath(generator, pathTemplate, operation)
+					path := generatePath(generator, pathTemplate, slices.Concat(pathItem.Parameters, operation.Parameters))
 					response, body := sendGeneratedRequest(client, generator, method, path, operation)
 
 					require.Less(t, response.Status, http.StatusInternalServerError, "%s %.500s with %.1000s", method, path, fmt.Sprintf("%#v", body))
