@@ -17,6 +17,7 @@ import (
 
 	"fulmara/internal/api"
 	"fulmara/internal/contract"
+	"fulmara/internal/picture/picturetest"
 	"fulmara/internal/testserver"
 )
 
@@ -40,6 +41,7 @@ func createRecords(server *testserver.Server) (admin *testserver.Client, sensorK
 	return admin, pairing.Key, map[string][]uuid.UUID{
 		"user": userIDs, "member": userIDs, "assignee": userIDs, "shared": userIDs, "block": userIDs,
 		"compan":       {*admin.User.CompanyID},
+		"directory":    {*admin.User.CompanyID},
 		"site":         {site.ID},
 		"installation": {installation.ID},
 		"inspection":   {inspection.ID, admin.CreateInspection(installation.ID, testserver.WithDraftState).ID},
@@ -93,7 +95,8 @@ func sendGeneratedRequest(
 	if generator.invalidRate > 0 {
 		return client.SendBytes(method, path, "multipart/form-data; boundary=x", []byte("--x\r\n"+text)), text
 	}
-	content := pickElement(generator.random, []string{text, "Name,Address\n" + text + "," + text, testserver.MinimalPDF})
+	photo := string(picturetest.CreateJPEG(client.Server.T, 1, 1))
+	content := pickElement(generator.random, []string{text, "Name,Address\n" + text + "," + text, testserver.MinimalPDF, photo})
 	return client.Upload(method, path, nil, "file.csv", []byte(content)), content
 }
 

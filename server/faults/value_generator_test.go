@@ -12,6 +12,8 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
+
+	"fulmara/internal/testserver"
 )
 
 var (
@@ -48,6 +50,10 @@ func (g valueGenerator) generateValue(name string, schema *openapi3.Schema) any 
 		return pickElement(g.random, invalidValues)
 	case len(schema.Enum) > 0:
 		return pickElement(g.random, schema.Enum)
+	case len(schema.OneOf) > 0 && len(schema.Properties) > 0:
+		object := g.generateObject(schema)
+		maps.Copy(object, g.generateObject(pickElement(g.random, schema.OneOf).Value))
+		return object
 	case len(schema.OneOf)+len(schema.AnyOf)+len(schema.AllOf) > 0:
 		return g.generateValue(name, pickElement(g.random, slices.Concat(schema.OneOf, schema.AnyOf, schema.AllOf)).Value)
 	case schema.Type.Is(openapi3.TypeBoolean):
@@ -102,6 +108,8 @@ func (g valueGenerator) generateString(name string, schema *openapi3.Schema, isL
 		return pickElement(g.random, specialTexts)
 	case schema.Format == "email-address":
 		return "someone@example.com"
+	case strings.HasSuffix(strings.ToLower(name), "password"):
+		return testserver.Password
 	default:
 		return "Ordinary text"
 	}

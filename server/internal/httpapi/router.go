@@ -47,6 +47,7 @@ func init() {
 // NewRouter returns the handler of the REST API and the socket endpoint.
 func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) {
 	engine := gin.New()
+	engine.UseRawPath = true // An escaped slash belongs to its path parameter.
 	if err := engine.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
