@@ -66,6 +66,13 @@ async function pressImport({ page, t, pressControl }: SceneContext): Promise<voi
   await page.getByText(t('transfer.preview.skipMessage')).waitFor();
 }
 
+/** Stops every upload at 40 %. */
+async function stallUploads({ page }: SceneContext): Promise<void> {
+  await page.evaluate(`void (XMLHttpRequest.prototype.send = function () {
+    this.upload.dispatchEvent(new ProgressEvent('progress', { loaded: 2, total: 5 }));
+  })`);
+}
+
 const importSteps: Step[] = [
   signInToNewAccount,
   openPreview,
@@ -79,6 +86,7 @@ export const scenes: Scene[] = [
     (context) => chooseFile(context, 'A letter'),
     ({ page }) => page.getByRole('alert').waitFor(),
   ]),
+  createScene('progress', demoEmails.admin, [stallUploads, chooseFile]),
   createScene('columns', demoEmails.admin, [
     chooseFile,
     ({ page, t }) => page.getByText(t('transfer.columns.title')).waitFor(),

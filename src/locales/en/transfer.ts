@@ -2,7 +2,7 @@ export const transfer = {
   offline: 'You are offline. Importing and exporting need a connection.',
   template: {
     title: 'Get a blank template',
-    description: 'An Excel workbook to fill in and import',
+    description: 'An Excel workbook to fill in',
   },
   file: {
     title: 'Bring your list as it is',

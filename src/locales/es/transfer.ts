@@ -56,9 +56,9 @@ export const transfer: Translation<'transfer'> = {
   preview: {
     map: 'Sitios del archivo',
     openMap: 'Ampliar el mapa',
-    submit_one: 'Importar {{count, number}} sitio',
-    submit_many: 'Importar {{count, number}} sitios',
-    submit_other: 'Importar {{count, number}} sitios',
+    submit_one: 'Importar {{count, number}} sitio',
+    submit_many: 'Importar {{count, number}} sitios',
+    submit_other: 'Importar {{count, number}} sitios',
     nothingToImport: 'Este archivo no añade ni cambia ningún sitio.',
     planLimit: 'Demasiados sitios para su plan',
     seePlans: 'Ver planes',

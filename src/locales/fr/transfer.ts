@@ -57,9 +57,9 @@ export const transfer: Translation<'transfer'> = {
   preview: {
     map: 'Sites du fichier',
     openMap: 'Agrandir la carte',
-    submit_one: 'Importer {{count, number}} site',
-    submit_many: 'Importer {{count, number}} sites',
-    submit_other: 'Importer {{count, number}} sites',
+    submit_one: 'Importer {{count, number}} site',
+    submit_many: 'Importer {{count, number}} sites',
+    submit_other: 'Importer {{count, number}} sites',
     nothingToImport: 'Ce fichier n’ajoute et ne modifie aucun site.',
     planLimit: 'Trop de sites pour votre offre',
     seePlans: 'Voir les offres',

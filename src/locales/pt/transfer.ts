@@ -56,9 +56,9 @@ export const transfer: Translation<'transfer'> = {
   preview: {
     map: 'Locais do ficheiro',
     openMap: 'Ampliar o mapa',
-    submit_one: 'Importar {{count, number}} local',
-    submit_many: 'Importar {{count, number}} locais',
-    submit_other: 'Importar {{count, number}} locais',
+    submit_one: 'Importar {{count, number}} local',
+    submit_many: 'Importar {{count, number}} locais',
+    submit_other: 'Importar {{count, number}} locais',
     nothingToImport: 'Este ficheiro não adiciona nem altera nenhum local.',
     planLimit: 'Demasiados locais para o seu plano',
     seePlans: 'Ver planos',

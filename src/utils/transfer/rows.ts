@@ -25,3 +25,15 @@ export function groupRows(rows: readonly ImportRow[]): Record<RowFilter, ImportR
 export function getCoordinate({ action, site: { lat, lng } }: ImportRow): Coordinate | undefined {
   return action === 'invalid' || lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
+
+/** Returns one row for each site, those that the import changes first. */
+export function listSiteRows(rows: readonly ImportRow[]): ImportRow[] {
+  const { create, update, unchanged } = groupRows(rows);
+  const rowsBySite = new Map<string, ImportRow>();
+  for (const row of update.concat(unchanged)) {
+    const { externalReference, name, address, lat, lng } = row.site;
+    const key = [externalReference, name, address, lat, lng].join('\n');
+    rowsBySite.set(key, rowsBySite.get(key) ?? row);
+  }
+  return [...create, ...rowsBySite.values()];
+}

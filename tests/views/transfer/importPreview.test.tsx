@@ -50,6 +50,14 @@ test('puts only valid rows on the map', async () => {
   expect(screen.queryByLabelText('Silo')).toBeNull();
 });
 
+test('gives one pin to a site that has several rows', async () => {
+  const rows = [2, 3].map((rowNumber) => buildImportRow({ rowNumber, action: 'unchanged' }));
+
+  await renderImportPreview({ rows });
+
+  expect(await screen.findAllByLabelText('Barn')).toHaveLength(1);
+});
+
 test('shows the value that an update replaces', async () => {
   const changes = [{ field: 'heightM', label: 'Height (m)', oldValue: '10', newValue: '12.5' }];
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, PagedList, Sheet, spacing } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
 import { computeFittingRegion } from '../../../utils/mapRegion';
-import { getCoordinate, type ImportRow } from '../../../utils/transfer/rows';
+import { getCoordinate, type ImportRow, listSiteRows } from '../../../utils/transfer/rows';
 import { type MapPoint, useClusteredMarkers } from '../../map/useClusteredMarkers';
 import { PreviewRow } from './PreviewRow';
 import { ROW_APPEARANCES } from './rowAppearances';
@@ -18,9 +18,9 @@ function getRowId(row: ImportRow): string {
 }
 
 function listPoints(rows: readonly ImportRow[]): MapPoint[] {
-  return rows.flatMap((row) => {
+  return listSiteRows(rows).flatMap((row) => {
     const coordinate = getCoordinate(row);
-    return coordinate && row.action !== 'merge'
+    return coordinate
       ? { id: getRowId(row), coordinate, label: row.site.name, ...ROW_APPEARANCES[row.action] }
       : [];
   });

@@ -35,10 +35,11 @@ const NOTES = [
 export function SummaryCounts({ summary }: SummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const keys = COUNT_KEYS.filter((key) => key !== 'createdInstallationCount' || summary[key] > 0);
   return (
     <View style={styles.section}>
       <Columns minColumnWidth={96}>
-        {COUNT_KEYS.map((key) => (
+        {keys.map((key) => (
           <Metric
             key={key}
             label={t(`transfer.summary.${key}`)}
