@@ -52,12 +52,12 @@ func GetChannels(choices []model.AlertChannel, kind api.AlertKind) api.AlertChan
 func loadRecipients(tx *gorm.DB, events []model.SiteEvent) ([]recipient, error) {
 	siteIDs := database.Column(events, func(event model.SiteEvent) uuid.UUID { return event.SiteID })
 	var recipients []recipient
-	// OFFSET 0 keeps the planner from computing the plan of every site in the database.
+	// OFFSET 0 keeps the planner from computing the plan of every user or site in the database.
 	err := tx.Raw(`
 		SELECT site_id, user_id,
 			EXISTS (
 				SELECT FROM users JOIN plan_holders AS holder ON holder.id = coalesce(company_id, users.id)
-				WHERE users.id = user_id AND holder.plan_id IN ?
+				WHERE users.id = user_id AND holder.plan_id IN ? OFFSET 0
 			) OR EXISTS (
 				SELECT FROM sites JOIN plan_holders AS holder ON holder.id = plan_holder_id
 				WHERE sites.id = site_id AND holder.plan_id IN ? OFFSET 0

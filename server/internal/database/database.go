@@ -36,8 +36,9 @@ func OpenPool(databaseURL string) (*sql.DB, error) {
 	}
 	// A company can have one site or 10,000, so each statement is planned for its own parameters.
 	config.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
-	// JIT compilation takes longer than any query of this server.
+	// JIT compilation and the start of a parallel worker take longer than this server's queries.
 	config.RuntimeParams["jit"] = "off"
+	config.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	// The default of 4 describes a spinning disk, and makes the planner scan a table to find 100 rows.
 	config.RuntimeParams["random_page_cost"] = "1"
 	config.RuntimeParams["timezone"] = "UTC"
