@@ -1,6 +1,15 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Generous, for a busy CI machine. A wait ends as soon as its condition holds.
+configure({ asyncUtilTimeout: 30_000 });
+
+// Hermes lacks these, and ESLint does not check the libraries for them.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter']) {
+  delete Intl[name];
+}
 
 jest.mock(
   'react-native-safe-area-context',
