@@ -1,6 +1,13 @@
 /** The system may purge `cache` at any time. `durable` is kept until the app deletes it. */
 export type StorageArea = 'cache' | 'durable';
 
+/** In `durable`: the photos that wait to be sent. */
+export const PHOTO_DIRECTORY = 'photos';
+/** In `cache`: the copies of picked documents. */
+export const DOCUMENT_DIRECTORY = 'documents';
+/** In `cache`: the copy of the file that was shared last. */
+export const SHARE_DIRECTORY = 'shared';
+
 /**
  * A file or directory in the app's storage. It is safe to persist, unlike an absolute URI, which
  * changes on iOS with each app update.

@@ -13,6 +13,7 @@ export interface UserContext extends Omit<Connection, 'open'> {
   services: Services;
   profile: Profile;
   storage: CacheStorage;
+  draftStorage: CacheStorage;
   queries: QueryCache;
   records: RecordStores;
   inspectionRules: InspectionRulesStore;

@@ -1,14 +1,11 @@
-import { deleteFromAllAreas } from '../api/transfers';
 import type { Schemas, User } from '../api/types';
-import type { Services } from '../services';
 import { createEmitter } from '../utils/emitter';
 import { type AlertStore, createAlertStore } from './alerts';
-import { createCacheStorage, eraseCacheStorage } from './cache/cacheStorage';
+import { createCacheStorage, createDraftStorage } from './cache/cacheStorage';
 import { createQueryCache } from './cache/queryCache';
 import { createMessagingStore, type MessagingStore } from './messaging';
-import { eraseUnsentMessages } from './messaging/unsentMessages';
 import { createQueueStorage } from './queue/queueStorage';
-import { createQueueStore, type QueueStore } from './queue/queueStore';
+import { createQueueStore } from './queue/queueStore';
 import { createWriteQueue } from './queue/writeQueue';
 import { createInspectionRulesStore } from './records/inspectionRules';
 import { createRecordStores } from './records/recordStores';
@@ -16,19 +13,12 @@ import { createSiteRefresher } from './records/siteRefresher';
 import { type ConnectionOptions, createConnection } from './session/connection';
 import { createProfile } from './session/profile';
 import type { UserContext } from './userContext';
+import { getUserPath } from './userData';
 
 export interface UserStores extends UserContext {
   alerts: AlertStore;
   messaging: MessagingStore;
   dispose(): void;
-}
-
-function getDownloadDirectory(userId: string): string {
-  return `users/${userId}`;
-}
-
-function openQueueStore(services: Services, userId: string): QueueStore {
-  return createQueueStore(createQueueStorage(services.storage, userId), services.files);
 }
 
 /** Restores one user's cache and queue, and keeps them in sync until `dispose`. */
@@ -37,14 +27,18 @@ export function createUserStores(
   options: Omit<ConnectionOptions, 'downloadDirectory'>,
 ): UserStores {
   const { services } = options;
-  const downloadDirectory = getDownloadDirectory(user.id);
+  const downloadDirectory = getUserPath(user.id);
   const { open, ...connection } = createConnection({ ...options, downloadDirectory });
   const { api, transfers, socket } = connection;
   const disposal = createEmitter();
 
   const storage = createCacheStorage(services.storage, user.id);
+  const draftStorage = createDraftStorage(services.storage, user.id);
   const profile = createProfile(api, user);
-  const queueStore = openQueueStore(services, user.id);
+  const queueStore = createQueueStore(
+    createQueueStorage(services.storage, user.id),
+    services.files,
+  );
   const records = createRecordStores({
     api,
     storage,
@@ -75,6 +69,7 @@ export function createUserStores(
     services,
     profile,
     storage,
+    draftStorage,
     queries: createQueryCache(storage),
     records,
     inspectionRules,
@@ -90,18 +85,8 @@ export function createUserStores(
   };
 
   const closeConnection = open();
-  [closeConnection, queue.stop, siteRefresher.stop, storage.close].forEach(disposal.subscribe);
+  [closeConnection, queue.stop, siteRefresher.stop, storage.close, draftStorage.close].forEach(
+    disposal.subscribe,
+  );
   return stores;
-}
-
-/** Erases what the server can restore. Pending work stays. */
-export async function eraseCachedData(services: Services, userId: string): Promise<void> {
-  await eraseCacheStorage(services.storage, userId);
-  await deleteFromAllAreas(services.files, getDownloadDirectory(userId));
-}
-
-export function erasePendingWork(services: Services, userId: string): void {
-  const queue = openQueueStore(services, userId);
-  queue.remove(queue.getOperations());
-  eraseUnsentMessages(services, userId);
 }

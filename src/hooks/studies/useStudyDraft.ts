@@ -5,9 +5,9 @@ import type { StudyTarget } from '../../utils/studies/types';
 import { useUserStores } from '../useStores';
 
 export function useStudyDraft({ siteId, kind, sourceStudyId }: StudyTarget): StudyDraft {
-  const { storage } = useUserStores();
+  const { draftStorage } = useUserStores();
   return useMemo(
-    () => openStudyDraft(storage, { siteId, kind, sourceStudyId }),
-    [storage, siteId, kind, sourceStudyId],
+    () => openStudyDraft(draftStorage, { siteId, kind, sourceStudyId }),
+    [draftStorage, siteId, kind, sourceStudyId],
   );
 }

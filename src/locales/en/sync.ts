@@ -56,6 +56,13 @@ export const sync = {
     dependents_one: '{{count, number}} pending item that depends on it will be deleted too.',
     dependents_other: '{{count, number}} pending items that depend on it will be deleted too.',
   },
+  unreadable: {
+    title: 'Your unsent work cannot be read',
+    message:
+      'It is still on this phone. Update Fulmara, which may be enough to send it. Otherwise, save a copy for support before you discard it.',
+    share: 'Save a copy',
+    discard: 'Discard it and continue',
+  },
   conflict: {
     title: 'Choose what to keep',
     summary: 'This was also changed on another device.',

@@ -69,6 +69,13 @@ export const sync: Translation<'sync'> = {
     dependents_other:
       'También se eliminarán {{count, number}} elementos pendientes que dependen de él.',
   },
+  unreadable: {
+    title: 'No se puede leer su trabajo sin enviar',
+    message:
+      'Sigue en este teléfono. Actualice Fulmara, lo que puede bastar para enviarlo. Si no, guarde una copia para el soporte antes de descartarlo.',
+    share: 'Guardar una copia',
+    discard: 'Descartar y continuar',
+  },
   conflict: {
     title: 'Elegir los valores',
     summary: 'También se ha modificado en otro dispositivo.',

@@ -69,6 +69,13 @@ export const sync: Translation<'sync'> = {
     dependents_other:
       '{{count, number}} éléments en attente qui en dépendent seront aussi supprimés.',
   },
+  unreadable: {
+    title: 'Votre travail non envoyé est illisible',
+    message:
+      'Il est toujours sur ce téléphone. Mettez Fulmara à jour, ce qui peut suffire à l’envoyer. Sinon, gardez-en une copie pour l’assistance avant de l’abandonner.',
+    share: 'Enregistrer une copie',
+    discard: 'Abandonner et continuer',
+  },
   conflict: {
     title: 'Choisir les valeurs',
     summary: 'Cet élément a aussi été modifié sur un autre appareil.',

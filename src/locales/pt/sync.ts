@@ -66,6 +66,13 @@ export const sync: Translation<'sync'> = {
     dependents_other:
       'Também serão eliminados {{count, number}} itens pendentes que dependem dele.',
   },
+  unreadable: {
+    title: 'Não é possível ler o trabalho por enviar',
+    message:
+      'Continua neste telemóvel. Atualize a Fulmara, o que pode bastar para o enviar. Caso contrário, guarde uma cópia para o apoio técnico antes de o descartar.',
+    share: 'Guardar uma cópia',
+    discard: 'Descartar e continuar',
+  },
   conflict: {
     title: 'Escolher os valores',
     summary: 'Também foi alterado noutro dispositivo.',

@@ -11,7 +11,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { getFileName } from '../../utils/filePath';
 import type { DocumentPickerService, DocumentResult, DocumentType } from '../documentPicker';
-import type { LocalFile } from '../files';
+import { DOCUMENT_DIRECTORY, type LocalFile } from '../files';
 import { convertUriToPath } from './filePaths';
 import { storeFile } from './files';
 
@@ -38,7 +38,7 @@ async function storeDocument(document: DocumentPickerResponse): Promise<Document
   }
   const file: LocalFile = {
     area: 'cache',
-    path: `documents/${createUuid()}/${name}`,
+    path: `${DOCUMENT_DIRECTORY}/${createUuid()}/${name}`,
     mimeType: document.type ?? 'application/octet-stream',
   };
   await storeFile(convertUriToPath(copy.localUri), file);

@@ -7,7 +7,7 @@ import {
 } from 'react-native-image-picker';
 import { v4 as createUuid } from 'uuid';
 
-import type { LocalFile } from '../files';
+import { type LocalFile, PHOTO_DIRECTORY } from '../files';
 import type { PhotoResult, PhotoService } from '../photos';
 import { convertUriToPath } from './filePaths';
 import { storeFile } from './files';
@@ -28,7 +28,7 @@ async function storeAsset({ uri, type }: Asset): Promise<LocalFile> {
   const [extension, mimeType] = type === 'image/png' ? ['png', type] : ['jpg', 'image/jpeg'];
   const file: LocalFile = {
     area: 'durable',
-    path: `photos/${createUuid()}.${extension}`,
+    path: `${PHOTO_DIRECTORY}/${createUuid()}.${extension}`,
     mimeType,
   };
   await storeFile(convertUriToPath(uri), file);

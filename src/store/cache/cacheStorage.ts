@@ -1,9 +1,10 @@
 import type { StorageService } from '../../services/storage';
+import { getCachePath, getUserPath } from '../userData';
 
 /** Increase it when cached data of an earlier release can no longer be displayed. */
 const CACHE_VERSION = 1;
 
-/** One user's cached JSON values. The server can restore them, so a fault here is not fatal. */
+/** One user's JSON values. A storage fault is logged, and is not fatal. */
 export interface CacheStorage {
   read<Value>(key: string): Value | undefined;
   write(key: string, value: unknown): void;
@@ -12,19 +13,23 @@ export interface CacheStorage {
   close(): void;
 }
 
-function getCachePrefix(userId: string): string {
-  return `users/${userId}/cache/`;
+export function createCacheStorage(storage: StorageService, userId: string): CacheStorage {
+  return createJsonStorage(storage, `${getCachePath(userId)}/v${CACHE_VERSION}/`);
 }
 
-export function createCacheStorage(storage: StorageService, userId: string): CacheStorage {
-  const prefix = `${getCachePrefix(userId)}v${CACHE_VERSION}/`;
+/** Unsaved studies and messages. Unlike the cache, they outlive the session. */
+export function createDraftStorage(storage: StorageService, userId: string): CacheStorage {
+  return createJsonStorage(storage, `${getUserPath(userId)}/drafts/`);
+}
+
+function createJsonStorage(storage: StorageService, prefix: string): CacheStorage {
   let isClosed = false;
   return {
     read(key) {
       try {
         return JSON.parse(storage.getItem(prefix + key) ?? 'null') ?? undefined;
       } catch (error) {
-        console.warn(`cannot read cache key ${key}`, error);
+        console.warn(`cannot read storage key ${prefix}${key}`, error);
         return undefined;
       }
     },
@@ -35,7 +40,7 @@ export function createCacheStorage(storage: StorageService, userId: string): Cac
       try {
         storage.setItem(prefix + key, JSON.stringify(value));
       } catch (error) {
-        console.warn(`cannot write cache key ${key}`, error);
+        console.warn(`cannot write storage key ${prefix}${key}`, error);
       }
     },
     remove: (key) => storage.removeItem(prefix + key),
@@ -43,11 +48,4 @@ export function createCacheStorage(storage: StorageService, userId: string): Cac
       isClosed = true;
     },
   };
-}
-
-export async function eraseCacheStorage(storage: StorageService, userId: string): Promise<void> {
-  const keys = await storage.listKeys();
-  keys
-    .filter((key) => key.startsWith(getCachePrefix(userId)))
-    .forEach((key) => storage.removeItem(key));
 }

@@ -13,7 +13,7 @@ type Message = Schemas['Message'];
 /** The content of each conversation's composer, by conversation id. */
 type Drafts = Partial<Record<string, MessageContent>>;
 
-const DRAFTS_KEY = 'messageDrafts';
+const DRAFTS_KEY = 'messages';
 
 export interface MessagingStore {
   inbox: Inbox;
@@ -26,10 +26,10 @@ export interface MessagingStore {
 }
 
 export function createMessagingStore(context: UserContext): MessagingStore {
-  const { services, socket, storage, profile } = context;
+  const { services, socket, draftStorage, profile } = context;
   const inbox = createInbox(context);
   const threads = new Map<string, Thread>();
-  const drafts = createStore<Drafts>(() => storage.read<Drafts>(DRAFTS_KEY) ?? {});
+  const drafts = createStore<Drafts>(() => draftStorage.read<Drafts>(DRAFTS_KEY) ?? {});
   const unsentMessages = openUnsentMessages(services, profile.store.getState().id);
   const sendUnsentMessages = createMessageSender(context, unsentMessages, receiveMessage);
 
@@ -52,7 +52,7 @@ export function createMessagingStore(context: UserContext): MessagingStore {
       .forEach(({ id }) => void getThread(id).refresh.run());
   }
 
-  drafts.subscribe((state) => storage.write(DRAFTS_KEY, state));
+  drafts.subscribe((state) => draftStorage.write(DRAFTS_KEY, state));
   socket.subscribe('message:new', receiveMessage);
   socket.subscribe<Message>('message:removed', (message) =>
     getThread(message.conversationId).replaceMessage(message),

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Schemas } from '../../api/types';
 import type { Services } from '../../services';
 import type { LocalFile } from '../../services/files';
+import { loadPendingWork } from '../pendingWork';
+import { getUserPath } from '../userData';
 
 export interface MessageContent {
   body: string;
@@ -31,8 +33,10 @@ export interface UnsentMessages {
 }
 
 export function openUnsentMessages({ storage, files }: Services, userId: string): UnsentMessages {
-  const storageKey = `users/${userId}/unsentMessages`;
-  const store = createStore<UnsentMessage[]>(() => JSON.parse(storage.getItem(storageKey) ?? '[]'));
+  const storageKey = `${getUserPath(userId)}/unsentMessages`;
+  const store = createStore<UnsentMessage[]>(() =>
+    loadPendingWork(storage, storageKey, JSON.parse),
+  );
 
   function save(messages: UnsentMessage[]): void {
     if (messages.length === 0) {
@@ -58,9 +62,4 @@ export function openUnsentMessages({ storage, files }: Services, userId: string)
       }
     },
   };
-}
-
-export function eraseUnsentMessages(services: Services, userId: string): void {
-  const unsentMessages = openUnsentMessages(services, userId);
-  unsentMessages.store.getState().forEach(({ id }) => unsentMessages.remove(id));
 }

@@ -1,4 +1,6 @@
 import type { StorageService } from '../../services/storage';
+import { loadPendingWork } from '../pendingWork';
+import { getUserPath } from '../userData';
 import type { Operation } from './operations';
 
 export type QueueMigration = (operations: unknown[]) => unknown[];
@@ -15,7 +17,7 @@ interface StoredQueue {
 }
 
 export interface QueueStorage {
-  /** Throws when the stored queue cannot be read, so that an empty one never overwrites it. */
+  /** Throws an UnreadableWorkError when the stored queue cannot be read. */
   load(): Operation[];
   save(operations: readonly Operation[]): void;
 }
@@ -25,22 +27,21 @@ export function createQueueStorage(
   userId: string,
   migrations: readonly QueueMigration[] = QUEUE_MIGRATIONS,
 ): QueueStorage {
-  const key = `users/${userId}/queue`;
+  const key = `${getUserPath(userId)}/queue`;
   const currentVersion = migrations.length + 1;
+
+  function parseOperations(storedText: string): Operation[] {
+    const { version, operations }: StoredQueue = JSON.parse(storedText);
+    if (version > currentVersion) {
+      throw new Error(`queue version ${version} is above supported version ${currentVersion}`);
+    }
+    return migrations
+      .slice(version - 1)
+      .reduce((migrated, migrate) => migrate(migrated), operations) as Operation[];
+  }
+
   return {
-    load() {
-      const text = storage.getItem(key);
-      if (text === null) {
-        return [];
-      }
-      const { version, operations }: StoredQueue = JSON.parse(text);
-      if (version > currentVersion) {
-        throw new Error(`queue version ${version} is above supported version ${currentVersion}`);
-      }
-      return migrations
-        .slice(version - 1)
-        .reduce((migrated, migrate) => migrate(migrated), operations) as Operation[];
-    },
+    load: () => loadPendingWork(storage, key, parseOperations),
     save(operations) {
       if (operations.length === 0) {
         storage.removeItem(key);

@@ -3,19 +3,24 @@ import type { Transport } from '../../api/transport';
 import type { Schemas } from '../../api/types';
 import type { Services } from '../../services';
 import type { Language } from '../../utils/language';
-import {
-  createUserStores,
-  eraseCachedData,
-  erasePendingWork,
-  type UserStores,
-} from '../userStores';
+import { UnreadableWorkError } from '../pendingWork';
+import { eraseCachedData, eraseUnsentData, eraseWithPhotos } from '../userData';
+import { createUserStores, type UserStores } from '../userStores';
 import { createSessionStorage } from './sessionStorage';
+
+export interface UnreadableWork {
+  storedText: string;
+  /** Erases the work and opens the session without it. */
+  discard(): Promise<void>;
+}
 
 export interface SessionState {
   /** False until the keychain has been read. */
   isRestored: boolean;
   /** Present while a user is signed in. */
   userStores?: UserStores;
+  /** Present in place of `userStores` while it keeps the session from opening. */
+  unreadableWork?: UnreadableWork;
   /** The e-mail address of a user whose session the server ended. */
   expiredEmail?: string;
   language: Language;
@@ -27,9 +32,9 @@ export interface SessionStore {
   restore(): Promise<void>;
   /** Stores and opens the session that the server returned. */
   start(session: Schemas['Session']): Promise<void>;
-  /** Works offline. Pending work stays on the phone until the same user signs in again. */
+  /** Works offline. Pending work and drafts stay on the phone until the same user signs in again. */
   signOut(): Promise<void>;
-  /** Signs out and erases the pending work too, once the server has deleted the account. */
+  /** Signs out and erases the pending work and drafts too, once the server has deleted the account. */
   forgetUser(userId: string): Promise<void>;
   setLanguage(language: Language): void;
   /** Stops all activity and leaves the stored session as it is. */
@@ -44,14 +49,34 @@ export function createSessionStore(services: Services, transport: Transport): Se
   }));
   let cleanup: Promise<unknown> = Promise.resolve();
   let suspensionCount = 0;
+  // Also set when the session failed to open, so that its user can still sign out.
+  let sessionUserId: string | undefined;
 
   function setLanguage(language: Language): void {
     storage.saveLanguage(language);
     store.setState({ language });
   }
 
-  function openSession({ token, user }: Schemas['Session']): void {
+  function openSession(session: Schemas['Session']): void {
     store.getState().userStores?.dispose();
+    sessionUserId = session.user.id;
+    try {
+      const userStores = openUserStores(session);
+      store.setState({ userStores, unreadableWork: undefined, expiredEmail: undefined });
+    } catch (error) {
+      if (!(error instanceof UnreadableWorkError)) {
+        throw error;
+      }
+      const { storageKey, storedText } = error;
+      const discard = async (): Promise<void> => {
+        await eraseWithPhotos(services, storageKey).catch(console.warn);
+        openSession(session);
+      };
+      store.setState({ userStores: undefined, unreadableWork: { storedText, discard } });
+    }
+  }
+
+  function openUserStores({ token, user }: Schemas['Session']): UserStores {
     const userStores = createUserStores(user, {
       services,
       transport,
@@ -72,19 +97,20 @@ export function createSessionStore(services: Services, transport: Transport): Se
       }
     });
     userStores.onDispose(unsubscribe);
-    store.setState({ userStores, expiredEmail: undefined });
+    return userStores;
   }
 
   async function closeSession(expiredEmail?: string): Promise<void> {
     const { userStores } = store.getState();
-    store.setState({ userStores: undefined, expiredEmail });
-    if (userStores) {
-      userStores.dispose();
+    store.setState({ userStores: undefined, unreadableWork: undefined, expiredEmail });
+    userStores?.dispose();
+    if (sessionUserId) {
       cleanup = Promise.all([
         storage.clearSession(),
         services.push.unregister(),
-        eraseCachedData(services, userStores.profile.store.getState().id),
+        eraseCachedData(services, sessionUserId),
       ]).catch(console.warn);
+      sessionUserId = undefined;
     }
     await cleanup;
   }
@@ -118,7 +144,7 @@ export function createSessionStore(services: Services, transport: Transport): Se
     },
     async forgetUser(userId) {
       await closeSession();
-      erasePendingWork(services, userId);
+      await eraseUnsentData(services, userId);
     },
     setLanguage,
     suspend() {

@@ -2,7 +2,7 @@ import type { StudyValues } from '../../utils/studies/studyForm';
 import type { StudyTarget } from '../../utils/studies/types';
 import type { CacheStorage } from '../cache/cacheStorage';
 
-/** The form values of an unsaved study, kept on the phone across restarts. */
+/** The form values of an unsaved study, kept on the phone across restarts and sign-outs. */
 export interface StudyDraft {
   read(): StudyValues | undefined;
   write(values: StudyValues): void;
@@ -13,7 +13,7 @@ export function openStudyDraft(
   storage: CacheStorage,
   { siteId, kind, sourceStudyId }: StudyTarget,
 ): StudyDraft {
-  const key = `studyDrafts/${siteId}/${sourceStudyId ?? kind}`;
+  const key = `studies/${siteId}/${sourceStudyId ?? kind}`;
   return {
     read: () => storage.read(key),
     write: (values) => storage.write(key, values),

@@ -8,6 +8,7 @@ import { useRestoredSession } from '../../hooks/useRestoredSession';
 import { StoresContext, UserStoresContext } from '../../hooks/useStores';
 import { createI18n } from '../../locales/createI18n';
 import type { Stores } from '../../store/createStores';
+import { UnreadableWorkScreen } from '../sync/UnreadableWorkScreen';
 import { ErrorBoundary } from './ErrorBoundary';
 
 interface AppProvidersProps {
@@ -16,11 +17,12 @@ interface AppProvidersProps {
 }
 
 function SessionProvider({ stores, children }: AppProvidersProps): ReactElement {
-  const { isRestored, userStores } = useRestoredSession(stores);
+  const { isRestored, userStores, unreadableWork } = useRestoredSession(stores);
+  const content = unreadableWork ? <UnreadableWorkScreen work={unreadableWork} /> : children;
   return (
     <StoresContext value={stores}>
       <UserStoresContext value={userStores}>
-        <OverlayProvider>{isRestored && children}</OverlayProvider>
+        <OverlayProvider>{isRestored && content}</OverlayProvider>
       </UserStoresContext>
     </StoresContext>
   );
@@ -47,7 +49,7 @@ export function AppProviders({ stores, children }: AppProvidersProps): ReactElem
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <ErrorBoundary>
+          <ErrorBoundary onSignOut={stores.session.signOut}>
             <SessionProvider stores={stores}>{children}</SessionProvider>
           </ErrorBoundary>
         </I18nextProvider>

@@ -61,6 +61,47 @@ it('erases pending work and photos when the account is deleted', async () => {
   expect(await services.files.hasFile(file)).toBe(false);
 });
 
+it.each(['shared/export.zip', 'documents/1/plan.pdf'])(
+  'erases the copy %s at sign-out',
+  async (path) => {
+    const file = { area: 'cache', path };
+    services.files.writeFile(file, 'contents');
+
+    await stores.session.signOut();
+
+    expect(await services.files.hasFile(file)).toBe(false);
+  },
+);
+
+it('keeps a draft when the session expires', async () => {
+  const drafts = { conversation: { body: 'Half a sentence', photos: [] } };
+  stores.messaging.drafts.setState(drafts);
+  server.setRoutes({ 'GET /geocode': buildErrorResponse(401, 'unauthenticated') });
+  await expect(stores.api.get('/geocode')).rejects.toThrow();
+
+  await stores.session.start({ token: 'new-token', user: server.user });
+
+  expect(stores.session.store.getState().userStores.messaging.drafts.getState()).toEqual(drafts);
+});
+
+it('erases drafts and their photos when the account is deleted', async () => {
+  const { files: photos } = await services.photos.takePhoto();
+  stores.messaging.drafts.setState({ conversation: { body: 'Half a sentence', photos } });
+
+  await stores.session.forgetUser(server.user.id);
+
+  expect(await services.storage.listKeys()).toEqual(['session/language']);
+  expect(services.files.contentsByUri.size).toBe(0);
+});
+
+it('keeps another user’s pending work when the account is deleted', async () => {
+  services.storage.setItem('users/other/queue', 'pending work');
+
+  await stores.session.forgetUser(server.user.id);
+
+  expect(services.storage.getItem('users/other/queue')).toBe('pending work');
+});
+
 it('ignores a 401 for the previous session', async () => {
   const reply = holdReply('GET /geocode');
   const request = stores.api.get('/geocode').catch(() => undefined);

@@ -1,17 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCacheStorage } from '../../../src/store/cache/cacheStorage';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { createPhoneWithFakeServer } from '../../support/testPhone';
 
-it('reports a queue that this release cannot read, and leaves it untouched', async () => {
+it('lets the user sign out when a cached record crashes the app again after a restart', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const { phone, server, services } = await createPhoneWithFakeServer();
-  const queueKey = `users/${server.user.id}/queue`;
-  const storedQueue = JSON.stringify({ version: 999, operations: [{ id: 'operation' }] });
-  services.storage.setItem(queueKey, storedQueue);
-
+  server.isReachable = false;
+  createCacheStorage(services.storage, server.user.id).write('site/0', [{ id: 'malformed' }]);
   await renderApp(phone);
 
-  expect(screen.getByRole('button', { name: 'Restart Fulmara' })).toBeVisible();
-  expect(services.storage.getItem(queueKey)).toBe(storedQueue);
+  await pressButton('Restart Fulmara');
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
 });
