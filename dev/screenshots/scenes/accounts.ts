@@ -1,26 +1,7 @@
 import { VIEWER_EMAIL } from '../../demo/accounts';
 import { demoEmails } from '../../demo/logins';
-import type { Scene, SceneContext } from '../scene';
-
-type ListControls = (context: SceneContext) => string[];
-
-/** A scene that is reached by pressing controls one after the other. */
-function createScene(name: string, account: string | undefined, listControls: ListControls): Scene {
-  return { name, account, prepare: (context) => pressControls(context, listControls(context)) };
-}
-
-function createMenuScene(name: string, account: string, listControls: ListControls): Scene {
-  return createScene(name, account, (context) => [
-    context.t('navigation.tabs.More'),
-    ...listControls(context),
-  ]);
-}
-
-async function pressControls({ pressControl }: SceneContext, names: string[]): Promise<void> {
-  for (const name of names) {
-    await pressControl(name);
-  }
-}
+import { createMenuScene, createScene, pressControls } from '../createScene';
+import type { Scene } from '../scene';
 
 const { admin, customer, newCustomer, platformAdmin, technician } = demoEmails;
 
@@ -40,6 +21,10 @@ export const scenes: Scene[] = [
     t('navigation.menu.Company'),
     'Karim',
     t('accounts.removal.action'),
+  ]),
+  createMenuScene('invite', admin, ({ t }) => [
+    t('navigation.menu.Company'),
+    t('accounts.company.invite'),
   ]),
   createScene('team', admin, ({ t, demo }) => [demo.sites.warehouse.name, t('sites.detail.team')]),
   createScene('viewer', VIEWER_EMAIL, ({ t, demo }) => [
@@ -109,6 +94,7 @@ export const scenes: Scene[] = [
       ]);
     },
   },
+  createScene('forgot', undefined, ({ t }) => [t('auth.signIn.forgotPassword')]),
   {
     name: 'reset',
     async prepare({ t, pressControl, fillField }) {

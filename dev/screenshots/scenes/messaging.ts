@@ -1,31 +1,15 @@
 import { demoEmails } from '../../demo/logins';
 import { FIRMS } from '../../demo/messaging/firms';
-import type { Scene, SceneContext } from '../scene';
+import { createMenuScene, createScene, type ListControls } from '../createScene';
+import type { Scene } from '../scene';
 
 const { admin, customer, newCustomer, platformAdmin } = demoEmails;
 const quotingFirm = FIRMS.alpes.company.name;
 
-/** A scene reached by pressing controls one after the other. */
-function createScene(
-  name: string,
-  account: string,
-  listControls: (context: SceneContext) => string[],
-): Scene {
-  return {
-    name,
-    account,
-    async prepare(context) {
-      for (const control of listControls(context)) {
-        await context.pressControl(control);
-      }
-    },
-  };
-}
-
 function createMessagesScene(
   name: string,
   account: string,
-  listControls: (context: SceneContext) => string[] = () => [],
+  listControls: ListControls = () => [],
 ): Scene {
   return createScene(name, account, (context) => [
     context.t('navigation.tabs.Messages'),
@@ -33,23 +17,15 @@ function createMessagesScene(
   ]);
 }
 
-function createDirectoryScene(
-  name: string,
-  listControls: (context: SceneContext) => string[] = () => [],
-): Scene {
-  return createScene(name, customer, (context) => [
-    context.t('navigation.tabs.More'),
+function createDirectoryScene(name: string, listControls: ListControls = () => []): Scene {
+  return createMenuScene(name, customer, (context) => [
     context.t('directory.title'),
     ...listControls(context),
   ]);
 }
 
-function createBackOfficeScene(
-  name: string,
-  listControls: (context: SceneContext) => string[],
-): Scene {
-  return createScene(name, platformAdmin, (context) => [
-    context.t('navigation.tabs.More'),
+function createBackOfficeScene(name: string, listControls: ListControls): Scene {
+  return createMenuScene(name, platformAdmin, (context) => [
     context.t('navigation.menu.BackOffice'),
     ...listControls(context),
   ]);
@@ -92,8 +68,7 @@ export const scenes: Scene[] = [
   createDirectoryScene('directory'),
   createDirectoryScene('profile', () => [quotingFirm]),
   createDirectoryScene('quote-form', ({ t }) => [quotingFirm, t('directory.profile.requestQuote')]),
-  createScene('listing-editor', admin, ({ t }) => [
-    t('navigation.tabs.More'),
+  createMenuScene('listing-editor', admin, ({ t }) => [
     t('navigation.menu.Company'),
     t('accounts.company.listing'),
   ]),
@@ -107,5 +82,10 @@ export const scenes: Scene[] = [
     t('messaging.moderation.reports'),
     FIRMS.express.adminName,
   ]),
+  createMenuScene('blocked', customer, ({ t }) => [
+    t('navigation.menu.Settings'),
+    t('settings.blockedUsers'),
+  ]),
+  createBackOfficeScene('suspensions', ({ t }) => [t('messaging.moderation.suspensions')]),
   createBackOfficeScene('log', ({ t }) => [t('messaging.moderation.log')]),
 ];
