@@ -8,8 +8,6 @@ const LOCATION_TIMEOUT_MS = 10_000;
 
 export const deviceService: DeviceService = {
   getLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
-  getCountry: () => new Intl.Locale(navigator.language).maximize().region!,
-  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   getDeviceName: () => 'Browser preview',
   getAppVersion: () => version,
   openSettings: async () => window.alert("Change the permission in the browser's site settings."),

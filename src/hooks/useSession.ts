@@ -12,9 +12,6 @@ export function useIsSignedIn(): boolean {
   return useContext(UserStoresContext) !== undefined;
 }
 
-export function useSession(): Pick<
-  SessionStore,
-  'start' | 'signOut' | 'forgetUser' | 'setLanguage'
-> {
+export function useSession(): Pick<SessionStore, 'signOut' | 'forgetUser' | 'setLanguage'> {
   return useStores().session;
 }

@@ -1,10 +1,6 @@
 export interface DeviceService {
   /** ISO 639-1 codes in the user's order of preference, such as `['fr', 'en']`. */
   getLanguages(): string[];
-  /** An ISO 3166-1 alpha-2 code, such as `FR`. */
-  getCountry(): string;
-  /** An IANA name, such as `Europe/Paris`. */
-  getTimeZone(): string;
   /** The model, such as `iPhone 15`. */
   getDeviceName(): string;
   getAppVersion(): string;

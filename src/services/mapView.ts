@@ -49,10 +49,6 @@ export interface MapPolygon extends MapShape {
   fillColor: string;
 }
 
-export interface MapPolyline extends MapShape {
-  coordinates: Coordinate[];
-}
-
 export interface MapViewProps {
   /**
    * The map moves to contain `region` whenever its values change; between changes the user pans
@@ -67,7 +63,6 @@ export interface MapViewProps {
   markers?: MapMarker[];
   circles?: MapCircle[];
   polygons?: MapPolygon[];
-  polylines?: MapPolyline[];
   style?: StyleProp<ViewStyle>;
   onPress?: (coordinate: Coordinate) => void;
   /** Receives the visible region after the first layout and after each movement. */

@@ -8,11 +8,6 @@ export function toIsoDate(timestamp: Timestamp): string {
   return dayjs(timestamp).format('YYYY-MM-DD');
 }
 
-/** Returns local midnight of `isoDate`. `new Date(isoDate)` would return midnight UTC. */
-export function parseIsoDate(isoDate: string): Date {
-  return dayjs(isoDate).toDate();
-}
-
 /** Returns the current `YYYY-MM-DD` day in the phone's time zone. */
 export function getToday(): string {
   return toIsoDate(Date.now());

@@ -15,14 +15,14 @@ export interface Offset {
 }
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+export const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 function computeMetersPerLongitudeDegree(lat: number): number {
   return METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
 }
 
 /** Maps `lng` into the range -180 to 180. */
-export function wrapLongitude(lng: number): number {
+function wrapLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 

@@ -10,6 +10,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 /** Returns the supported language of a BCP 47 tag such as `pt-PT`, or English. */
 export function parseLanguageTag(languageTag: string): Language {
   const [languageCode] = languageTag.split('-');

@@ -1,6 +1,6 @@
 import type { Coordinate, MapRegion } from '../services/mapView';
+import { METERS_PER_DEGREE } from './geo';
 
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 const PADDING_FACTOR = 1.25;
 
 /**
@@ -16,7 +16,7 @@ export function computeFittingRegion(coordinates: Coordinate[], radiusM: number)
   const east = Math.max(...longitudes);
 
   const lat = (south + north) / 2;
-  const latDiameter = (2 * radiusM) / METERS_PER_LATITUDE_DEGREE;
+  const latDiameter = (2 * radiusM) / METERS_PER_DEGREE;
   const lngDiameter = latDiameter / Math.cos((lat * Math.PI) / 180);
   return {
     lat,

@@ -37,7 +37,7 @@ test('a customer opens their site with the code that its company e-mailed', asyn
 
 test('a user who forgot their password signs in with an e-mailed code', async () => {
   const { user } = await server.createCustomer();
-  await renderApp(await server.createPhone());
+  const { services } = await renderApp(await server.createPhone());
   await pressButton('Forgot your password?');
   await fillField('E-mail', user.email);
   const code = await receiveCode(server.mailDirectory, {
@@ -50,6 +50,7 @@ test('a user who forgot their password signs in with an e-mailed code', async ()
   await pressButton('Save and sign in');
 
   expect(await screen.findByText('No sites yet')).toBeOnTheScreen();
+  expect(services.push.permissionRequestCount).toBe(1);
 });
 
 test('a user changes their e-mail address with a code sent to the new one', async () => {

@@ -29,7 +29,7 @@ async function waitForHomeStatus(expectedStatus: string) {
   );
 }
 
-test('an inspection with a failed item opens a defect and sets the status to defect', async () => {
+test('check 7: an inspection with a failed item opens a defect and sets the status to defect', async () => {
   const { professional } = await createInstallation();
   const app = await renderApp(await server.createPhone(professional));
   await pressButton(/Vienne silo/);
@@ -50,7 +50,7 @@ test('an inspection with a failed item opens a defect and sets the status to def
   ]);
 });
 
-test('marking the defect as fixed returns the status to ok', async () => {
+test('check 7: marking the defect as fixed returns the status to ok', async () => {
   const { professional, installation } = await createInstallation();
   await professional.api.post('/inspections', {
     body: {

@@ -9,13 +9,13 @@ async function renderFreshAccount() {
   return renderApp(await server.createPhone(await server.createCustomer()));
 }
 
-test('a fresh account sees "No sites yet"', async () => {
+test('check 1: a fresh account sees "No sites yet"', async () => {
   await renderFreshAccount();
 
   expect(await screen.findByText('No sites yet')).toBeVisible();
 });
 
-test('a site added with a name and an address appears on Home with status OK', async () => {
+test('check 1: a site added with a name and an address appears on Home with status OK', async () => {
   const app = await renderFreshAccount();
 
   fireEvent.press(await screen.findByRole('button', { name: 'Add site' }));

@@ -44,7 +44,7 @@ async function collectLabels(app, { navigation }) {
   return new Set(labels);
 }
 
-test('switching the language to Spanish changes the labels of every main screen', async () => {
+test('check 10: switching the language to Spanish changes the labels of every main screen', async () => {
   const account = await server.createProfessional({ planId: 'pro_team' });
   const site = await server.createSite(account);
   const app = await renderApp(await server.createPhone(account));

@@ -14,7 +14,7 @@ async function renderFullFreePlan() {
   return app;
 }
 
-test('Add site opens Subscription on a free plan that has one site', async () => {
+test('check 2: Add site opens Subscription on a free plan that has one site', async () => {
   const app = await renderFullFreePlan();
 
   await pressButton('Add site');

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
-import { ESE_INPUTS, fillFields, LEVEL_INPUTS, pressByRole } from '../support/studies';
+import { fillFields, pressByRole } from '../support/interactions';
+import { ESE_INPUTS, LEVEL_INPUTS } from '../support/studies';
 
 const server = setUpServer();
 
@@ -31,7 +32,7 @@ async function openStoredDesign() {
   return { app, api: professional.api, listInstallations };
 }
 
-test('a level study of 20 × 10 × 10 m at Ng 2 and Cd 1 shows Ae 4,827 m² and Nd 0.0097', async () => {
+test('check 3: a level study of 20 × 10 × 10 m at Ng 2 and Cd 1 shows Ae 4,827 m² and Nd 0.0097', async () => {
   await startStudy(/Protection level study/);
 
   await fillFields({ Length: '20', Width: '10', Height: '10', 'Ground flash density Ng': '2' });
@@ -43,7 +44,7 @@ test('a level study of 20 × 10 × 10 m at Ng 2 and Cd 1 shows Ae 4,827 m² and 
   expect(screen.getAllByText('Level IV')).not.toHaveLength(0);
 });
 
-test('an ESE design at level II with h 5 m and ΔT 30 µs shows Rp 54.5 m', async () => {
+test('check 4: an ESE design at level II with h 5 m and ΔT 30 µs shows Rp 54.5 m', async () => {
   await startStudy(/ESE rod design/);
 
   await pressByRole('radio', 'II');
@@ -52,7 +53,7 @@ test('an ESE design at level II with h 5 m and ΔT 30 µs shows Rp 54.5 m', asyn
   expect(await screen.findByText('54.5 m')).toBeOnTheScreen();
 });
 
-test('an ESE design with h 1.5 m shows "Mast too short" and no radius', async () => {
+test('check 4: an ESE design with h 1.5 m shows "Mast too short" and no radius', async () => {
   await startStudy(/ESE rod design/);
   await pressByRole('radio', 'II');
   await screen.findByText('54.5 m');

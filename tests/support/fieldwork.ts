@@ -8,7 +8,7 @@ import { buildPage, buildSite, buildUser } from './builders';
 import type { FakeRequest } from './fakeServer';
 import { renderScreen } from './render';
 
-export const inspector = buildUser();
+const inspector = buildUser();
 export const site = buildSite();
 export const customerSite = {
   ...site,

@@ -11,7 +11,13 @@ export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
 
-export async function fillField(label: string, text: string) {
+export async function fillField(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function fillFields(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fillField(label, text);
+  }
 }

@@ -1,14 +1,12 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, configure, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
 import { useIsSignedIn } from '../../src/hooks/useSession';
 import { createStores } from '../../src/store/createStores';
 import { AppProviders } from '../../src/views/navigation/AppProviders';
 import { createPhoneWithFakeServer, type FakeServerPhoneOptions } from './testPhone';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 const Stack = createNativeStackNavigator();
 

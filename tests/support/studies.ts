@@ -1,7 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-export const LEVEL_INPUTS = { lengthM: 20, widthM: 10, heightM: 10, flashDensity: 2, locationFactor: 1 };
+export const LEVEL_INPUTS = {
+  lengthM: 20,
+  widthM: 10,
+  heightM: 10,
+  flashDensity: 2,
+  locationFactor: 1,
+};
 
 export const ESE_INPUTS = {
   level: 'II',
@@ -26,7 +31,17 @@ export function buildLevelCalculation(overrides = {}) {
 }
 
 export function buildPointResult(overrides = {}) {
-  return { name: 'Chimney', mastIndex: 0, heightM: 5, distanceM: 20, rpM: 54.54, marginM: 34.54, isCovered: true, isMastTooShort: false, ...overrides };
+  return {
+    name: 'Chimney',
+    mastIndex: 0,
+    heightM: 5,
+    distanceM: 20,
+    rpM: 54.54,
+    marginM: 34.54,
+    isCovered: true,
+    isMastTooShort: false,
+    ...overrides,
+  };
 }
 
 /** Gives each mast and point of `inputs` the same fixed result. */
@@ -53,17 +68,13 @@ export function buildEseCalculation(inputs = ESE_INPUTS, overrides = {}) {
 }
 
 export function buildStudy(site, calculation, overrides = {}) {
-  return { id: randomUUID(), siteId: site.id, authorName: 'Claire Morel', createdAt: '2026-05-14T09:00:00Z', hasSiteChanged: false, ...calculation, ...overrides };
-}
-
-export async function pressByRole(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
-export async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => void fireEvent.changeText(field, text));
-  }
+  return {
+    id: randomUUID(),
+    siteId: site.id,
+    authorName: 'Claire Morel',
+    createdAt: '2026-05-14T09:00:00Z',
+    hasSiteChanged: false,
+    ...calculation,
+    ...overrides,
+  };
 }

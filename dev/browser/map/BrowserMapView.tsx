@@ -23,7 +23,7 @@ function getBounds({ lat, lng, latDelta, lngDelta }: MapRegion): L.LatLngBoundsL
 }
 
 export function BrowserMapView(props: MapViewProps): ReactElement {
-  const { region, circles, polygons, polylines, isInteractive = true } = props;
+  const { region, circles, polygons, isInteractive = true } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
   const moveMap = useCallback(
@@ -47,9 +47,9 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
   const recordVisibleRegion = useMapRegion(region, moveMap);
 
   useEffect(() => {
-    const layer = map && createShapeLayer({ circles, polygons, polylines }).addTo(map);
+    const layer = map && createShapeLayer({ circles, polygons }).addTo(map);
     return () => void layer?.remove();
-  }, [map, circles, polygons, polylines]);
+  }, [map, circles, polygons]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     // A screen that is covered by another one has no size.

@@ -16,13 +16,11 @@ function getPathOptions(shape: MapShape & { fillColor?: string }): L.PathOptions
 export function createShapeLayer({
   circles = [],
   polygons = [],
-  polylines = [],
-}: Pick<MapViewProps, 'circles' | 'polygons' | 'polylines'>): L.LayerGroup {
+}: Pick<MapViewProps, 'circles' | 'polygons'>): L.LayerGroup {
   return L.layerGroup([
     ...circles.map((circle) =>
       L.circle(circle.center, { ...getPathOptions(circle), radius: circle.radiusM }),
     ),
     ...polygons.map((polygon) => L.polygon(polygon.coordinates, getPathOptions(polygon))),
-    ...polylines.map((polyline) => L.polyline(polyline.coordinates, getPathOptions(polyline))),
   ]);
 }

@@ -70,6 +70,8 @@ export function Input({
           accessibilityHint={joinDetails([unit, errorMessage ?? hint])}
           editable={!isDisabled}
           inputAccessoryViewButtonLabel={returnLabel}
+          // A multiline field grows. While it can scroll itself, iOS leaves it under the keyboard.
+          scrollEnabled={false}
           placeholderTextColor={colors.textSecondary}
           onChangeText={onChange}
           onFocus={(event) => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -41,6 +41,7 @@ export function ModalLayer({
       backdropOpacity={0.55}
       customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
       onBackButtonPress={onClose}
+      onModalWillShow={Keyboard.dismiss}
       onModalHide={onHidden}
       statusBarTranslucent
       style={styles.modal}

@@ -8,7 +8,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ActionSheet, type ActionSheetOptions, type SheetAction } from './ActionSheet';
 import { type ConfirmationOptions, ConfirmDialog } from './ConfirmDialog';
@@ -35,7 +34,6 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     function enqueueModal<Result>(
       renderModal: (onResult: (result: Result) => void) => ReactElement,
     ): Promise<Result> {
-      Keyboard.dismiss();
       const key = String(modalCount++);
       return new Promise((resolve) => {
         const modal = renderModal((result) => {

@@ -7,6 +7,9 @@ interface Authentication {
   expiredEmail?: string;
   signIn(input: Schemas['SignInInput']): Promise<void>;
   signUp(input: Schemas['SignUpInput']): Promise<void>;
+  requestResetCode(email: string): Promise<void>;
+  /** Signs the user in once the password is set. */
+  resetPassword(input: Schemas['PasswordResetInput']): Promise<void>;
 }
 
 export function useAuthentication(): Authentication {
@@ -25,6 +28,12 @@ export function useAuthentication(): Authentication {
     },
     async signUp(body) {
       await startSession(await publicApi.post('/auth/signup', { body }));
+    },
+    async requestResetCode(email) {
+      await publicApi.post('/auth/password-resets', { body: { email } });
+    },
+    async resetPassword(body) {
+      await startSession(await publicApi.post('/auth/password-resets/confirm', { body }));
     },
   };
 }

@@ -42,7 +42,6 @@ export interface PendingPhoto {
   uri: string;
   /** From 0 to 1 while the photo is uploading. */
   progress?: number;
-  isRejected: boolean;
 }
 
 /** Returns undefined once the server has the photo. */
@@ -58,7 +57,6 @@ export function usePendingPhoto(photoId: string): PendingPhoto | undefined {
         operation && {
           uri: services.files.getUri(operation.file),
           progress: upload?.photoId === photoId ? upload.progress : undefined,
-          isRejected: operation.rejection !== undefined,
         }
       );
     }),

@@ -1,6 +1,5 @@
 export const common = {
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',

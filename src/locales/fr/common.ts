@@ -2,7 +2,6 @@ import type { Translation } from '../translation';
 
 export const common: Translation<'common'> = {
   actions: {
-    add: 'Ajouter',
     back: 'Retour',
     cancel: 'Annuler',
     close: 'Fermer',

@@ -4,7 +4,6 @@ import MapView, {
   Circle,
   type MapPressEvent,
   Polygon,
-  Polyline,
   type Provider,
   type Region,
 } from 'react-native-maps';
@@ -83,13 +82,6 @@ export function NativeMapView(props: MapViewProps & { provider: Provider }): Rea
             coordinates={polygon.coordinates.map(convertToLatLng)}
             fillColor={polygon.fillColor}
             {...getStrokeProps(polygon)}
-          />
-        ))}
-        {props.polylines?.map((polyline) => (
-          <Polyline
-            key={polyline.id}
-            coordinates={polyline.coordinates.map(convertToLatLng)}
-            {...getStrokeProps(polyline)}
           />
         ))}
         {props.markers?.map((marker) => (

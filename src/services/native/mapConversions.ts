@@ -1,4 +1,4 @@
-import type { LatLng, MapPolylineProps, Region } from 'react-native-maps';
+import type { LatLng, MapCircleProps, Region } from 'react-native-maps';
 
 import type { Coordinate, MapRegion, MapShape } from '../mapView';
 
@@ -30,6 +30,6 @@ export function getStrokeProps({
   strokeColor,
   strokeWidth = 1,
   isDashed,
-}: MapShape): Pick<MapPolylineProps, 'strokeColor' | 'strokeWidth' | 'lineDashPattern'> {
+}: MapShape): Pick<MapCircleProps, 'strokeColor' | 'strokeWidth' | 'lineDashPattern'> {
   return { strokeColor, strokeWidth, lineDashPattern: isDashed ? DASH_PATTERN : undefined };
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../api/client';
 import { fetchAllPages } from '../../api/pages';
 import type { Schemas, Site, User } from '../../api/types';
+import { DEFAULT_ALERT_RADIUS_KM } from '../../utils/sites/siteForm';
 import {
   buildCreateRequest,
   buildUpdateRequest,
@@ -12,8 +13,6 @@ import {
 } from './definition';
 
 export type SiteFields = InputFields<Schemas['SiteInput']>;
-
-const DEFAULT_ALERT_RADIUS_KM = 5;
 
 const EDITABLE_FIELDS = [
   'name',

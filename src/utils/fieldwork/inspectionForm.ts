@@ -59,7 +59,7 @@ interface ItemIssue {
 }
 
 /** Returns the value of each test point, or the item's single value when it has no test points. */
-export function listItemValues<Value>(item: {
+function listItemValues<Value>(item: {
   value: Value;
   measurements: readonly { valueOhm: Value }[];
 }): Value[] {

@@ -15,7 +15,7 @@ import type { Formatter } from '../formatter';
 import { getCoordinate } from '../geo';
 
 export const LOCATION_FACTORS = [0.25, 0.5, 1, 2] as const;
-const DEFAULT_ALERT_RADIUS_KM = 5;
+export const DEFAULT_ALERT_RADIUS_KM = 5;
 
 const coordinateSchema = z.object({
   lat: optionalNumber({ min: -90, max: 90 }),

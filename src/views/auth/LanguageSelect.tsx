@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select, useFormat } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/language';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_OPTIONS } from '../../utils/language';
 
 /** Changes the app's language before there is an account to hold it. */
 export function LanguageSelect(): ReactElement {

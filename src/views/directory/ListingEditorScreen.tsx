@@ -20,30 +20,30 @@ import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { listingSchema, toListingValues } from '../../utils/directory/listingForm';
 import { getSkillOptions } from '../../utils/directory/skills';
+import { useCommand } from '../accounts/useCommand';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
 import { ListingStatus } from './ListingStatus';
 
 function WithdrawButton(): ReactElement {
   const { t } = useTranslation();
-  const { askConfirmation, showToast } = useOverlays();
+  const runCommand = useCommand();
   const { withdrawListing } = useListingActions();
-  const withdrawal = useAction(
-    async () => {
-      const isConfirmed = await askConfirmation({
+
+  function confirmWithdrawal(): Promise<boolean> {
+    return runCommand({
+      confirmation: {
         title: t('directory.listing.withdrawTitle'),
         message: t('directory.listing.withdrawMessage'),
         confirmLabel: t('directory.listing.withdrawConfirm'),
         isDestructive: true,
-      });
-      if (isConfirmed) {
-        await withdrawListing();
-      }
-    },
-    { onError: (message) => showToast(message, 'alert') },
-  );
+      },
+      execute: withdrawListing,
+    });
+  }
+
   return (
-    <Button variant="danger" label={t('directory.listing.withdraw')} onPress={withdrawal.run} />
+    <Button variant="danger" label={t('directory.listing.withdraw')} onPress={confirmWithdrawal} />
   );
 }
 

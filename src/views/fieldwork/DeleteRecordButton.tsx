@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useOverlays } from '../../components';
-import { useAction } from '../../hooks/useAction';
+import { Button } from '../../components';
+import { useCommand } from '../accounts/useCommand';
 
 interface DeleteRecordButtonProps {
   label: string;
@@ -19,19 +19,18 @@ export function DeleteRecordButton({
   onDelete,
 }: DeleteRecordButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { askConfirmation, showToast } = useOverlays();
-  const deletion = useAction(onDelete, { onError: (message) => showToast(message, 'alert') });
+  const runCommand = useCommand();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: confirmationTitle,
-      message: confirmationMessage,
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+  function confirmDeletion(): Promise<boolean> {
+    return runCommand({
+      confirmation: {
+        title: confirmationTitle,
+        message: confirmationMessage,
+        confirmLabel: t('common.actions.delete'),
+        isDestructive: true,
+      },
+      execute: onDelete,
     });
-    if (isConfirmed) {
-      await deletion.run();
-    }
   }
 
   return <Button variant="danger" icon={Trash} label={label} onPress={confirmDeletion} />;

@@ -11,7 +11,7 @@ import { createAlertRing, createSitePoint, type LocatedSite } from './siteShapes
 import { useClusteredMarkers } from './useClusteredMarkers';
 
 /** More rings than this hide the map under them. The first sites in view keep theirs. */
-export const MAX_RING_COUNT = 50;
+const MAX_RING_COUNT = 50;
 
 /** The pins and alert rings of `sites`, which are memoized and ordered by urgency. */
 export function useSiteLayer(

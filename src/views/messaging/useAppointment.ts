@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas, Site } from '../../api/types';
-import { useOverlays } from '../../components';
 import { useConversationActions } from '../../hooks/messaging/useConversationActions';
-import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
+import { useCommand } from '../accounts/useCommand';
 
 interface Appointment {
   canAppoint(site: Site): boolean;
@@ -14,28 +13,25 @@ interface Appointment {
 export function useAppointment({ companyId, title }: Schemas['Conversation']): Appointment {
   const { t } = useTranslation();
   const user = useUser();
-  const { askConfirmation, showToast } = useOverlays();
+  const runCommand = useCommand();
   const { appointCompany } = useConversationActions();
 
-  const appointment = useAction(
-    async (site: Site) => {
-      const names = { company: title, site: site.name };
-      const isConfirmed = await askConfirmation({
+  function appointToSite(site: Site): Promise<boolean> {
+    const names = { company: title, site: site.name };
+    return runCommand({
+      confirmation: {
         title: t('messaging.appoint.title', names),
         message: t('messaging.appoint.message', names),
         confirmLabel: t('messaging.appoint.confirm'),
-      });
-      if (isConfirmed && companyId) {
-        await appointCompany(site.id, companyId);
-        showToast(t('messaging.appoint.done', names));
-      }
-    },
-    { onError: (message) => showToast(message, 'alert') },
-  );
+      },
+      execute: () => appointCompany(site.id, companyId!),
+      successMessage: t('messaging.appoint.done', names),
+    });
+  }
 
   const isOtherCompany = companyId !== undefined && companyId !== user.companyId;
   return {
     canAppoint: (site) => isOtherCompany && site.ownerId === user.id && !site.companyId,
-    appointToSite: appointment.run,
+    appointToSite,
   };
 }

@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { type SheetAction, useOverlays } from '../../components';
+import type { SheetAction } from '../../components';
 import { useBlocking } from '../../hooks/messaging/useMembers';
-import { useAction } from '../../hooks/useAction';
+import { useCommand } from '../accounts/useCommand';
 
 interface Person {
   id: string;
@@ -17,34 +17,29 @@ interface BlockPrompts {
 
 export function useBlockPrompts(): BlockPrompts {
   const { t } = useTranslation();
-  const { askConfirmation, showToast } = useOverlays();
+  const runCommand = useCommand();
   const { blockUser, unblockUser } = useBlocking();
-  const options = { onError: (message: string) => showToast(message, 'alert') };
-
-  const blocking = useAction(async (conversationId: string, { id, displayName: name }: Person) => {
-    const isConfirmed = await askConfirmation({
-      title: t('messaging.block.title', { name }),
-      message: t('messaging.block.message'),
-      confirmLabel: t('messaging.block.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await blockUser({ conversationId, userId: id });
-    }
-  }, options);
-
-  const unblocking = useAction(async ({ id, displayName: name }: Person) => {
-    await unblockUser(id);
-    showToast(t('messaging.block.unblocked', { name }));
-  }, options);
 
   return {
-    createBlockAction: (conversationId, person) => ({
-      label: t('messaging.block.action', { name: person.displayName }),
+    createBlockAction: (conversationId, { id, displayName: name }) => ({
+      label: t('messaging.block.action', { name }),
       icon: Ban,
       isDestructive: true,
-      onPress: () => blocking.run(conversationId, person),
+      onPress: () =>
+        runCommand({
+          confirmation: {
+            title: t('messaging.block.title', { name }),
+            message: t('messaging.block.message'),
+            confirmLabel: t('messaging.block.confirm'),
+            isDestructive: true,
+          },
+          execute: () => blockUser({ conversationId, userId: id }),
+        }),
     }),
-    unblockPerson: unblocking.run,
+    unblockPerson: ({ id, displayName: name }) =>
+      runCommand({
+        execute: () => unblockUser(id),
+        successMessage: t('messaging.block.unblocked', { name }),
+      }),
   };
 }

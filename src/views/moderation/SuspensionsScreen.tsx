@@ -2,40 +2,28 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  ListRow,
-  Screen,
-  useFormat,
-  useOverlays,
-} from '../../components';
+import { Avatar, Button, EmptyState, ListRow, Screen, useFormat } from '../../components';
 import { QueryList } from '../../components/QueryList';
 import { useModerationActions, useSuspensions } from '../../hooks/moderation/useModeration';
-import { useAction } from '../../hooks/useAction';
+import { useCommand } from '../accounts/useCommand';
 
 export function SuspensionsScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { askConfirmation, showToast } = useOverlays();
+  const runCommand = useCommand();
   const { liftSuspension } = useModerationActions();
   const query = useSuspensions();
 
-  const lifting = useAction(
-    async ({ id, displayName }: Schemas['Suspension']) => {
-      const isConfirmed = await askConfirmation({
+  function confirmLifting({ id, displayName }: Schemas['Suspension']): Promise<boolean> {
+    return runCommand({
+      confirmation: {
         title: t('messaging.moderation.lift'),
         message: t('messaging.moderation.liftMessage', { name: displayName }),
         confirmLabel: t('common.actions.confirm'),
-      });
-      if (isConfirmed) {
-        await liftSuspension(id);
-        await query.refresh();
-      }
-    },
-    { onError: (message) => showToast(message, 'alert') },
-  );
+      },
+      execute: () => liftSuspension(id).then(query.refresh),
+    });
+  }
 
   return (
     <Screen isScrollable={false}>
@@ -52,7 +40,7 @@ export function SuspensionsScreen(): ReactElement {
             <Button
               variant="text"
               label={t('messaging.moderation.lift')}
-              onPress={() => lifting.run(suspension)}
+              onPress={() => confirmLifting(suspension)}
             />
           </ListRow>
         )}

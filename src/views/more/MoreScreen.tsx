@@ -21,6 +21,7 @@ export function MoreScreen(): ReactElement {
             leading={<Avatar name={user.displayName} size={48} />}
             title={user.displayName}
             subtitle={joinDetails([t(`common.roles.${user.role}`), user.companyName])}
+            onPress={() => navigation.navigate('Profile')}
           />
         </ListGroup>
         {listMenuGroups(user).map((entries) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button, Text, TextField, useZodForm } from '../../components';
-import { usePasswordRecovery } from '../../hooks/settings/usePasswordRecovery';
+import { useAuthentication } from '../../hooks/auth/useAuthentication';
 import { useAction } from '../../hooks/useAction';
 import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
@@ -13,11 +13,11 @@ export function ForgotPasswordScreen({
   navigation,
 }: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();
-  const { requestCode } = usePasswordRecovery();
+  const { requestResetCode } = useAuthentication();
   const form = useZodForm(resetRequestSchema, { email: route.params?.email ?? '' });
   const submission = useAction(
     async ({ email }: Schemas['PasswordResetRequestInput']) => {
-      await requestCode(email);
+      await requestResetCode(email);
       navigation.navigate('ResetPassword', { email });
     },
     { form },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SelectSheet } from '../../components';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useUser } from '../../hooks/useSession';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/language';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '../../utils/language';
 import { useCommand } from '../accounts/useCommand';
 
 export function LanguageRow(): ReactElement {
@@ -24,7 +24,7 @@ export function LanguageRow(): ReactElement {
       />
       <SelectSheet
         label={t('auth.language')}
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGE_OPTIONS}
         value={user.language}
         onChange={(language) => runCommand({ execute: () => updateProfile({ language }) })}
         isVisible={isOpen}

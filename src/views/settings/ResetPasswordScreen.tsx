@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, PasswordField, TextField, useZodForm } from '../../components';
-import { usePasswordRecovery } from '../../hooks/settings/usePasswordRecovery';
+import { useAuthentication } from '../../hooks/auth/useAuthentication';
 import { useAction } from '../../hooks/useAction';
 import { FormScreen } from '../accounts/FormScreen';
 import { useCommand } from '../accounts/useCommand';
@@ -15,7 +15,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   const { email } = route.params;
   const { t } = useTranslation();
   const runCommand = useCommand();
-  const { requestCode, resetPassword } = usePasswordRecovery();
+  const { requestResetCode, resetPassword } = useAuthentication();
   const form = useZodForm(passwordResetSchema, { code: '', newPassword: '' });
   const submission = useAction(resetPassword, { form });
   useUnsavedChangesGuard(form.formState.isDirty);
@@ -47,7 +47,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         label={t('settings.recovery.resend')}
         onPress={() =>
           runCommand({
-            execute: () => requestCode(email),
+            execute: () => requestResetCode(email),
             successMessage: t('settings.recovery.resent'),
           })
         }

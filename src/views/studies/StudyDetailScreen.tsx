@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,13 +12,12 @@ import {
   Stack,
   Text,
   useFormat,
-  useOverlays,
 } from '../../components';
 import { useCachedRecord } from '../../hooks/records/useRecord';
 import { useStudy, useStudyActions } from '../../hooks/studies/useStudies';
-import { useAction } from '../../hooks/useAction';
 import type { Study } from '../../utils/studies/types';
 import { joinDetails } from '../../utils/text';
+import { DeleteRecordButton } from '../fieldwork/DeleteRecordButton';
 import type { ScreenProps } from '../navigation/types';
 import { ConventionalDetail } from './conventional/ConventionalDetail';
 import { DesignInstallationsCard } from './DesignInstallationsCard';
@@ -110,28 +108,14 @@ function StudyContent({ study }: { study: Study }): ReactElement {
 function DeleteStudyButton({ study, name }: { study: Study; name: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { askConfirmation, showToast } = useOverlays();
   const { deleteStudy } = useStudyActions();
-  const { run } = useAction(deleteStudy, { onError: (message) => showToast(message, 'alert') });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('studies.detail.deleteTitle', { name }),
-      message: t('studies.detail.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await run(study))) {
-      navigation.goBack();
-    }
-  }
 
   return (
-    <Button
-      variant="danger"
-      icon={Trash2}
+    <DeleteRecordButton
       label={t('studies.detail.delete')}
-      onPress={confirmDeletion}
+      confirmationTitle={t('studies.detail.deleteTitle', { name })}
+      confirmationMessage={t('studies.detail.deleteMessage')}
+      onDelete={() => deleteStudy(study).then(navigation.goBack)}
     />
   );
 }

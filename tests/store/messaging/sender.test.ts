@@ -64,9 +64,7 @@ it('uploads only the missing photo after an interruption', async () => {
     picks.flatMap(({ files }) => files),
   );
 
-  await waitFor(() => expect(sentInputs).toMatchObject([{ photoIds: ['first', 'second'] }]), {
-    timeout: 10_000,
-  });
+  await waitFor(() => expect(sentInputs).toMatchObject([{ photoIds: ['first', 'second'] }]));
 });
 
 it('deletes the copy of a photo once its message is sent', async () => {
@@ -92,5 +90,5 @@ it('does not send a message that is deleted while its photo uploads', async () =
   send('Deleted', (await services.photos.takePhoto()).files);
   send('Next');
 
-  await waitFor(() => expect(getSentBodies()).toEqual(['Next']), { timeout: 10_000 });
+  await waitFor(() => expect(getSentBodies()).toEqual(['Next']));
 });

@@ -4,13 +4,12 @@ import { applyOffset } from '../../../src/utils/geo';
 import { StudyEditorScreen } from '../../../src/views/studies/editor/StudyEditorScreen';
 import { buildPage, buildSite } from '../../support/builders';
 import { renderScreen } from '../../support/render';
+import { fillFields, pressByRole } from '../../support/interactions';
 import {
   buildEseCalculation,
   buildLevelCalculation,
   buildPointResult,
   buildStudy,
-  fillFields,
-  pressByRole,
 } from '../../support/studies';
 
 const PREVIEW_ROUTE = 'POST /studies/preview';

@@ -1,7 +1,7 @@
 import { NewStudyScreen } from '../../../src/views/studies/NewStudyScreen';
 import { buildCustomer, buildSite, buildUser } from '../../support/builders';
 import { renderScreen } from '../../support/render';
-import { pressByRole } from '../../support/studies';
+import { pressByRole } from '../../support/interactions';
 
 const params = { siteId: buildSite().id };
 

@@ -4,7 +4,8 @@ import { StudyEditorScreen } from '../../../src/views/studies/editor/StudyEditor
 import { buildPage, buildSite } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
 import { renderScreen } from '../../support/render';
-import { fillFields, LEVEL_INPUTS, pressByRole } from '../../support/studies';
+import { fillFields, pressByRole } from '../../support/interactions';
+import { LEVEL_INPUTS } from '../../support/studies';
 
 const PREVIEW_ROUTE = 'POST /studies/preview';
 const RANGE_MESSAGE = 'Enter a value from 0 to 8,760.';

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StudyDetailScreen } from '../../../src/views/studies/StudyDetailScreen';
 import { buildSite } from '../../support/builders';
 import { renderScreen } from '../../support/render';
-import { buildEseCalculation, buildStudy, pressByRole } from '../../support/studies';
+import { pressByRole } from '../../support/interactions';
+import { buildEseCalculation, buildStudy } from '../../support/studies';
 
 const site = buildSite();
 const study = buildStudy(site, buildEseCalculation(), { name: 'North roof' });

@@ -4,13 +4,8 @@ import { StudyEditorScreen } from '../../../src/views/studies/editor/StudyEditor
 import { buildPage, buildSite, buildUser } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
 import { renderScreen } from '../../support/render';
-import {
-  buildLevelCalculation,
-  buildStudy,
-  fillFields,
-  LEVEL_INPUTS,
-  pressByRole,
-} from '../../support/studies';
+import { fillFields, pressByRole } from '../../support/interactions';
+import { buildLevelCalculation, buildStudy, LEVEL_INPUTS } from '../../support/studies';
 
 const user = buildUser();
 const site = buildSite(LEVEL_INPUTS);

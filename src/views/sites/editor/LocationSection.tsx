@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import {
   Button,
@@ -79,10 +78,7 @@ export function LocationSection({ form }: SiteSectionProps): ReactElement {
             variant="secondary"
             icon={MapPin}
             label={t('sites.location.dropPin')}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsPickerVisible(true);
-            }}
+            onPress={() => setIsPickerVisible(true)}
           />
           <Button
             variant="secondary"
