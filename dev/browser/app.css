@@ -117,3 +117,8 @@ body,
   font: 10px Inter-Medium;
   text-shadow: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -3,14 +3,10 @@ import { useMemo } from 'react';
 import type { Defect, Inspection, Installation, Schemas } from '../../api/types';
 import { sortLatestFirst } from '../../utils/fieldwork/inspectionLists';
 import { compareDueDates } from '../../utils/fieldwork/tasks';
+import { isSynced } from '../../utils/records';
 import { useRecords } from '../records/useRecords';
 import { type PagedQueryResult, usePagedQuery } from '../usePagedQuery';
 import { type QueryResult, useQuery } from '../useQuery';
-
-/** The server knows nothing of an installation that has not synced yet. */
-export function isSynced(installation: Installation): boolean {
-  return installation.version > 0;
-}
 
 /** The drafts and finished inspections, latest first. The last one is available offline. */
 export function useInstallationInspections(

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Site } from '../../api/types';
+import { isSynced } from '../../utils/records';
 import { useSites } from '../records/useSites';
 import { useUser } from '../useSession';
 
@@ -10,7 +11,7 @@ export function useSyncedSites(): Site[] {
   return useMemo(() => {
     const collator = new Intl.Collator(language);
     return (sites ?? [])
-      .filter((site) => site.version > 0)
+      .filter(isSynced)
       .sort((left, right) => collator.compare(left.name, right.name));
   }, [sites, language]);
 }

@@ -1,6 +1,4 @@
 export const alerts = {
-  today: 'Today',
-  yesterday: 'Yesterday',
   simulated: 'Simulated',
   unknownEvent: 'Update Fulmara to see this event',
   kinds: {

@@ -19,6 +19,8 @@ export const common = {
     share: 'Share',
   },
   all: 'All',
+  today: 'Today',
+  yesterday: 'Yesterday',
   yes: 'Yes',
   no: 'No',
   notRecorded: 'Not recorded',

@@ -24,8 +24,6 @@ export const messaging = {
   },
   deletedAccount: 'Deleted account',
   thread: {
-    today: 'Today',
-    yesterday: 'Yesterday',
     newMessages: 'New messages',
     jumpToLatest: 'Go to the latest message',
     details: 'Conversation details',

@@ -1,8 +1,6 @@
 import type { Translation } from '../translation';
 
 export const alerts: Translation<'alerts'> = {
-  today: 'Hoy',
-  yesterday: 'Ayer',
   simulated: 'Simulación',
   unknownEvent: 'Actualice Fulmara para ver este evento',
   kinds: {

@@ -21,6 +21,8 @@ export const common: Translation<'common'> = {
     share: 'Compartir',
   },
   all: 'Todos',
+  today: 'Hoy',
+  yesterday: 'Ayer',
   yes: 'Sí',
   no: 'No',
   notRecorded: 'Sin registrar',

@@ -27,8 +27,6 @@ export const messaging: Translation<'messaging'> = {
   },
   deletedAccount: 'Cuenta eliminada',
   thread: {
-    today: 'Hoy',
-    yesterday: 'Ayer',
     newMessages: 'Mensajes nuevos',
     jumpToLatest: 'Ir al último mensaje',
     details: 'Detalles de la conversación',

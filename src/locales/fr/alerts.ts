@@ -1,8 +1,6 @@
 import type { Translation } from '../translation';
 
 export const alerts: Translation<'alerts'> = {
-  today: 'Aujourd’hui',
-  yesterday: 'Hier',
   simulated: 'Simulation',
   unknownEvent: 'Mettez Fulmara à jour pour voir cet événement',
   kinds: {

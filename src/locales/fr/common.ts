@@ -21,6 +21,8 @@ export const common: Translation<'common'> = {
     share: 'Partager',
   },
   all: 'Tous',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
   yes: 'Oui',
   no: 'Non',
   notRecorded: 'Non renseigné',

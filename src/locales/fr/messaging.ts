@@ -27,8 +27,6 @@ export const messaging: Translation<'messaging'> = {
   },
   deletedAccount: 'Compte supprimé',
   thread: {
-    today: 'Aujourd’hui',
-    yesterday: 'Hier',
     newMessages: 'Nouveaux messages',
     jumpToLatest: 'Aller au dernier message',
     details: 'Détails de la conversation',

@@ -1,8 +1,6 @@
 import type { Translation } from '../translation';
 
 export const alerts: Translation<'alerts'> = {
-  today: 'Hoje',
-  yesterday: 'Ontem',
   simulated: 'Simulação',
   unknownEvent: 'Atualize o Fulmara para ver este evento',
   kinds: {

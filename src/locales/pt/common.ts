@@ -21,6 +21,8 @@ export const common: Translation<'common'> = {
     share: 'Partilhar',
   },
   all: 'Todos',
+  today: 'Hoje',
+  yesterday: 'Ontem',
   yes: 'Sim',
   no: 'Não',
   notRecorded: 'Sem registo',

@@ -27,8 +27,6 @@ export const messaging: Translation<'messaging'> = {
   },
   deletedAccount: 'Conta eliminada',
   thread: {
-    today: 'Hoje',
-    yesterday: 'Ontem',
     newMessages: 'Novas mensagens',
     jumpToLatest: 'Ir para a última mensagem',
     details: 'Detalhes da conversa',

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Schemas } from '../../api/types';
-import { countDaysBetween, getToday, toIsoDate } from '../dates';
 import type { Formatter } from '../formatter';
 import { joinDetails } from '../text';
 
@@ -94,9 +93,4 @@ export function describeEvent(
   }
   // The server can be newer than the installed app.
   return { title: t('alerts.unknownEvent'), detail: '' };
-}
-
-export function formatDayTitle(timestamp: string, t: TFunction, format: Formatter): string {
-  const ageInDays = countDaysBetween(toIsoDate(timestamp), getToday());
-  return [t('alerts.today'), t('alerts.yesterday')][ageInDays] ?? format.formatDate(timestamp);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Site } from '../../api/types';
 import { withMessage } from '../fieldSchemas';
 import type { Formatter } from '../formatter';
+import { isSynced } from '../records';
 import { siteFormSchema } from '../sites/siteForm';
 
 export const ALL_SITES = 'all';
@@ -17,9 +18,8 @@ export const radiusFormSchema = z
     ...withMessage('sites.editor.inspectionRadiusTooLarge'),
   });
 
-/** A site that has not reached the server yet has version 0. */
 export function canChangeRadius(site: Site): boolean {
-  return site.permissions.canEdit && !site.isReadOnly && site.version > 0;
+  return site.permissions.canEdit && !site.isReadOnly && isSynced(site);
 }
 
 /** `scope` is a site's id or `ALL_SITES`. */

@@ -6,7 +6,7 @@ import type { Site } from '../../api/types';
 import { Button } from '../../components';
 import { useSiteSharing } from '../../hooks/accounts/useSiteSharing';
 import { useCachedRecord } from '../../hooks/records/useRecord';
-import { useCommand } from './useCommand';
+import { useCommand } from '../shared/useCommand';
 
 /** While a site has two parties, either one's deletion leaves it to the other. */
 function getDeletionKind(site: Site): 'removal' | 'customerExit' | 'companyExit' {

@@ -5,7 +5,7 @@ import { Card, Notice, PasswordField, Text, useZodForm } from '../../components'
 import { usePendingCount } from '../../hooks/sync/useWriteQueue';
 import { useAction } from '../../hooks/useAction';
 import { passwordConfirmationSchema } from '../../utils/accounts/schemas';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from '../shared/FormScreen';
 
 interface DeletionFormProps {
   /** Describes what is erased. */

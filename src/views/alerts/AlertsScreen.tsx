@@ -11,16 +11,16 @@ import {
   EmptyState,
   IconButton,
   type Option,
+  QueryList,
   Row,
   TabScreen,
   useFormat,
   useOverlays,
 } from '../../components';
-import { QueryList } from '../../components/QueryList';
 import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { useAlertReadActions, useUnreadAlerts } from '../../hooks/alerts/useUnreadAlerts';
 import { useAction } from '../../hooks/useAction';
-import { formatDayTitle } from '../../utils/alerts/describeEvent';
+import { formatDayTitle } from '../../utils/dayTitle';
 import { SourceCredits } from '../monitoring/SourceCredit';
 import { AlertRow } from './AlertRow';
 import { ALERT_KINDS } from './eventKinds';

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { EmptyState, ListRow, Text, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { EmptyState, ListRow, QueryList, Text, useFormat } from '../../components';
 import { useSiteEvents } from '../../hooks/alerts/useSiteHistory';
-import { describeEvent, formatDayTitle } from '../../utils/alerts/describeEvent';
+import { describeEvent } from '../../utils/alerts/describeEvent';
+import { formatDayTitle } from '../../utils/dayTitle';
 import { SourceCredits } from '../monitoring/SourceCredit';
 import { EVENT_ICONS } from './eventKinds';
 import { SimulatedBadge } from './SimulatedBadge';

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { EmptyState, ListRow, Text, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { EmptyState, ListRow, QueryList, Text, useFormat } from '../../components';
 import { useStrikeDays } from '../../hooks/alerts/useSiteHistory';
 import { describeStrikes } from '../../utils/alerts/describeEvent';
 import { SourceCredits } from '../monitoring/SourceCredit';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListGroup, ListRow, Screen, Section } from '../../components';
 import { useOrders } from '../../hooks/subscription/useOrders';
-import { ModerationMenuSection } from '../messaging/ModerationMenuSection';
+import { ModerationMenuSection } from '../moderation/ModerationMenuSection';
 import { SourceHealthMenuSection } from '../monitoring/SourceHealthMenuSection';
 import type { ScreenProps } from '../navigation/types';
 

@@ -5,9 +5,9 @@ import { Metric, TextField, useZodForm } from '../../components';
 import { useOrderActions } from '../../hooks/subscription/useOrders';
 import { useAction } from '../../hooks/useAction';
 import { orderDeclineSchema } from '../../utils/accounts/schemas';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { FormScreen } from '../shared/FormScreen';
 
 export function DeclineOrderScreen({
   route,

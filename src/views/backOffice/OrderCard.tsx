@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { Button, ButtonRow, Card, Notice, Stack, Text, useFormat } from '../../components';
 import { useOrderActions } from '../../hooks/subscription/useOrders';
 import { joinDetails } from '../../utils/text';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 import { describeMonthlyPrice } from '../subscription/describeMonthlyPrice';
 
 export function OrderCard({ order }: { order: Schemas['Order'] }): ReactElement {

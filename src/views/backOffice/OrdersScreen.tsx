@@ -2,9 +2,8 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { ChipRow, EmptyState, Screen } from '../../components';
+import { ChipRow, EmptyState, QueryList, Screen } from '../../components';
 import { useOrders } from '../../hooks/subscription/useOrders';
-import { QueryList } from '../../components/QueryList';
 import { OrderCard } from './OrderCard';
 
 const ORDER_STATES = ['pending', 'activated', 'declined', 'cancelled'] as const;

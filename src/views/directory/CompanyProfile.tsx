@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Badge, Card, Row, Text, type Tone } from '../../components';
-import { useCountries } from '../../hooks/messaging/useCountries';
+import { useCountries } from '../../hooks/useCountries';
 import { CompanyHeading } from './CompanyHeading';
 import { ContactDetails } from './ContactDetails';
 

@@ -1,10 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Screen, Stack, Text } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { Card, EmptyState, QueryList, Screen, Stack, Text } from '../../components';
 import { type DirectoryFilters, useDirectory } from '../../hooks/directory/useDirectory';
-import { useCountries } from '../../hooks/messaging/useCountries';
+import { useCountries } from '../../hooks/useCountries';
 import { joinDetails } from '../../utils/text';
 import type { ScreenProps } from '../navigation/types';
 import { CompanyHeading } from './CompanyHeading';

@@ -20,9 +20,9 @@ import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { listingSchema, toListingValues } from '../../utils/directory/listingForm';
 import { getSkillOptions } from '../../utils/directory/skills';
-import { useCommand } from '../accounts/useCommand';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { useCommand } from '../shared/useCommand';
 import { ListingStatus } from './ListingStatus';
 
 function WithdrawButton(): ReactElement {

@@ -14,9 +14,9 @@ import {
 } from '../../components';
 import { useDirectoryEntry } from '../../hooks/directory/useDirectory';
 import { useConversationActions } from '../../hooks/messaging/useConversationActions';
-import { useCountries } from '../../hooks/messaging/useCountries';
 import { useSyncedSites } from '../../hooks/messaging/useSyncedSites';
 import { useAction } from '../../hooks/useAction';
+import { useCountries } from '../../hooks/useCountries';
 import { useServices } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { LocalFile } from '../../services/files';

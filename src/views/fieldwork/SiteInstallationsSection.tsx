@@ -7,9 +7,9 @@ import { ListGroup, ListRow, Section } from '../../components';
 import { useWritePermissions } from '../../hooks/fieldwork/useWritePermissions';
 import { useRecords } from '../../hooks/records/useRecords';
 import { toEpochMs } from '../../utils/dates';
+import { QueryContent } from '../shared/QueryContent';
 import { OpenDefectsSection } from './defects/OpenDefectsSection';
 import { InstallationRow } from './installations/InstallationRow';
-import { QueryContent } from './QueryContent';
 
 export function SiteInstallationsSection({ siteId }: { siteId: string }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,8 +1,15 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, EmptyState, ListRow, Screen, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  QueryList,
+  Screen,
+  useFormat,
+} from '../../components';
 import { useBlockedUsers } from '../../hooks/messaging/useMembers';
 import { useBlockPrompts } from './useBlockPrompts';
 

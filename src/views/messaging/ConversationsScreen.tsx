@@ -3,8 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, TabScreen } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { EmptyState, FloatingButton, QueryList, TabScreen } from '../../components';
 import { useConversations } from '../../hooks/messaging/useConversations';
 import { ConversationRow } from './ConversationRow';
 

@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { CountBadge, ListGroup, ListRow, Section } from '../../components';
 import { useSiteUnreadCount } from '../../hooks/messaging/useUnreadMessageCount';
 import { useCachedRecord } from '../../hooks/records/useRecord';
+import { isSynced } from '../../utils/records';
 
 export function SiteContactSection({ siteId }: { siteId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const site = useCachedRecord('site', siteId);
   const unreadCount = useSiteUnreadCount(siteId);
-  if (!site || site.version === 0) {
+  if (!site || !isSynced(site)) {
     return null;
   }
   const hasDefects = site.openDefectCount > 0;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas, Site } from '../../api/types';
 import { useConversationActions } from '../../hooks/messaging/useConversationActions';
 import { useUser } from '../../hooks/useSession';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 interface Appointment {
   canAppoint(site: Site): boolean;

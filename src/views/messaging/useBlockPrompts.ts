@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../components';
 import { useBlocking } from '../../hooks/messaging/useMembers';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 interface Person {
   id: string;

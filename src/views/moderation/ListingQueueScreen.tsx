@@ -6,14 +6,14 @@ import {
   Card,
   ChipRow,
   EmptyState,
+  QueryList,
   Screen,
   SearchField,
   useFormat,
   ValueRow,
 } from '../../components';
-import { QueryList } from '../../components/QueryList';
-import { useCountries } from '../../hooks/messaging/useCountries';
 import { useListings } from '../../hooks/moderation/useModeration';
+import { useCountries } from '../../hooks/useCountries';
 import { CompanyHeading } from '../directory/CompanyHeading';
 import type { ScreenProps } from '../navigation/types';
 

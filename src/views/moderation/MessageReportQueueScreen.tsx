@@ -1,8 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Screen, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { EmptyState, ListRow, QueryList, Screen, useFormat } from '../../components';
 import { useMessageReports } from '../../hooks/moderation/useModeration';
 import { joinDetails } from '../../utils/text';
 import type { ScreenProps } from '../navigation/types';

@@ -1,8 +1,7 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Screen, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import { EmptyState, ListRow, QueryList, Screen, useFormat } from '../../components';
 import { useModerationLog } from '../../hooks/moderation/useModeration';
 import { joinDetails } from '../../utils/text';
 

@@ -2,10 +2,17 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { Avatar, Button, EmptyState, ListRow, Screen, useFormat } from '../../components';
-import { QueryList } from '../../components/QueryList';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  QueryList,
+  Screen,
+  useFormat,
+} from '../../components';
 import { useModerationActions, useSuspensions } from '../../hooks/moderation/useModeration';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 export function SuspensionsScreen(): ReactElement {
   const { t } = useTranslation();

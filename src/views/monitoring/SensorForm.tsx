@@ -10,8 +10,8 @@ import {
   SENSOR_CONNECTIONS,
   sensorSchema,
 } from '../../utils/monitoring/sensorForm';
-import { FormScreen } from '../accounts/FormScreen';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { FormScreen } from '../shared/FormScreen';
 
 interface SensorFormProps<Result> {
   sensor?: Schemas['Sensor'];

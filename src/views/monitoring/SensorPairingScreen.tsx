@@ -5,8 +5,8 @@ import type { Schemas } from '../../api/types';
 import { Button, ListGroup, Notice, Screen, Text, ValueRow } from '../../components';
 import { useSensorActions } from '../../hooks/monitoring/useSensors';
 import { useServices } from '../../hooks/useServices';
-import { useCommand } from '../accounts/useCommand';
 import type { ScreenProps } from '../navigation/types';
+import { useCommand } from '../shared/useCommand';
 import { SensorForm } from './SensorForm';
 
 export function SensorPairingScreen({

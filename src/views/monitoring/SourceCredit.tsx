@@ -4,7 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { spacing, Text, Touchable } from '../../components';
 import { useSources } from '../../hooks/monitoring/useMonitoring';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 /** The credit that a source's terms require beside its data. */
 export function SourceCredit({

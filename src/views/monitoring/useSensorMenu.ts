@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useOverlays } from '../../components';
 import { useSensorActions } from '../../hooks/monitoring/useSensors';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 /** Returns the function that opens a sensor's actions. */
 export function useSensorMenu(sensor: Schemas['Sensor']): () => void {

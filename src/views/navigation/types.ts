@@ -5,15 +5,20 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
-import type { AccountsParams, RecoveryParams } from '../accounts/routes';
+import type { AccountsParams } from '../accounts/routes';
 import type { AlertsParams } from '../alerts/routes';
 import type { AuthParams } from '../auth/routes';
+import type { BackOfficeParams } from '../backOffice/routes';
+import type { DirectoryParams } from '../directory/routes';
 import type { FieldworkParams } from '../fieldwork/routes';
 import type { MessagingParams } from '../messaging/routes';
+import type { ModerationParams } from '../moderation/routes';
 import type { MonitoringParams } from '../monitoring/routes';
 import type { ReportsParams } from '../reports/routes';
+import type { SettingsParams } from '../settings/routes';
 import type { SitesParams } from '../sites/routes';
 import type { StudiesParams } from '../studies/routes';
+import type { SubscriptionParams } from '../subscription/routes';
 import type { SyncParams } from '../sync/routes';
 import type { TransferParams } from '../transfer/routes';
 
@@ -28,13 +33,17 @@ export type TabParams = {
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountsParams &
   AlertsParams &
   AuthParams &
+  BackOfficeParams &
+  DirectoryParams &
   FieldworkParams &
   MessagingParams &
+  ModerationParams &
   MonitoringParams &
-  RecoveryParams &
   ReportsParams &
+  SettingsParams &
   SitesParams &
   StudiesParams &
+  SubscriptionParams &
   SyncParams &
   TransferParams;
 

@@ -14,9 +14,9 @@ import {
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { joinDetails } from '../../utils/text';
-import { useCommand } from '../accounts/useCommand';
 import { Brand } from '../auth/Brand';
 import { SourceCredits } from '../monitoring/SourceCredit';
+import { useCommand } from '../shared/useCommand';
 
 const CREDITS = [
   { name: 'GeoNames', use: 'places', license: 'CC BY 4.0', url: 'https://www.geonames.org' },

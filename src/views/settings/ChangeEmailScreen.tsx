@@ -5,9 +5,9 @@ import { PasswordField, TextField, useZodForm } from '../../components';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useAction } from '../../hooks/useAction';
 import { emailChangeSchema } from '../../utils/accounts/schemas';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { FormScreen } from '../shared/FormScreen';
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const { t } = useTranslation();

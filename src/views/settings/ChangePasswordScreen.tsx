@@ -4,11 +4,11 @@ import type { Schemas } from '../../api/types';
 import { Notice, PasswordField, useOverlays, useZodForm } from '../../components';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useAction } from '../../hooks/useAction';
-import { FormScreen } from '../accounts/FormScreen';
+import { passwordChangeSchema } from '../auth/passwordSchemas';
 import { MIN_PASSWORD_LENGTH } from '../auth/schemas';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
-import { passwordChangeSchema } from './passwordSchemas';
+import { FormScreen } from '../shared/FormScreen';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();

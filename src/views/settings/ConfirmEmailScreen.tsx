@@ -6,8 +6,8 @@ import { Notice, TextField, useOverlays, useZodForm } from '../../components';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useAction } from '../../hooks/useAction';
 import { codeSchema } from '../../utils/accounts/schemas';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
+import { FormScreen } from '../shared/FormScreen';
 
 export function ConfirmEmailScreen({
   route,

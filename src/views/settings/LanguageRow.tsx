@@ -5,7 +5,7 @@ import { ListRow, SelectSheet } from '../../components';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useUser } from '../../hooks/useSession';
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '../../utils/language';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { profileSchema } from '../../utils/accounts/schemas';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
+import { FormScreen } from '../shared/FormScreen';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();

@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useSites } from '../../hooks/records/useSites';
 import { useUser } from '../../hooks/useSession';
+import { isSynced } from '../../utils/records';
 import { summarizeMonitoring } from '../../utils/sites/monitoringSummary';
 import { UnreadAlertsCard } from '../alerts/UnreadAlertsCard';
 import { MonitoringIndicator } from './MonitoringIndicator';
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactElement {
 
   function addSite(): void {
     // The server has not yet counted the sites that were created offline.
-    const unsentSiteCount = data?.filter((site) => site.version === 0).length ?? 0;
+    const unsentSiteCount = data?.filter((site) => !isSynced(site)).length ?? 0;
     if ((user.remainingSiteCount ?? Infinity) <= unsentSiteCount) {
       navigation.navigate('Subscription', { reason: t('sites.home.siteLimitReason') });
     } else {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Notice } from '../../components';
 import { useSubscriptionActions } from '../../hooks/subscription/useSubscription';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 /** Shows the latest order while it is pending, or after it was declined. */
 export function OrderNotice({ order }: { order: Schemas['Order'] }): ReactElement | null {

@@ -6,8 +6,8 @@ import {
   useSubscriptionActions,
 } from '../../hooks/subscription/useSubscription';
 import { useAction } from '../../hooks/useAction';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
+import { FormScreen } from '../shared/FormScreen';
 import { describeMonthlyPrice } from './describeMonthlyPrice';
 import { PlanLimits } from './PlanLimits';
 import { PlanLosses } from './PlanLosses';
@@ -25,7 +25,10 @@ export function PlanChangeScreen({ route, navigation }: ScreenProps<'PlanChange'
 
   const submission = useAction(async () => {
     const result = await purchasePlan(offer.plan.id);
-    showToast(t(`subscription.purchase.results.${result}`, { plan: planName }));
+    showToast(
+      t(`subscription.purchase.results.${result}`, { plan: planName }),
+      result === 'cancelled' ? 'neutral' : 'ok',
+    );
     navigation.goBack();
   });
 

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { Button, Notice, Stack, Text, useOverlays } from '../../components';
 import { useSubscriptionActions } from '../../hooks/subscription/useSubscription';
 import { useUser } from '../../hooks/useSession';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from '../shared/useCommand';
 
 /** Explains the table's columns, and offers to restore a purchase. */
 export function PlanNotes({

@@ -59,6 +59,14 @@ it('offers only guest roles when the site has a customer and a company', async (
   ]);
 });
 
+it('names the site that is being shared', async () => {
+  const site = buildSite({ name: 'Feyzin water tower' });
+
+  await renderScreen(ShareSiteScreen, { params: { siteId: site.id }, sites: [site] });
+
+  expect(await screen.findByText('Feyzin water tower')).toBeVisible();
+});
+
 it.each([
   [
     /Send again/,

@@ -11,9 +11,10 @@ import { useSites } from '../../../hooks/records/useSites';
 import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
 import { computeAssignmentChange } from '../../../utils/accounts/companyMembers';
+import { isSynced } from '../../../utils/records';
 import type { ScreenProps } from '../../navigation/types';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../../shared/FormScreen';
 import { SiteChecklist } from './SiteChecklist';
 
 export function AssignedSitesScreen({
@@ -32,7 +33,7 @@ export function AssignedSitesScreen({
   const companySites = useMemo(() => {
     const { compare } = new Intl.Collator();
     return sitesQuery.data
-      ?.filter((site) => site.companyId === companyId && site.version > 0)
+      ?.filter((site) => site.companyId === companyId && isSynced(site))
       .sort((first, second) => compare(first.name, second.name));
   }, [sitesQuery.data, companyId]);
   const assignedIds = useMemo(() => new Set(assignments.data), [assignments.data]);

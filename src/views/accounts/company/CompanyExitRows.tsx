@@ -9,7 +9,7 @@ import { useCompanyActions } from '../../../hooks/accounts/useCompany';
 import { usePendingCount } from '../../../hooks/sync/useWriteQueue';
 import { useUser } from '../../../hooks/useSession';
 import { isLastAdmin } from '../../../utils/accounts/companyMembers';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 interface CompanyExitRowsProps {
   company: Schemas['Company'];

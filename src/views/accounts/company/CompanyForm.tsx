@@ -5,11 +5,11 @@ import { z } from 'zod';
 import type { Schemas } from '../../../api/types';
 import { SelectField, TextField, useZodForm } from '../../../components';
 import { useCompanyActions } from '../../../hooks/accounts/useCompany';
-import { useCountries } from '../../../hooks/messaging/useCountries';
 import { useAction } from '../../../hooks/useAction';
+import { useCountries } from '../../../hooks/useCountries';
 import { companySchema } from '../../../utils/accounts/schemas';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../../shared/FormScreen';
 import { CompanyLogoEditor } from './CompanyLogoEditor';
 
 function getFormValues(company: Schemas['Company'] | undefined): z.input<typeof companySchema> {

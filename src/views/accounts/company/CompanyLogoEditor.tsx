@@ -5,7 +5,7 @@ import { Button, ButtonRow, Card, Notice, Row, Text } from '../../../components'
 import { useCompanyActions } from '../../../hooks/accounts/useCompany';
 import { useAction } from '../../../hooks/useAction';
 import { usePhotoPicker } from '../../photos/usePhotoPicker';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 import { CompanyAvatar } from './CompanyAvatar';
 
 /** A change of logo is saved at once, apart from the form. */

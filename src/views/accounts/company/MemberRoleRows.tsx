@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { ListGroup, ListRow } from '../../../components';
 import { useCompanyMemberActions } from '../../../hooks/accounts/useCompanyMembers';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 export function MemberRoleRows({ member }: { member: Schemas['CompanyMember'] }): ReactElement {
   const { t } = useTranslation();

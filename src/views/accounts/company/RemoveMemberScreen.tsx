@@ -4,7 +4,7 @@ import { Notice, RadioGroup, Section, Text, useOverlays } from '../../../compone
 import { useCompanyMemberActions } from '../../../hooks/accounts/useCompanyMembers';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../../shared/FormScreen';
 import { CompanyMemberLoader } from './CompanyMemberLoader';
 
 const NO_SUCCESSOR = '';

@@ -7,7 +7,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
 import { codeSchema } from '../../../utils/accounts/schemas';
 import type { ScreenProps } from '../../navigation/types';
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../../shared/FormScreen';
 
 export function AcceptInvitationScreen({
   route,

@@ -1,28 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '../../../api/types';
-import { RadioField, SelectField, TextField, useOverlays, useZodForm } from '../../../components';
+import type { Schemas, Site } from '../../../api/types';
+import {
+  Metric,
+  RadioField,
+  SelectField,
+  TextField,
+  useOverlays,
+  useZodForm,
+} from '../../../components';
 import { useInvitationActions } from '../../../hooks/accounts/useInvitations';
 import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
 import { invitationSchema } from '../../../utils/accounts/schemas';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../utils/language';
+import { LANGUAGE_OPTIONS } from '../../../utils/language';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../../shared/FormScreen';
 
 type InvitationKind = Schemas['InvitationKind'];
 
 interface InvitationFormProps {
   /** Absent for an invitation to the user's company. */
-  siteId?: string;
+  site?: Site;
   kinds: InvitationKind[];
   initialKind?: InvitationKind;
   initialEmail?: string;
 }
 
 export function InvitationForm({
-  siteId,
+  site,
   kinds,
   initialKind,
   initialEmail = '',
@@ -36,7 +43,7 @@ export function InvitationForm({
   const allowLeave = useUnsavedChangesGuard(Boolean(form.formState.dirtyFields.email));
   const submission = useAction(
     async (input: Schemas['InvitationInput']) => {
-      await sendInvitation({ ...input, siteId });
+      await sendInvitation({ ...input, siteId: site?.id });
       showToast(t('accounts.invitations.sent', { email: input.email }));
       allowLeave();
       navigation.goBack();
@@ -50,6 +57,7 @@ export function InvitationForm({
       submitLabel={t('accounts.invitations.send')}
       onSubmit={form.handleSubmit(submission.run)}
     >
+      {site && <Metric label={t('sites.detail.title')} value={site.name} />}
       <TextField
         form={form}
         name="email"
@@ -72,7 +80,7 @@ export function InvitationForm({
         form={form}
         name="language"
         label={t('accounts.invitations.language')}
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGE_OPTIONS}
       />
     </FormScreen>
   );

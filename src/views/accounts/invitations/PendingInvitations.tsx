@@ -15,7 +15,7 @@ import {
   useOverlays,
 } from '../../../components';
 import { useInvitationActions, useInvitations } from '../../../hooks/accounts/useInvitations';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 function InvitationRow({ invitation }: { invitation: Schemas['Invitation'] }): ReactElement {
   const { t } = useTranslation();

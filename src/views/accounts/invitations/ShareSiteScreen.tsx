@@ -10,7 +10,7 @@ export function ShareSiteScreen({ route }: ScreenProps<'ShareSite'>): ReactEleme
     <SyncedSiteLoader siteId={siteId}>
       {(site) => (
         <InvitationForm
-          siteId={siteId}
+          site={site}
           kinds={listSiteInvitationKinds(site)}
           initialKind={kind}
           initialEmail={kind === 'site_customer' ? site.customerEmail : undefined}

@@ -10,7 +10,7 @@ import { useSiteSharing } from '../../../hooks/accounts/useSiteSharing';
 import { useSites } from '../../../hooks/records/useSites';
 import { useUser } from '../../../hooks/useSession';
 import { listContractors } from '../../../utils/accounts/siteTeam';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 /** Offers the customer of a site without a company the three ways to appoint one. */
 export function AppointCompanySection({ site }: { site: Site }): ReactElement {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { SwitchRow } from '../../../components';
 import { useCompanyMemberActions } from '../../../hooks/accounts/useCompanyMembers';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 interface AssignmentSwitchProps {
   siteId: string;

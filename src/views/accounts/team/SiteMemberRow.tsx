@@ -8,7 +8,7 @@ import { Avatar, ListRow, type SheetAction, Text, useOverlays } from '../../../c
 import { useSiteSharing } from '../../../hooks/accounts/useSiteSharing';
 import { useUser } from '../../../hooks/useSession';
 import { joinDetails } from '../../../utils/text';
-import { useCommand } from '../useCommand';
+import { useCommand } from '../../shared/useCommand';
 
 interface SiteMemberRowProps {
   site: Site;

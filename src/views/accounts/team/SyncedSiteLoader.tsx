@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../api/types';
 import { EmptyState } from '../../../components';
+import { isSynced } from '../../../utils/records';
 import { SiteLoader } from '../../sites/SiteLoader';
 
 interface SyncedSiteLoaderProps {
@@ -16,7 +17,7 @@ export function SyncedSiteLoader({ siteId, children }: SyncedSiteLoaderProps): R
   return (
     <SiteLoader siteId={siteId}>
       {(site) =>
-        site.version > 0 ? (
+        isSynced(site) ? (
           children(site)
         ) : (
           <EmptyState

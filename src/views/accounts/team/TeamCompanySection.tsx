@@ -8,8 +8,8 @@ import { ListGroup, ListRow, Section } from '../../../components';
 import { useCompany } from '../../../hooks/accounts/useCompany';
 import { useSiteSharing } from '../../../hooks/accounts/useSiteSharing';
 import { useUser } from '../../../hooks/useSession';
+import { useCommand } from '../../shared/useCommand';
 import { CompanyAvatar } from '../company/CompanyAvatar';
-import { useCommand } from '../useCommand';
 import { SiteMemberRow } from './SiteMemberRow';
 
 interface TeamCompanySectionProps {

@@ -16,7 +16,7 @@ import { MAX_NOTE_LENGTH } from '../../../utils/fieldwork/sharedFields';
 import type { ScreenProps } from '../../navigation/types';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { PhotosField } from '../../photos/PhotosField';
-import { QueryContent } from '../QueryContent';
+import { QueryContent } from '../../shared/QueryContent';
 
 const fixSchema = z.object({ note: optionalText(MAX_NOTE_LENGTH), photos: photosSchema });
 

@@ -5,8 +5,8 @@ import type { Installation } from '../../../api/types';
 import { useFixedDefects } from '../../../hooks/fieldwork/useInstallationRecords';
 import { useRecord } from '../../../hooks/records/useRecord';
 import type { ScreenProps } from '../../navigation/types';
+import { QueryContent } from '../../shared/QueryContent';
 import { HistoryList } from '../HistoryList';
-import { QueryContent } from '../QueryContent';
 import { DefectRow } from './DefectRow';
 
 export function FixedDefectsScreen({ route }: ScreenProps<'FixedDefects'>): ReactElement {

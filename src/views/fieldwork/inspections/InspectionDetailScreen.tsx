@@ -19,8 +19,8 @@ import { useCachedRecord, useRecord } from '../../../hooks/records/useRecord';
 import { useSyncState } from '../../../hooks/sync/useWriteQueue';
 import { getInspectionResult } from '../../../utils/fieldwork/inspectionLists';
 import type { ScreenProps } from '../../navigation/types';
+import { QueryContent } from '../../shared/QueryContent';
 import { InstallationRow } from '../installations/InstallationRow';
-import { QueryContent } from '../QueryContent';
 import { Findings } from './Findings';
 import { InspectionResultBadge } from './InspectionResultBadge';
 

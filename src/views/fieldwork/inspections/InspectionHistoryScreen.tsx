@@ -5,8 +5,8 @@ import type { Installation } from '../../../api/types';
 import { useInstallationInspections } from '../../../hooks/fieldwork/useInstallationRecords';
 import { useRecord } from '../../../hooks/records/useRecord';
 import type { ScreenProps } from '../../navigation/types';
+import { QueryContent } from '../../shared/QueryContent';
 import { HistoryList } from '../HistoryList';
-import { QueryContent } from '../QueryContent';
 import { InspectionRow } from './InspectionRow';
 
 export function InspectionHistoryScreen({ route }: ScreenProps<'InspectionHistory'>): ReactElement {

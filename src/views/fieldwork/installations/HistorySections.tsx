@@ -6,9 +6,9 @@ import type { Inspection, Installation } from '../../../api/types';
 import { ListGroup, Section, Text } from '../../../components';
 import { useFixedDefects } from '../../../hooks/fieldwork/useInstallationRecords';
 import type { QueryResult } from '../../../hooks/useQuery';
+import { QueryContent } from '../../shared/QueryContent';
 import { DefectRow } from '../defects/DefectRow';
 import { InspectionRow } from '../inspections/InspectionRow';
-import { QueryContent } from '../QueryContent';
 
 const PREVIEW_ROW_COUNT = 3;
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Installation } from '../../../api/types';
 import { Card, Columns, Metric, Notice, useFormat } from '../../../components';
-import { isSynced } from '../../../hooks/fieldwork/useInstallationRecords';
 import { useCachedRecord } from '../../../hooks/records/useRecord';
 import { countDaysBetween, getToday } from '../../../utils/dates';
+import { isSynced } from '../../../utils/records';
 
 export function ScheduleCard({ installation }: { installation: Installation }): ReactElement {
   const { t } = useTranslation();

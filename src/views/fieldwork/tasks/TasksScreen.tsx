@@ -15,8 +15,8 @@ import {
   type Task,
 } from '../../../utils/fieldwork/tasks';
 import { StormChecksSection } from '../../monitoring/StormChecksSection';
+import { QueryContent } from '../../shared/QueryContent';
 import { DefectRow } from '../defects/DefectRow';
-import { QueryContent } from '../QueryContent';
 import { InspectionTaskRow } from './InspectionTaskRow';
 
 function renderTask(task: Task): ReactElement {

@@ -2,8 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { EmptyState, ListRow, Sheet } from '../../../components';
-import { QueryList } from '../../../components/QueryList';
+import { EmptyState, ListRow, QueryList, Sheet } from '../../../components';
 import { useReports } from '../../../hooks/reports/useReports';
 import { ReportStatus } from '../../reports/ReportRow';
 

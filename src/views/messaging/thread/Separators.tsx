@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, Row, spacing, Text, useFormat, useTheme } from '../../../components';
-import { countDaysBetween, getToday, toIsoDate } from '../../../utils/dates';
+import { formatDayTitle } from '../../../utils/dayTitle';
 
 interface SeparatorProps {
   label: string;
@@ -25,9 +25,7 @@ function Separator({ label, textColor, lineColor }: SeparatorProps): ReactElemen
 
 export function DaySeparator({ time }: { time: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const recentDayLabels = [t('messaging.thread.today'), t('messaging.thread.yesterday')];
-  const label = recentDayLabels[countDaysBetween(toIsoDate(time), getToday())] ?? formatDate(time);
+  const label = formatDayTitle(time, t, useFormat());
   return <Separator label={label} textColor="textSecondary" lineColor="border" />;
 }
 

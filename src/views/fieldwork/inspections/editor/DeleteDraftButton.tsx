@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCachedRecord } from '../../../../hooks/records/useRecord';
 import { useWriteQueue } from '../../../../hooks/sync/useWriteQueue';
-import { DeleteRecordButton } from '../../DeleteRecordButton';
+import { DeleteRecordButton } from '../../../shared/DeleteRecordButton';
 
 interface DeleteDraftButtonProps {
   inspectionId: string;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useInspectionRules } from '../../../../hooks/records/useInspectionRules';
 import { useRecord } from '../../../../hooks/records/useRecord';
 import type { ScreenProps } from '../../../navigation/types';
-import { QueryContent } from '../../QueryContent';
+import { QueryContent } from '../../../shared/QueryContent';
 import { InspectionForm } from './InspectionForm';
 
 export function InspectionEditorScreen({ route }: ScreenProps<'InspectionEditor'>): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecord } from '../../../../hooks/records/useRecord';
 import type { ScreenProps } from '../../../navigation/types';
-import { QueryContent } from '../../QueryContent';
+import { QueryContent } from '../../../shared/QueryContent';
 import { InstallationForm } from './InstallationForm';
 
 export function InstallationEditorScreen({

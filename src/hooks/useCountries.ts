@@ -1,6 +1,6 @@
-import type { Schemas } from '../../api/types';
-import { useQuery } from '../useQuery';
-import { useUser } from '../useSession';
+import type { Schemas } from '../api/types';
+import { useQuery } from './useQuery';
+import { useUser } from './useSession';
 
 interface Countries {
   /** Sorted by name in the user's language; empty until the first load. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, PasswordField, TextField, useZodForm } from '../../components';
 import { useAuthentication } from '../../hooks/auth/useAuthentication';
 import { useAction } from '../../hooks/useAction';
-import { FormScreen } from '../accounts/FormScreen';
-import { useCommand } from '../accounts/useCommand';
-import { MIN_PASSWORD_LENGTH } from '../auth/schemas';
+import { passwordResetSchema } from './passwordSchemas';
+import { MIN_PASSWORD_LENGTH } from './schemas';
 import type { ScreenProps } from '../navigation/types';
 import { useUnsavedChangesGuard } from '../navigation/useUnsavedChangesGuard';
-import { passwordResetSchema } from './passwordSchemas';
+import { FormScreen } from '../shared/FormScreen';
+import { useCommand } from '../shared/useCommand';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;

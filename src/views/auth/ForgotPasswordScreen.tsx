@@ -4,8 +4,8 @@ import type { Schemas } from '../../api/types';
 import { Button, Text, TextField, useZodForm } from '../../components';
 import { useAuthentication } from '../../hooks/auth/useAuthentication';
 import { useAction } from '../../hooks/useAction';
-import { FormScreen } from '../accounts/FormScreen';
 import type { ScreenProps } from '../navigation/types';
+import { FormScreen } from '../shared/FormScreen';
 import { resetRequestSchema } from './passwordSchemas';
 
 export function ForgotPasswordScreen({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { passwordConfirmationSchema } from '../../utils/accounts/schemas';
 import { requiredEmail, requiredText } from '../../utils/fieldSchemas';
-import { MIN_PASSWORD_LENGTH } from '../auth/schemas';
+import { MIN_PASSWORD_LENGTH } from './schemas';
 
 const newPassword = z.string().min(MIN_PASSWORD_LENGTH);
 

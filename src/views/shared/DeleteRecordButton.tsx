@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import { useCommand } from '../accounts/useCommand';
+import { useCommand } from './useCommand';
 
 interface DeleteRecordButtonProps {
   label: string;
