@@ -44,7 +44,7 @@ export const studies = {
     computing: 'Calculating…',
     incomplete: 'Fill in the fields to see the result.',
     offline: 'The result needs a connection. Your entries are kept on this phone.',
-    latestLevel: 'The site’s latest study has level {{level}}.',
+    latestLevel: 'The site’s studies call for level {{level}}.',
     noLatestLevel: 'No study of this site sets the level yet.',
     invalidFields: 'Some fields are missing or need to be corrected.',
   },

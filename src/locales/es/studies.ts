@@ -46,7 +46,7 @@ export const studies: Translation<'studies'> = {
     computing: 'Calculando…',
     incomplete: 'Complete los campos para ver el resultado.',
     offline: 'El resultado necesita conexión. Sus datos se conservan en este teléfono.',
-    latestLevel: 'El último estudio del sitio indica el nivel {{level}}.',
+    latestLevel: 'Los estudios del sitio requieren el nivel {{level}}.',
     noLatestLevel: 'Ningún estudio de este sitio fija aún el nivel.',
     invalidFields: 'Hay campos vacíos o que deben corregirse.',
   },

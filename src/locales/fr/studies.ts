@@ -46,7 +46,7 @@ export const studies: Translation<'studies'> = {
     computing: 'Calcul en cours…',
     incomplete: 'Complétez les champs pour voir le résultat.',
     offline: 'Le résultat nécessite une connexion. Votre saisie est conservée sur ce téléphone.',
-    latestLevel: 'La dernière étude du site retient le niveau {{level}}.',
+    latestLevel: 'Les études du site demandent le niveau {{level}}.',
     noLatestLevel: 'Aucune étude de ce site ne fixe encore le niveau.',
     invalidFields: 'Certains champs sont vides ou à corriger.',
   },

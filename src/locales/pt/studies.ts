@@ -45,7 +45,7 @@ export const studies: Translation<'studies'> = {
     computing: 'A calcular…',
     incomplete: 'Preencha os campos para ver o resultado.',
     offline: 'O resultado precisa de ligação. Os seus dados ficam guardados neste telemóvel.',
-    latestLevel: 'O último estudo do local indica o nível {{level}}.',
+    latestLevel: 'Os estudos do local exigem o nível {{level}}.',
     noLatestLevel: 'Nenhum estudo deste local define ainda o nível.',
     invalidFields: 'Há campos em falta ou a corrigir.',
   },

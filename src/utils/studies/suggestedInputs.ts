@@ -25,9 +25,13 @@ function getStudyLevel(study: Study): ProtectionLevel | undefined {
   return lpsClass === 'I_framework' || lpsClass === 'I_metal_roof' ? 'I' : lpsClass;
 }
 
-/** Returns the level of the latest study that has one. `studies` are newest first. */
+/**
+ * Returns the level of the latest level study or risk assessment that has one, or else of the latest
+ * design: a trial design must not lower the assessed level. `studies` are newest first.
+ */
 export function findLatestLevel(studies: readonly Study[]): ProtectionLevel | undefined {
-  return studies.map(getStudyLevel).find((level) => level !== undefined);
+  const assessments = studies.filter(({ kind }) => kind === 'level' || kind === 'risk');
+  return [...assessments, ...studies].map(getStudyLevel).find((level) => level !== undefined);
 }
 
 /** Takes Ng and its source from the latest study, unless the site records another value. */

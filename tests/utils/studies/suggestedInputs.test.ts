@@ -13,12 +13,16 @@ function buildRiskStudy(lpsClass, isTolerable) {
 }
 
 test.each([
-  ['is that of a later design', { kind: 'ese', level: 'II' }, 'II'],
+  ['is not lowered by a later design', { kind: 'ese', level: 'IV' }, 'III'],
   ['skips a study that requires no protection', { kind: 'level', level: 'none' }, 'III'],
   ['is the class that made a risk tolerable', buildRiskStudy('I_framework', true), 'I'],
   ['skips a risk that is still too high', buildRiskStudy('IV', false), 'III'],
 ])('the latest level %s', (_description, study, expectedLevel) => {
   expect(findLatestLevel([study, levelStudy])).toBe(expectedLevel);
+});
+
+test('the latest level is that of a design when the site was not assessed', () => {
+  expect(findLatestLevel([{ kind: 'ese', level: 'II' }])).toBe('II');
 });
 
 test('the strictest level is suggested when no study has one', () => {
