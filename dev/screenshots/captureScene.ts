@@ -53,6 +53,10 @@ export async function captureScene(scene: Scene, options: CaptureOptions): Promi
     }
     await scene.prepare?.(context);
     await waitUntilIdle();
+    // A click during a change of tab makes Playwright scroll the tab view sideways.
+    await page
+      .locator('div')
+      .evaluateAll((views) => views.forEach((view) => (view.scrollLeft = 0)));
   } catch (error) {
     errors.add(String(error));
   }

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { Modal } from 'react-native';
 
 import { useOverlays } from '../../src/components';
 import { renderComponent } from './renderComponent';
@@ -50,6 +51,21 @@ test('an action sheet runs the chosen action', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
 
   await waitFor(() => expect(onPress).toHaveBeenCalledTimes(1));
+});
+
+test('an action waits until iOS has dismissed its sheet', async () => {
+  const reportDismissal = jest.spyOn(Modal.prototype, 'componentDidUpdate').mockReturnValue();
+  const onPress = jest.fn();
+  openOverlays(({ showActionSheet }) =>
+    showActionSheet({ title: 'Photo', actions: [{ label: 'Take a photo', onPress }] }),
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
+  await waitFor(() => expect(screen.queryByText('Photo')).toBeNull());
+  await act(async () => {});
+
+  expect(onPress).not.toHaveBeenCalled();
+  reportDismissal.mockRestore();
 });
 
 test('a toast replaces the previous one', () => {

@@ -15,3 +15,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Tests run as iOS, which reports the dismissal of a modal. React Native's mock does not.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const MockModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  class Modal extends MockModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -10,7 +17,7 @@ export interface ModalProps {
   isVisible: boolean;
   /** Called for a tap outside, Android's back button and the screen reader's escape gesture. */
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present another modal before then. */
+  /** Called once the modal is gone. iOS cannot present anything else before then. */
   onHidden?: () => void;
   children?: ReactNode;
 }
@@ -39,15 +46,18 @@ export function ModalLayer({
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
       backdropTransitionOutTiming={ANIMATION_DURATION_MS}
       backdropOpacity={0.55}
-      customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
+      customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
-      onModalHide={onHidden}
+      // At `onModalHide`, iOS has yet to dismiss the modal, and would dismiss a camera opened then.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       statusBarTranslucent
       style={styles.modal}
     >
       {/* A modal covers the window, so the insets of the screen that opened it do not apply. */}
-      <SafeAreaProvider style={styles.layer}>
+      <SafeAreaProvider>
+        {/* On Android the provider ignores `pointerEvents`, so no tap reaches the backdrop. */}
+        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           <View aria-modal onAccessibilityEscape={onClose} style={[styles.layer, styles[position]]}>
             <ScrollToViewContext value={undefined}>{children}</ScrollToViewContext>
