@@ -69,7 +69,8 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
   },
 }));

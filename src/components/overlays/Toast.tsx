@@ -60,6 +60,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
+    // The sync banner under it has the same color.
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     borderRadius: radius.card,
     backgroundColor: colors.inverse,
     boxShadow: FLOATING_SHADOW,

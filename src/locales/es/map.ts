@@ -14,7 +14,7 @@ export const map: Translation<'map'> = {
     refusedMessage:
       'Permítalo en los ajustes del teléfono o continúe sin él: puede mover el mapa, marcar un punto o escribir coordenadas.',
     unavailable: 'No se ha podido obtener su posición.',
-    openSettings: 'Abrir los ajustes',
+    openSettings: 'Abrir ajustes',
   },
   strikes: {
     count_one: '{{count, number}} impacto en esta zona en 24 h',
@@ -39,7 +39,7 @@ export const map: Translation<'map'> = {
     title: 'Leyenda',
     alert: 'Alerta de impacto sin leer',
     defect: 'Defecto abierto',
-    due: 'Inspección vencida',
+    due: 'Inspección atrasada',
     ok: 'Sin alertas, defectos ni inspecciones vencidas',
     cluster: 'Varios sitios, con el estado más urgente',
     strikeAge: 'Impacto hace menos de {{hours, number}} h',

@@ -33,7 +33,7 @@ export const sites: Translation<'sites'> = {
   },
   labels: {
     check_after_strike: 'Revisar tras un impacto',
-    sensor_fault: 'Fallo del sensor',
+    sensor_fault: 'Fallo de sensor',
     never_inspected: 'Nunca inspeccionado',
     no_installation: 'Sin instalación registrada',
     approximate_location: 'Ubicación aproximada',

@@ -87,14 +87,14 @@ export const messaging: Translation<'messaging'> = {
     defectCount_other: '{{count, number}} défauts ouverts',
   },
   appoint: {
-    action: 'Mandater pour ce site',
-    chooseSite: 'Mandater pour un site',
-    title: 'Mandater {{company}} ?',
+    action: 'Missionner pour ce site',
+    chooseSite: 'Missionner pour un site',
+    title: 'Missionner {{company}} ?',
     message:
       'L’entreprise pourra consulter et modifier {{site}}, lire son historique et sa conversation, et recevoir ses alertes. Vous pourrez y mettre fin dans l’onglet Équipe du site.',
-    confirm: 'Mandater',
+    confirm: 'Missionner',
     done: '{{company}} gère désormais {{site}}.',
-    appointed: 'Entreprise mandatée',
+    appointed: 'Entreprise missionnée',
   },
   details: {
     title: 'Détails',

@@ -14,7 +14,7 @@ export const map: Translation<'map'> = {
     refusedMessage:
       'Autorize-o nas definições do telemóvel ou continue sem ele: pode mover o mapa, marcar um ponto ou introduzir coordenadas.',
     unavailable: 'Não foi possível obter a sua posição.',
-    openSettings: 'Abrir as definições',
+    openSettings: 'Abrir definições',
   },
   strikes: {
     count_one: '{{count, number}} descarga nesta zona em 24 h',

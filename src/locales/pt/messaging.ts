@@ -87,14 +87,14 @@ export const messaging: Translation<'messaging'> = {
     defectCount_other: '{{count, number}} deficiências em aberto',
   },
   appoint: {
-    action: 'Designar para este local',
-    chooseSite: 'Designar para um local',
-    title: 'Designar {{company}}?',
+    action: 'Nomear para este local',
+    chooseSite: 'Nomear para um local',
+    title: 'Nomear {{company}}?',
     message:
       'A empresa poderá ver e editar {{site}}, ler o histórico e a conversa, e receber os alertas. Pode terminar a designação no separador Equipa do local.',
-    confirm: 'Designar',
+    confirm: 'Nomear',
     done: '{{company}} passa a gerir {{site}}.',
-    appointed: 'Empresa designada',
+    appointed: 'Empresa nomeada',
   },
   details: {
     title: 'Detalhes',

@@ -34,7 +34,7 @@ export const sites: Translation<'sites'> = {
   },
   labels: {
     check_after_strike: 'Verificar após uma descarga',
-    sensor_fault: 'Avaria do sensor',
+    sensor_fault: 'Falha de sensor',
     never_inspected: 'Nunca inspecionado',
     no_installation: 'Sem instalação registada',
     approximate_location: 'Localização aproximada',

@@ -37,7 +37,7 @@ export const tasks: Translation<'tasks'> = {
     fixedOn: 'Reparada em {{date}}',
     dueDate: 'Prazo',
     updated: 'Deficiência atualizada',
-    findProfessional: 'Encontrar um profissional',
+    findProfessional: 'Procurar um profissional',
     severityOption: {
       high: 'Alta',
       low: 'Baixa',

@@ -16,7 +16,7 @@ export function ChecklistHeader({ form, installation }: InspectionFormProps): Re
   const site = useCachedRecord('site', installation.siteId);
   const { field } = useController({ control: form.control, name: 'kind' });
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Text variant="label" color="textSecondary">
         {joinDetails([site?.name, getInstallationName(installation, t)])}
       </Text>
