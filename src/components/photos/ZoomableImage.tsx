@@ -49,6 +49,7 @@ export function ZoomableImage({ source, label, onSwipe }: ZoomableImageProps): R
     },
   });
   const pan = usePanGesture({
+    testID: 'photo-pan',
     averageTouches: true,
     onBegin: () => {
       'worklet';
@@ -67,6 +68,7 @@ export function ZoomableImage({ source, label, onSwipe }: ZoomableImageProps): R
     },
   });
   const doubleTap = useTapGesture({
+    testID: 'photo-double-tap',
     numberOfTaps: 2,
     onActivate: () => {
       'worklet';

@@ -68,12 +68,13 @@ export function createThread(context: UserContext, inbox: Inbox, conversationId:
   }
 
   const refresh = createSerialTask(async () => {
+    const knownSequence = store.getState().history.messages.at(-1)?.sequence;
     try {
       const [conversation, page] = await Promise.all([
         api.get('/conversations/{id}', { params: { path } }),
         api.get('/conversations/{id}/messages', { params: { path } }),
       ]);
-      updateHistory((history) => addNewestPage(history, page));
+      updateHistory((history) => addNewestPage(history, page, knownSequence));
       setConversation(conversation);
     } catch (error) {
       if (!hasStatus(error, 404)) {

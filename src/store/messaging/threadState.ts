@@ -41,13 +41,22 @@ export function replaceMessage(history: MessageHistory, message: Message): Messa
   return { ...history, messages };
 }
 
-/** Older messages are kept only when they join the page. Otherwise scrolling loads them again. */
-export function addNewestPage(history: MessageHistory, page: Page<Message>): MessageHistory {
+/**
+ * Older messages are kept only when they join the page. Otherwise scrolling loads them again.
+ * `knownSequence` is the newest one held when the page was requested: a message up to it that is
+ * newer than the page was deleted.
+ */
+export function addNewestPage(
+  history: MessageHistory,
+  page: Page<Message>,
+  knownSequence = 0,
+): MessageHistory {
   const newestSequence = page.items.at(0)?.sequence ?? 0;
   const oldestSequence = page.items.at(-1)?.sequence ?? 0;
   const isJoined = page.nextCursor !== null && (history.syncedSequence ?? 0) >= oldestSequence - 1;
   const keptMessages = history.messages.filter(
-    ({ sequence }) => sequence > newestSequence || (isJoined && sequence < oldestSequence),
+    ({ sequence }) =>
+      sequence > Math.max(newestSequence, knownSequence) || (isJoined && sequence < oldestSequence),
   );
   return advanceSyncedSequence({
     messages: mergeMessages(keptMessages, page.items),

@@ -41,6 +41,12 @@ it('keeps older messages and their cursor when the newest page joins them', () =
   expect(history.olderCursor).toBe('before-2');
 });
 
+it('drops the latest messages once deleted, but not one that arrived during the request', () => {
+  const history = addMessage(loadHistory([3, 2, 1]), buildMessage(4));
+
+  expect(getSequences(addNewestPage(history, buildMessagePage([1]), 3))).toEqual([1, 4]);
+});
+
 it('drops older messages when the newest page does not reach them', () => {
   const history = addNewestPage(loadHistory([2, 1]), buildMessagePage([9, 8], 'before-8'));
 
