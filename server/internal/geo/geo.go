@@ -8,6 +8,9 @@ const EarthRadiusM = 6_371_008.8
 
 const radiansPerDegree = math.Pi / 180
 
+// MetersPerDegree is the length of one degree of latitude.
+const MetersPerDegree = EarthRadiusM * radiansPerDegree
+
 // Point is a position in degrees.
 type Point struct {
 	Lat float64

@@ -12,8 +12,6 @@ import (
 	"fulmara/internal/pdf"
 )
 
-const metersPerDegree = geo.EarthRadiusM * math.Pi / 180
-
 func (b eseBody) writePlan() {
 	var masts, circleBounds, points, corners []pdf.Position
 	for index, mast := range b.result.Inputs.Masts {
@@ -72,8 +70,8 @@ func (f formatter) formatScale(drawing pdf.Drawing) string {
 func (b eseBody) projectToPlan(lat, lng float64) pdf.Position {
 	origin := b.getOrigin()
 	return pdf.Position{
-		X: math.Remainder(lng-origin.Lng, 360) * metersPerDegree * math.Cos(origin.Lat*math.Pi/180),
-		Y: (lat - origin.Lat) * metersPerDegree,
+		X: math.Remainder(lng-origin.Lng, 360) * geo.MetersPerDegree * math.Cos(origin.Lat*math.Pi/180),
+		Y: (lat - origin.Lat) * geo.MetersPerDegree,
 	}
 }
 

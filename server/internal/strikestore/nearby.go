@@ -14,11 +14,8 @@ import (
 	"fulmara/internal/model"
 )
 
-const (
-	// boundaryToleranceM keeps an event on the circle inside it despite floating-point error.
-	boundaryToleranceM = 1e-6
-	metersPerDegree    = geo.EarthRadiusM * math.Pi / 180
-)
+// boundaryToleranceM keeps an event on the circle inside it despite floating-point error.
+const boundaryToleranceM = 1e-6
 
 // NearbyEvent is a weather event and its distance from a site.
 type NearbyEvent struct {
@@ -50,7 +47,7 @@ func NewEventIndex(events []*model.WeatherEvent) EventIndex {
 
 // ListNearbyEvents returns the events within radiusKm of center, from south to north.
 func (i EventIndex) ListNearbyEvents(center geo.Point, radiusKm float64) []NearbyEvent {
-	radiusDeg := (radiusKm*1000 + 1) / metersPerDegree
+	radiusDeg := (radiusKm*1000 + 1) / geo.MetersPerDegree
 	// A degree of longitude is shortest at the edge nearest a pole. Past the pole this is negative,
 	// and excludes no longitude.
 	minLngScale := math.Cos((math.Abs(center.Lat) + radiusDeg) * math.Pi / 180)
