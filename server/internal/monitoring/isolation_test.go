@@ -46,8 +46,8 @@ func TestHangingSourceDelaysNoOther(t *testing.T) {
 
 	assert.Eventually(t, func() bool {
 		return server.CountRows("feed_sources", "name = 'working' AND last_success_at IS NOT NULL") == 1
-	},
-		testserver.WaitTimeout, 20*time.Millisecond)
+	}, testserver.WaitTimeout, 20*time.Millisecond)
+	assert.Zero(t, server.CountRows("feed_sources", "failed_at IS NOT NULL"), "the hanging poll must not have timed out")
 }
 
 func TestIncompletePollAlertsWithoutCountingAsASuccess(t *testing.T) {

@@ -3,13 +3,11 @@ package testserver
 import (
 	"maps"
 	"net"
-	"net/http"
 	"os/exec"
 	"path/filepath"
 	"strconv"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -70,9 +68,6 @@ func (s *Server) StartProcess(binaryPath string, smtp email.SMTPConfig, options 
 		command.Env = append(command.Env, name+"="+value)
 	}
 	process := &Server{T: s.T, URL: "http://127.0.0.1:" + port, Stop: StartCommand(s.T, command), httpClient: newHTTPClient()}
-	require.Eventually(s.T, func() bool {
-		response, err := process.NewClient("").TrySendBytes(http.MethodGet, "/health", "", nil)
-		return err == nil && response.Status == http.StatusOK
-	}, WaitTimeout, 50*time.Millisecond, "the server process did not become ready")
+	process.waitUntilReady()
 	return process
 }

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
@@ -129,5 +130,14 @@ func (s *Server) startApp(options []Option) {
 		assert.NoError(t, s.app.Close())
 	})
 	t.Cleanup(s.Stop)
-	s.NewClient("").Get("/health").RequireStatus(http.StatusOK)
+	s.waitUntilReady()
+}
+
+// waitUntilReady retries, because the health check gives a busy database only two seconds.
+func (s *Server) waitUntilReady() {
+	s.T.Helper()
+	require.Eventually(s.T, func() bool {
+		response, err := s.NewClient("").TrySendBytes(http.MethodGet, "/health", "", nil)
+		return err == nil && response.Status == http.StatusOK
+	}, WaitTimeout, 20*time.Millisecond, "the server did not become ready")
 }

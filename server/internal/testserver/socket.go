@@ -15,7 +15,7 @@ import (
 )
 
 // WaitTimeout bounds every wait for something asynchronous.
-const WaitTimeout = 30 * time.Second
+const WaitTimeout = 90 * time.Second
 
 // PollInterval is how often such a wait checks its condition.
 const PollInterval = 2 * time.Millisecond

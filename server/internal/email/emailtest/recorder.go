@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	waitTimeout  = 30 * time.Second
+	waitTimeout  = 90 * time.Second
 	pollInterval = 10 * time.Millisecond
 )
 

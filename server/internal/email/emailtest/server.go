@@ -60,7 +60,8 @@ func (s *Server) GetConfig() email.SMTPConfig {
 		Port:       s.port,
 		Encryption: email.EncryptionNone,
 		From:       "Fulmara <no-reply@fulmara.test>",
-		Timeout:    10 * time.Second,
+		// Longer than any wait, so that a blocked attempt stays blocked.
+		Timeout: 10 * time.Minute,
 	}
 }
 
