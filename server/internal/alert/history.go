@@ -14,31 +14,26 @@ import (
 	"fulmara/internal/page"
 )
 
-type siteEventKey struct {
-	OccurredAt time.Time
-	ID         uuid.UUID
-}
-
 // ListSiteEvents returns a page of a site's timeline, newest first.
 func (s *Service) ListSiteEvents(ctx context.Context, actor model.User, siteID uuid.UUID, params api.ListSiteEventsParams) (api.SiteEventPage, error) {
 	db := s.DB.WithContext(ctx)
 	if _, err := access.RequireSite(db, actor, siteID, access.Read); err != nil {
 		return api.SiteEventPage{}, err
 	}
-	request, err := page.Parse[siteEventKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.SiteEventPage{}, err
 	}
 	query := db.Where("site_id = ?", siteID).Order("occurred_at DESC, id DESC").Limit(request.QueryLimit())
 	if key := request.After; key != nil {
-		query = query.Where("(occurred_at, id) < (?, ?)", key.OccurredAt, key.ID)
+		query = query.Where("(occurred_at, id) < (?, ?)", key.Time, key.ID)
 	}
 	var events []model.SiteEvent
 	if err := query.Find(&events).Error; err != nil {
 		return api.SiteEventPage{}, fmt.Errorf("list events of site %s: %w", siteID, err)
 	}
-	events, nextCursor := page.Trim(request, events, func(event model.SiteEvent) siteEventKey {
-		return siteEventKey{OccurredAt: event.OccurredAt, ID: event.ID}
+	events, nextCursor := page.Trim(request, events, func(event model.SiteEvent) page.TimeKey {
+		return page.TimeKey{Time: event.OccurredAt, ID: event.ID}
 	})
 	items := make([]api.SiteEvent, len(events))
 	for index, event := range events {

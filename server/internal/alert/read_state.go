@@ -13,7 +13,7 @@ import (
 	"fulmara/internal/api"
 	"fulmara/internal/event"
 	"fulmara/internal/model"
-	"fulmara/internal/strike"
+	"fulmara/internal/strikestore"
 )
 
 const (
@@ -47,7 +47,7 @@ func (s *Service) SummarizeUnreadAlerts(ctx context.Context, actor model.User) (
 func (s *Service) queryMostUrgentID(db *gorm.DB, actor model.User, isUnread clause.Expr) *gorm.DB {
 	candidates := db.Table("alerts").Select("id, site_id, event_id, sequence, created_at").
 		Where("user_id = ?", actor.ID).Where(isUnread).Order("sequence DESC").Limit(maxUrgencyCandidates)
-	startTime := s.Clock.Now().Add(-strike.RecentPeriod)
+	startTime := s.Clock.Now().Add(-strikestore.RecentPeriod)
 	ranked := db.Raw(`
 		SELECT id, site_id, sequence, CASE WHEN created_at >= ? THEN (
 			SELECT (details -> 'strike' -> 'nearestDistanceM')::float8 FROM site_events WHERE id = event_id AND occurred_at >= ?

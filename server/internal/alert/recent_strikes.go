@@ -9,8 +9,8 @@ import (
 	"fulmara/internal/api"
 	"fulmara/internal/apperror"
 	"fulmara/internal/coverage"
+	"fulmara/internal/geo"
 	"fulmara/internal/model"
-	"fulmara/internal/strike"
 	"fulmara/internal/strikestore"
 )
 
@@ -22,7 +22,7 @@ func (s *Service) GetRecentStrikes(ctx context.Context, actor model.User, siteID
 		return api.RecentStrikes{}, err
 	}
 	now := s.Clock.Now()
-	startTime := now.Add(-strike.RecentPeriod)
+	startTime := now.Add(-strikestore.RecentPeriod)
 	gaps, err := coverage.ListGaps(db, site, startTime, now)
 	if err != nil {
 		return api.RecentStrikes{}, err
@@ -37,7 +37,7 @@ func (s *Service) GetRecentStrikes(ctx context.Context, actor model.User, siteID
 	}
 	recent.Summary = &api.StrikeSummary{}
 	for _, nearbyStrike := range nearbyStrikes {
-		strike.AddToSummary(recent.Summary, nearbyStrike)
+		strikestore.AddToSummary(recent.Summary, nearbyStrike)
 	}
 	return recent, nil
 }
@@ -47,6 +47,6 @@ func (s *Service) GetStrikeOverlay(ctx context.Context, params api.GetStrikeOver
 	if params.North < params.South {
 		return api.StrikeOverlay{}, apperror.InvalidField("north", "minimum").With("Min", params.South)
 	}
-	area := strike.Area{South: params.South, West: params.West, North: params.North, East: params.East}
-	return strike.BuildOverlay(s.DB.WithContext(ctx), area, s.Clock.Now())
+	area := geo.Area(params)
+	return strikestore.BuildOverlay(s.DB.WithContext(ctx), area, s.Clock.Now())
 }

@@ -77,8 +77,7 @@ func resolveFinishedAt(input api.InspectionInput, now time.Time, timeZone string
 		return time.Time{}, err
 	}
 	if (input.FinishedAt == nil && input.Date.Before(today)) || finishedAt.Sub(input.Date.Time) >= latestDayEndOffset {
-		year, month, day := input.Date.Date()
-		return time.Date(year, month, day, 0, 0, 0, 0, schedule.GetLocation(timeZone)).UTC(), nil
+		return schedule.GetStartOfDay(input.Date.Time, timeZone), nil
 	}
 	return finishedAt, nil
 }

@@ -65,15 +65,11 @@ func resolvePeriod(params api.DownloadLogbookParams, timeZone string, now time.T
 	if lastDay.Before(firstDay) {
 		return reportpdf.Period{}, apperror.InvalidField("to", "before_period_start")
 	}
-	period := reportpdf.Period{FirstDay: firstDay, LastDay: today, StartedAt: getStartOfDay(firstDay, timeZone), EndedAt: now}
+	period := reportpdf.Period{FirstDay: firstDay, LastDay: today, StartedAt: schedule.GetStartOfDay(firstDay, timeZone), EndedAt: now}
 	if lastDay.Before(today) {
-		period.LastDay, period.EndedAt = lastDay, getStartOfDay(lastDay.AddDate(0, 0, 1), timeZone)
+		period.LastDay, period.EndedAt = lastDay, schedule.GetStartOfDay(lastDay.AddDate(0, 0, 1), timeZone)
 	}
 	return period, nil
-}
-
-func getStartOfDay(date time.Time, timeZone string) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, schedule.GetLocation(timeZone))
 }
 
 // loadCompanyName returns "" for a site without a managing company.

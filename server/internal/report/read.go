@@ -3,7 +3,6 @@ package report
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -12,11 +11,6 @@ import (
 	"fulmara/internal/model"
 	"fulmara/internal/page"
 )
-
-type sortKey struct {
-	ListedAt time.Time
-	ID       uuid.UUID
-}
 
 // GetReport returns a report that the actor manages or received.
 func (s *Service) GetReport(ctx context.Context, actor model.User, reportID uuid.UUID) (api.Report, error) {
@@ -36,7 +30,7 @@ func (s *Service) GetReport(ctx context.Context, actor model.User, reportID uuid
 
 // ListReports returns the reports that the actor manages or received, newest first.
 func (s *Service) ListReports(ctx context.Context, actor model.User, params api.ListReportsParams) (api.ReportPage, error) {
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.ReportPage{}, err
 	}
@@ -55,7 +49,7 @@ func (s *Service) ListReports(ctx context.Context, actor model.User, params api.
 		grants = grants.Where("category = ?", *params.Category)
 	}
 	if after := request.After; after != nil {
-		grants = grants.Where("(listed_at, report_id) < (?, ?)", after.ListedAt, after.ID)
+		grants = grants.Where("(listed_at, report_id) < (?, ?)", after.Time, after.ID)
 	}
 
 	var reports []model.Report
@@ -64,7 +58,9 @@ func (s *Service) ListReports(ctx context.Context, actor model.User, params api.
 	if err != nil {
 		return api.ReportPage{}, fmt.Errorf("list reports of user %s: %w", actor.ID, err)
 	}
-	reports, nextCursor := page.Trim(request, reports, func(report model.Report) sortKey { return sortKey{report.ListedAt, report.ID} })
+	reports, nextCursor := page.Trim(request, reports, func(report model.Report) page.TimeKey {
+		return page.TimeKey{Time: report.ListedAt, ID: report.ID}
+	})
 	items, err := s.buildResponses(db, actor, reports)
 	return api.ReportPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -13,11 +13,6 @@ import (
 	"fulmara/internal/page"
 )
 
-type recipientKey struct {
-	DisplayName string
-	ID          uuid.UUID
-}
-
 type recipientRow struct {
 	ID          uuid.UUID
 	DisplayName string
@@ -27,7 +22,7 @@ type recipientRow struct {
 
 // ListRecipients returns, by name, the report's recipients and the people who could become one.
 func (s *Service) ListRecipients(ctx context.Context, actor model.User, reportID uuid.UUID, params api.ListReportRecipientsParams) (api.ReportRecipientPage, error) {
-	request, err := page.Parse[recipientKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.NameKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.ReportRecipientPage{}, err
 	}
@@ -38,13 +33,15 @@ func (s *Service) ListRecipients(ctx context.Context, actor model.User, reportID
 	}
 	query := queryCandidates(db, actor, report).Order("display_name, id").Limit(request.QueryLimit())
 	if after := request.After; after != nil {
-		query = query.Where("(display_name, id) > (?, ?)", after.DisplayName, after.ID)
+		query = query.Where("(display_name, id) > (?, ?)", after.Name, after.ID)
 	}
 	var rows []recipientRow
 	if err := query.Find(&rows).Error; err != nil {
 		return api.ReportRecipientPage{}, fmt.Errorf("list recipients of report %s: %w", reportID, err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row recipientRow) recipientKey { return recipientKey{row.DisplayName, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row recipientRow) page.NameKey {
+		return page.NameKey{Name: row.DisplayName, ID: row.ID}
+	})
 	items := make([]api.ReportRecipient, len(rows))
 	for index, row := range rows {
 		items[index] = api.ReportRecipient{UserID: row.ID, DisplayName: row.DisplayName, IsSelected: row.IsSelected}

@@ -41,7 +41,7 @@ func querySources(db *gorm.DB) *gorm.DB {
 
 // ListSources returns the studies and final inspections of a site, newest first.
 func (s *Service) ListSources(ctx context.Context, actor model.User, params api.ListReportSourcesParams) (api.ReportSourcePage, error) {
-	request, err := page.Parse[sortKey](params.Limit, params.Cursor)
+	request, err := page.Parse[page.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.ReportSourcePage{}, err
 	}
@@ -52,13 +52,15 @@ func (s *Service) ListSources(ctx context.Context, actor model.User, params api.
 	}
 	query := querySources(db).Where("site_id = ?", site.ID).Order("listed_at DESC, id DESC").Limit(request.QueryLimit())
 	if after := request.After; after != nil {
-		query = query.Where("(listed_at, id) < (?, ?)", after.ListedAt, after.ID)
+		query = query.Where("(listed_at, id) < (?, ?)", after.Time, after.ID)
 	}
 	var rows []sourceRow
 	if err := query.Find(&rows).Error; err != nil {
 		return api.ReportSourcePage{}, fmt.Errorf("list report sources of site %s: %w", site.ID, err)
 	}
-	rows, nextCursor := page.Trim(request, rows, func(row sourceRow) sortKey { return sortKey{row.ListedAt, row.ID} })
+	rows, nextCursor := page.Trim(request, rows, func(row sourceRow) page.TimeKey {
+		return page.TimeKey{Time: row.ListedAt, ID: row.ID}
+	})
 	items := make([]api.ReportSource, len(rows))
 	for index, row := range rows {
 		items[index] = convertSource(row, site, actor.Language)

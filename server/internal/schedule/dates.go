@@ -30,6 +30,12 @@ func GetToday(now time.Time, timeZone string) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
+// GetStartOfDay returns the instant at which date begins in timeZone.
+func GetStartOfDay(date time.Time, timeZone string) time.Time {
+	year, month, day := date.Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, GetLocation(timeZone)).UTC()
+}
+
 // AddMonths adds monthCount months to date, clamping to the last day of the resulting month.
 func AddMonths(date time.Time, monthCount int) time.Time {
 	year, month, day := date.Date()

@@ -16,7 +16,7 @@ func (s Summarizer) DeleteExpiredEvents(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("delete expired weather events: %w", err)
 	}
-	if err := db.Exec("DELETE FROM strike_map_cells WHERE last_strike_at < ?", now.Add(-RecentPeriod)).Error; err != nil {
+	if err := db.Exec("DELETE FROM strike_map_cells WHERE last_strike_at < ?", now.Add(-strikestore.RecentPeriod)).Error; err != nil {
 		return fmt.Errorf("delete expired map cells: %w", err)
 	}
 	return nil

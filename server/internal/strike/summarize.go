@@ -10,6 +10,7 @@ import (
 	"fulmara/internal/api"
 	"fulmara/internal/clock"
 	"fulmara/internal/model"
+	"fulmara/internal/strikestore"
 )
 
 const summaryBatchSize = 5000
@@ -61,7 +62,7 @@ func summarizeNextEvents(tx *gorm.DB) (int, error) {
 	if err := updateStrikeDays(tx, matches); err != nil {
 		return 0, err
 	}
-	if err := updateMapCells(tx, afterID, lastID); err != nil {
+	if err := strikestore.UpdateMapCells(tx, afterID, lastID); err != nil {
 		return 0, err
 	}
 	return eventCount, tx.Exec("UPDATE strike_summary_cursor SET last_event_id = ?", lastID).Error

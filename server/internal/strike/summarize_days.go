@@ -36,7 +36,7 @@ func summarizeDays(site *matchedSite, strikes []strikestore.NearbyEvent) []*dayS
 			summaries = append(summaries, &daySummary{siteID: site.ID, day: day, source: strike.Source, isSimulated: strike.IsSimulated})
 		}
 		summary := summaries[index]
-		AddToSummary(&summary.StrikeSummary, strike)
+		strikestore.AddToSummary(&summary.StrikeSummary, strike)
 		if !site.requiresInspection(strike) {
 			continue
 		}

@@ -1,7 +1,6 @@
 package strike
 
 import (
-	"math"
 	"slices"
 	"time"
 
@@ -41,26 +40,6 @@ func openWindows(site *matchedSite, strikes []strikestore.NearbyEvent, now time.
 // addToWindow labels the window as simulated only while it has no real strike.
 func addToWindow(window *model.SiteEvent, strike strikestore.NearbyEvent) {
 	summary := window.Details.Strike
-	AddToSummary(summary, strike)
+	strikestore.AddToSummary(summary, strike)
 	window.IsSimulated = summary.SimulatedCount == summary.StrikeCount
-}
-
-// AddToSummary counts strike in summary, whose zero value has no strikes.
-func AddToSummary(summary *api.StrikeSummary, strike strikestore.NearbyEvent) {
-	if summary.StrikeCount == 0 || strike.DistanceM < summary.NearestDistanceM {
-		summary.NearestDistanceM = strike.DistanceM
-	}
-	if strike.IntensityKA != nil && (summary.PeakCurrentKA == nil || math.Abs(*strike.IntensityKA) > math.Abs(*summary.PeakCurrentKA)) {
-		summary.PeakCurrentKA = strike.IntensityKA
-	}
-	if strike.Time.After(summary.LastStrikeAt) {
-		summary.LastStrikeAt = strike.Time
-	}
-	summary.StrikeCount++
-	if strike.IsGround {
-		summary.GroundStrikeCount++
-	}
-	if strike.IsSimulated {
-		summary.SimulatedCount++
-	}
 }

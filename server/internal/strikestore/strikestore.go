@@ -1,4 +1,4 @@
-// Package strikestore writes and reads raw weather events.
+// Package strikestore writes and reads raw weather events, and their counts on the map.
 package strikestore
 
 import (

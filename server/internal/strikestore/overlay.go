@@ -1,4 +1,4 @@
-package strike
+package strikestore
 
 import (
 	"fmt"
@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"fulmara/internal/api"
+	"fulmara/internal/geo"
 )
 
 // RecentPeriod is how far back the map and a site's summary look.
@@ -24,18 +25,14 @@ const (
 	coordinateFactor = 1e5
 )
 
-// Area is a rectangle in degrees. West is greater than East when it crosses the antimeridian.
-type Area struct {
-	South, West, North, East float64
-}
-
 // BuildOverlay groups the recent strikes of area on a grid of at most 22 cells a side. Where it
 // reads stored cells, the oldest hour is counted whole.
-func BuildOverlay(tx *gorm.DB, area Area, now time.Time) (api.StrikeOverlay, error) {
-	parts, width := []Area{area}, area.East-area.West
+func BuildOverlay(tx *gorm.DB, area geo.Area, now time.Time) (api.StrikeOverlay, error) {
+	parts, width := []geo.Area{area}, area.East-area.West
 	if width < 0 {
 		width += 360
-		parts = []Area{{area.South, area.West, area.North, 180}, {area.South, -180, area.North, area.East}}
+		parts = []geo.Area{area, area}
+		parts[0].East, parts[1].West = 180, -180
 	}
 	level := int(max(minLevel, math.Ceil(math.Log2(max(width, area.North-area.South)/maxCellsPerSide))))
 
@@ -54,7 +51,7 @@ func BuildOverlay(tx *gorm.DB, area Area, now time.Time) (api.StrikeOverlay, err
 	return overlay, nil
 }
 
-func buildClusterQuery(tx *gorm.DB, area Area, level int, startTime time.Time) *gorm.DB {
+func buildClusterQuery(tx *gorm.DB, area geo.Area, level int, startTime time.Time) *gorm.DB {
 	// Whole cells keep a cluster's position and count constant while the map moves.
 	cellSize := math.Ldexp(1, level)
 	south, north := math.Floor(area.South/cellSize)*cellSize, math.Floor(area.North/cellSize+1)*cellSize

@@ -1,4 +1,4 @@
-package strike
+package strikestore
 
 import (
 	"fmt"
@@ -6,7 +6,8 @@ import (
 	"gorm.io/gorm"
 )
 
-func updateMapCells(tx *gorm.DB, afterID, lastID int64) error {
+// UpdateMapCells adds the strikes with afterID < id <= lastID to the cells that BuildOverlay reads.
+func UpdateMapCells(tx *gorm.DB, afterID, lastID int64) error {
 	err := tx.Exec(`
 		INSERT INTO strike_map_cells AS stored
 			(level, row_index, column_index, hour, strike_count, is_simulated, lat_sum, lng_sum, last_strike_at)
