@@ -1,6 +1,7 @@
 package alerting_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -130,10 +131,17 @@ func TestEmailedStaysFalseAfterReply550(t *testing.T) {
 	assert.Equal(t, 1, smtpServer.CountAttempts())
 }
 
-func TestAlertsOfAnSMTPOutageShareOneEmailAfterIt(t *testing.T) {
+// startDuringSMTPOutage turns push off, because a second push would wait for the fake clock.
+func startDuringSMTPOutage(t *testing.T) (*testserver.Server, *testserver.Client, *emailtest.Server) {
 	smtpServer := emailtest.StartServer(t)
 	smtpServer.SetReplyCode(451)
 	server, admin, _ := startWithSite(t, testserver.WithSMTPServer(t, smtpServer))
+	admin.Put("/me/alert-channels", api.AlertChannels{Kind: api.AlertKindStrike, IsEmailEnabled: true}).RequireStatus(http.StatusOK)
+	return server, admin, smtpServer
+}
+
+func TestAlertsOfAnSMTPOutageShareOneEmailAfterIt(t *testing.T) {
+	server, admin, smtpServer := startDuringSMTPOutage(t)
 	strikeNewSite(admin, 1)
 	strikeNewSite(admin, 2)
 	smtpServer.WaitForAttempts(t, smtpServer.CountAttempts()+1)
@@ -146,9 +154,7 @@ func TestAlertsOfAnSMTPOutageShareOneEmailAfterIt(t *testing.T) {
 }
 
 func TestRecentAlertIsStillEmailedWhenAnOlderOneOfItsGroupExpires(t *testing.T) {
-	smtpServer := emailtest.StartServer(t)
-	smtpServer.SetReplyCode(451)
-	server, admin, _ := startWithSite(t, testserver.WithSMTPServer(t, smtpServer))
+	server, admin, smtpServer := startDuringSMTPOutage(t)
 	strikeNewSite(admin, 1)
 	server.Clock.Advance(23 * time.Hour)
 	strikeNewSite(admin, 2)
