@@ -17,6 +17,10 @@ func loadResponse(tx *gorm.DB, actor model.User, id uuid.UUID) (api.Inspection, 
 	if err != nil {
 		return api.Inspection{}, err
 	}
+	return buildResponse(tx, inspection)
+}
+
+func buildResponse(tx *gorm.DB, inspection model.Inspection) (api.Inspection, error) {
 	responses, err := buildResponses(tx, []model.Inspection{inspection})
 	if err != nil {
 		return api.Inspection{}, err

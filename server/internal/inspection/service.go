@@ -38,12 +38,16 @@ func (s *Service) CreateInspection(ctx context.Context, actor model.User, input 
 		if isRepeat, err = idempotency.BeginCreate(tx, actor, id, input); err != nil {
 			return err
 		}
-		if !isRepeat {
-			if err := s.insertInspection(tx, actor, id, input); err != nil {
-				return err
-			}
+		var inspection model.Inspection
+		if isRepeat {
+			inspection, err = loadVisible(tx, actor, id)
+		} else {
+			inspection, err = s.insertInspection(tx, actor, id, input)
 		}
-		result, err = loadResponse(tx, actor, id)
+		if err != nil {
+			return err
+		}
+		result, err = buildResponse(tx, inspection)
 		return err
 	})
 	return result, isRepeat, err
@@ -82,21 +86,22 @@ func (s *Service) DeleteDraft(ctx context.Context, actor model.User, id uuid.UUI
 	})
 }
 
-func (s *Service) insertInspection(tx *gorm.DB, actor model.User, id uuid.UUID, input api.InspectionInput) error {
+// insertInspection returns the inspection as it is stored.
+func (s *Service) insertInspection(tx *gorm.DB, actor model.User, id uuid.UUID, input api.InspectionInput) (model.Inspection, error) {
 	target, err := lockTarget(tx, actor, input)
 	if err != nil {
-		return err
+		return model.Inspection{}, err
 	}
 	inspection := model.Inspection{
 		ID: id, SiteID: target.site.ID, InstallationID: input.InstallationID, IsCurrent: true, Version: 1,
 	}
 	if err := s.applyInput(&inspection, actor, target, input); err != nil {
-		return err
+		return model.Inspection{}, err
 	}
-	if err := tx.Create(&inspection).Error; err != nil {
-		return fmt.Errorf("insert inspection %s: %w", id, err)
+	if err := tx.Clauses(clause.Returning{}).Create(&inspection).Error; err != nil {
+		return model.Inspection{}, fmt.Errorf("insert inspection %s: %w", id, err)
 	}
-	return applyResult(tx, inspection, target)
+	return inspection, applyResult(tx, inspection, target)
 }
 
 func (s *Service) replaceDraft(tx *gorm.DB, actor model.User, id uuid.UUID, input api.InspectionInput) error {
