@@ -74,6 +74,7 @@ export function buildStudy(site, calculation, overrides = {}) {
     authorName: 'Claire Morel',
     createdAt: '2026-05-14T09:00:00Z',
     hasSiteChanged: false,
+    canDelete: true,
     ...calculation,
     ...overrides,
   };

@@ -100,7 +100,7 @@ function StudyContent({ study }: { study: Study }): ReactElement {
         <DesignInstallationsCard study={study} />
       )}
       <MethodSection method={study.method} />
-      <DeleteStudyButton study={study} name={study.name ?? kindLabel} />
+      {study.canDelete && <DeleteStudyButton study={study} name={study.name ?? kindLabel} />}
     </>
   );
 }

@@ -56,6 +56,12 @@ test('a study is deleted after a confirmation that names it', async () => {
   expect(server.getRequests('DELETE /studies/{id}')).toHaveLength(1);
 });
 
+test('a study offers no deletion to someone who may not delete it', async () => {
+  await renderDetail({ canDelete: false });
+
+  expect(screen.queryByRole('button', { name: 'Delete study' })).not.toBeOnTheScreen();
+});
+
 test('two taps queue the installation of a design once', async () => {
   const { stores, setAirplaneMode } = await renderDetail();
   setAirplaneMode(true);
