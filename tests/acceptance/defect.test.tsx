@@ -1,12 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import {
-  chooseVerdicts,
-  fillField,
-  PASSING_VERDICTS,
-  pressButton,
-  takePhoto,
-} from '../support/fieldwork';
+import { chooseVerdicts, fillField, PASSING_VERDICTS, takePhoto } from '../support/fieldwork';
+import { pressButton } from '../support/interactions';
 import { setUpServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createDeferred } from '../support/async';
+import { pressButton } from '../support/interactions';
 import { setUpServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 import { buildInspectionInput, buildInstallationInput, siteInput } from '../support/sync/inputs';
@@ -8,7 +9,6 @@ import { buildInspectionInput, buildInstallationInput, siteInput } from '../supp
 const server = setUpServer();
 let api, app, site, installation;
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const fetchItems = async (path) => (await api.get(path)).items;

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { receiveCode } from '../../dev/demo/mailbox';
-import { pressButton } from '../support/fieldwork';
+import { pressButton } from '../support/interactions';
 import { setUpServer, type TestAccount } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 import { createLevelStudy, publishLevelReport } from '../support/reports';

@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import type { Defect, Inspection, Installation, Schemas } from '../../src/api/types';
 import { buildPage, buildSite, buildUser } from './builders';
 import type { FakeRequest } from './fakeServer';
+import { pressButton } from './interactions';
 import { renderScreen } from './render';
 
 const inspector = buildUser();
@@ -143,10 +144,6 @@ export function renderFieldworkScreen(
       ...routes,
     },
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function fillField(label: string | RegExp, text: string) {

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components';
 import type { FieldBinding } from '../../components/form/useField';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/language';
-
-const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_OPTIONS } from '../../utils/language';
 
 export function LanguageField<Values extends FieldValues, Output>(
   binding: FieldBinding<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
-  return <SelectField {...binding} label={t('reports.language')} options={OPTIONS} />;
+  return <SelectField {...binding} label={t('reports.language')} options={LANGUAGE_OPTIONS} />;
 }

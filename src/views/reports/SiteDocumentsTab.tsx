@@ -7,6 +7,7 @@ import { ListGroup, ListRow, Notice, OfflineNotice, Screen, Section } from '../.
 import { useCachedRecord } from '../../hooks/records/useRecord';
 import { useDocuments } from '../../hooks/reports/useDocuments';
 import { useReports } from '../../hooks/reports/useReports';
+import { isSynced } from '../../utils/records';
 import { AttachmentsSection } from './documents/AttachmentsSection';
 import { PagedRows } from './PagedRows';
 import { ReportRow } from './ReportRow';
@@ -23,7 +24,7 @@ export function SiteDocumentsTab({ siteId }: { siteId: string }): ReactElement {
     onPress: () => navigation.navigate('ReportBuilder', { siteId }),
   };
 
-  if (site?.version === 0) {
+  if (site && !isSynced(site)) {
     return (
       <Screen>
         <Notice message={t('reports.documents.unsyncedSite')} />

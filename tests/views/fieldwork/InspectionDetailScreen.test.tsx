@@ -5,10 +5,10 @@ import {
   buildInspection,
   customerSite,
   northPit,
-  pressButton,
   renderFieldworkScreen,
   site,
 } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 
 async function renderDetail(inspection, options = {}) {
   const view = await renderFieldworkScreen(InspectionDetailScreen, {

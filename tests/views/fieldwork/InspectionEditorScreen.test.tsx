@@ -10,10 +10,10 @@ import {
   getVerdictOption,
   installationId,
   PASSING_VERDICTS,
-  pressButton,
   renderFieldworkScreen,
   takePhoto,
 } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 
 async function renderEditor({ inspectionId, ...options } = {}) {
   const view = await renderFieldworkScreen(InspectionEditorScreen, {

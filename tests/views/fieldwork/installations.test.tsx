@@ -11,12 +11,12 @@ import {
   fillField,
   installationId,
   northPit,
-  pressButton,
   renderFieldworkScreen,
   site,
   southPit,
   takePhoto,
 } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 
 describe('InstallationEditorScreen', () => {
   async function renderEditor(params = { installationId }, options = {}) {

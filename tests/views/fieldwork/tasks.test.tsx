@@ -9,11 +9,11 @@ import {
   buildInspection,
   customerSite,
   fillField,
-  pressButton,
   renderFieldworkScreen,
   site,
   takePhoto,
 } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 
 const defect = buildDefect();
 const defectOptions = { params: { defectId: defect.id }, defects: [defect] };

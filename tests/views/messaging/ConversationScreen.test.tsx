@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConversationScreen } from '../../../src/views/messaging/ConversationScreens';
 import { buildPage, buildUser } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import {
   buildConversation,
   buildMessage,
@@ -31,7 +32,6 @@ async function renderThread({ routes, services } = {}) {
 }
 
 const typeMessage = (text) => fireEvent.changeText(screen.getByLabelText('Your message'), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function sendMessage(text) {
   typeMessage(text);

@@ -4,6 +4,7 @@ import { ListingReviewScreen } from '../../../src/views/moderation/ListingReview
 import { MessageReportReviewScreen } from '../../../src/views/moderation/MessageReportReviewScreen';
 import { SuspensionsScreen } from '../../../src/views/moderation/SuspensionsScreen';
 import { buildPage } from '../../support/builders';
+import { pressButton } from '../../support/interactions';
 import {
   buildDirectoryEntry,
   buildListing,
@@ -15,7 +16,6 @@ import { renderScreen } from '../../support/render';
 const REVIEW_ROUTE = 'POST /admin/listings/{id}/review';
 const DECISION_ROUTE = 'POST /admin/message-reports/{id}/decision';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const findRequestBody = (server, route) => waitFor(() => server.getRequests(route)[0].body);
 
 describe('a listing', () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { PhotoStrip } from '../../../src/views/photos/PhotoStrip';
 import { usePhotoPicker } from '../../../src/views/photos/usePhotoPicker';
-import { pressButton } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 import { renderScreen, renderScreenHook } from '../../support/render';
 
 describe('PhotoStrip', () => {

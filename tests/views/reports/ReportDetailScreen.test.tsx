@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ReportDetailScreen } from '../../../src/views/reports/detail/ReportDetailScreen';
 import { buildPage } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeServer';
-import { pressButton } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   buildDraftReport,

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ReportsScreen } from '../../../src/views/reports/ReportsScreen';
 import { SiteDocumentsTab } from '../../../src/views/reports/SiteDocumentsTab';
 import { buildPage, buildSite } from '../../support/builders';
-import { pressButton } from '../../support/fieldwork';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { buildDraftReport, buildPublishedReport } from '../../support/reports';
 

@@ -22,6 +22,7 @@ import {
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { joinDetails } from '../../../utils/text';
+import { useCommand } from '../../shared/useCommand';
 import { PagedRows } from '../PagedRows';
 
 interface AttachmentsSectionProps {
@@ -94,24 +95,23 @@ function AttachmentRow({ document, onDelete }: AttachmentRowProps): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatFileSize } = useFormat();
-  const { askConfirmation, showToast } = useOverlays();
-  const deletion = useAction(onDelete, { onError: (message) => showToast(message, 'alert') });
+  const runCommand = useCommand();
   const request = {
     path: `/documents/${id}/pdf`,
     downloadName: `documents/${id}/${fileName}`,
     isImmutable: true,
   };
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('reports.documents.deleteTitle', { name }),
-      message: t('reports.documents.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+  function confirmDeletion(): Promise<boolean> {
+    return runCommand({
+      confirmation: {
+        title: t('reports.documents.deleteTitle', { name }),
+        message: t('reports.documents.deleteMessage'),
+        confirmLabel: t('common.actions.delete'),
+        isDestructive: true,
+      },
+      execute: () => onDelete(id),
     });
-    if (isConfirmed) {
-      await deletion.run(id);
-    }
   }
 
   return (
