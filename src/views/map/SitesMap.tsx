@@ -58,7 +58,7 @@ export function SitesMap({ sites, monitoring }: SitesMapProps): ReactElement {
   const metersPerPoint = computeMetersPerPoint(region, width);
   const strikes = useStrikeOverlay(bounds);
   const forecasts = useForecastOverlay(bounds);
-  const siteLayer = useSiteLayer(locatedSites, region, setRegion);
+  const siteLayer = useSiteLayer(locatedSites, region, metersPerPoint, setRegion);
   const forecastLayer = useForecastLayer(forecasts.areas, metersPerPoint);
   const strikeCircles = createStrikeCircles(strikes.cells ?? [], metersPerPoint, theme);
   const userMarker = userCoordinate && {

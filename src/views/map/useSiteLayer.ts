@@ -12,11 +12,14 @@ import { useClusteredMarkers } from './useClusteredMarkers';
 
 /** More rings than this hide the map under them. The first sites in view keep theirs. */
 const MAX_RING_COUNT = 50;
+/** In points. A smaller ring would lie under its pin. */
+const MIN_RING_RADIUS = 20;
 
 /** The pins and alert rings of `sites`, which are memoized and ordered by urgency. */
 export function useSiteLayer(
   sites: readonly LocatedSite[],
   region: MapRegion,
+  metersPerPoint: number,
   onRegionChange: (region: MapRegion) => void,
 ): MapLayer {
   const { t } = useTranslation();
@@ -47,9 +50,11 @@ export function useSiteLayer(
 
   const markers = useClusteredMarkers({ points, region, onRegionChange, onPress: chooseSite });
   const bounds = computeGridBounds(region);
-  const sitesInView = sites.filter((site) => isWithinBounds(site, bounds));
+  const ringedSites = sites
+    .filter((site) => isWithinBounds(site, bounds))
+    .filter((site) => (site.alertRadiusKm * 1000) / metersPerPoint >= MIN_RING_RADIUS);
   return {
     markers,
-    circles: sitesInView.slice(0, MAX_RING_COUNT).map((site) => createAlertRing(site, theme)),
+    circles: ringedSites.slice(0, MAX_RING_COUNT).map((site) => createAlertRing(site, theme)),
   };
 }

@@ -24,6 +24,10 @@ test('orders sites of one status by name, ignoring accents', () => {
   ]);
 });
 
+test('orders the numbers in names by value', () => {
+  expect(listSortedNames([{ name: 'Mast 10' }, { name: 'Mast 2' }])).toEqual(['Mast 2', 'Mast 10']);
+});
+
 test('keeps a site that needs a check after a strike first once its alert is read', () => {
   const names = listSortedNames([
     { name: 'School', status: 'defect' },

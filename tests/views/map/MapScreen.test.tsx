@@ -88,6 +88,15 @@ describe('sites', () => {
     expect(listCircles('ring')).toMatchObject([{ radiusM: 5000 }]);
   });
 
+  test('draws no alert radius that is smaller than its pin', async () => {
+    await renderMap();
+
+    const { lat, lng } = warehouse;
+    fireEvent(screen.getByTestId('map'), 'regionChange', { lat, lng, latDelta: 9, lngDelta: 9 });
+
+    await waitFor(() => expect(listCircles('ring')).toEqual([]));
+  });
+
   test('separates neighboring sites when their cluster is tapped', async () => {
     await renderMap({ sites: [warehouse, gatehouse] });
 
