@@ -43,7 +43,7 @@ async function readShownFile({ services }: Awaited<ReturnType<typeof renderApp>>
   return services.files.readFile((await screen.findByTestId('pdf')).props.file).toString('latin1');
 }
 
-test('publishing from the builder shares the report with the preselected customer', async () => {
+test('check 8: publishing from the builder shares the report with the preselected customer', async () => {
   const { professional, customer, site } = await createParties();
   const { email } = customer.user;
   const code = await receiveCode(server.mailDirectory, {
@@ -71,7 +71,7 @@ test('publishing from the builder shares the report with the preselected custome
   ]);
 });
 
-test('a customer sees a report as soon as it is shared, and opens its PDF', async () => {
+test('check 8: a customer sees a report as soon as it is shared, and opens its PDF', async () => {
   const { professional, customer, site } = await createParties();
   const app = await renderApp(await server.createPhone(customer));
   await openReports();
@@ -83,7 +83,7 @@ test('a customer sees a report as soon as it is shared, and opens its PDF', asyn
   expect(await readShownFile(app)).toMatch(/^%PDF-/);
 });
 
-test('a third user can open neither the report nor its file', async () => {
+test('check 8: a third user can open neither the report nor its file', async () => {
   const { report } = await createSharedReport();
   const thirdUser = await server.createCustomer();
   const app = await renderApp(await server.createPhone(thirdUser));
