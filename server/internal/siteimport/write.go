@@ -33,9 +33,11 @@ func writeChanges(tx *gorm.DB, changes *changeSet, reportProgress func(api.Impor
 		progress.WrittenCount += len(batch)
 		reportProgress(progress)
 	}
-	// Updates come last, because the lock that they take delays strike alerts until tx ends.
+	if err := createStagingTables(tx); err != nil {
+		return err
+	}
 	for batch := range slices.Chunk(updatedSites, batchSize) {
-		if err := updateSites(tx, batch); err != nil {
+		if err := stageChanges(tx, batch); err != nil {
 			return err
 		}
 		progress.WrittenCount += len(batch)
@@ -51,6 +53,9 @@ func writeChanges(tx *gorm.DB, changes *changeSet, reportProgress func(api.Impor
 		}
 	}
 	if err := event.PublishSiteChanges(tx, siteIDs...); err != nil {
+		return err
+	}
+	if err := applyStagedChanges(tx, updatedSites); err != nil {
 		return err
 	}
 	return alerting.CreateOverdueNotices(tx, changes.now, overdueInspections)
@@ -76,11 +81,15 @@ func insertInstallations(tx *gorm.DB, sites []*siteRecord) error {
 			}
 		}
 	}
-	if len(installations) == 0 {
+	return insertRows(tx, "installations", installations)
+}
+
+func insertRows[Row any](tx *gorm.DB, table string, rows []Row) error {
+	if len(rows) == 0 {
 		return nil
 	}
-	if err := tx.Create(&installations).Error; err != nil {
-		return fmt.Errorf("insert %d installations: %w", len(installations), err)
+	if err := tx.Table(table).Create(&rows).Error; err != nil {
+		return fmt.Errorf("insert %d rows into %s: %w", len(rows), table, err)
 	}
 	return nil
 }
