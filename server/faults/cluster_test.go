@@ -3,7 +3,6 @@
 package faults
 
 import (
-	"os/exec"
 	"testing"
 	"time"
 
@@ -35,7 +34,7 @@ func startCluster(t *testing.T, setup *testserver.Server) *cluster {
 		t: t, setup: setup, binaryPath: testserver.BuildProductionBinary(t),
 		redisPort: testserver.FindFreePort(t), smtpServer: emailtest.StartServer(t),
 	}
-	c.killRedis = startRedis(t, c.redisPort)
+	c.killRedis = testserver.StartRedis(t, c.redisPort)
 	c.startInstance(0)
 	c.startInstance(1)
 	return c
@@ -57,7 +56,7 @@ func (c *cluster) restartInstance(index int) {
 func (c *cluster) wipeRedis() {
 	c.killRedis()
 	time.Sleep(outageDuration)
-	c.killRedis = startRedis(c.t, c.redisPort)
+	c.killRedis = testserver.StartRedis(c.t, c.redisPort)
 }
 
 func (c *cluster) restartSMTP() {
@@ -73,12 +72,6 @@ func (c *cluster) dropDatabaseConnections() {
 			WHERE datname = current_database() AND application_name = $1`, applicationName))
 		time.Sleep(outageDuration / 4)
 	}
-}
-
-// startRedis runs a Redis that persists nothing, so a restart wipes it.
-func startRedis(t *testing.T, port string) (kill func()) {
-	return testserver.StartCommand(t, exec.CommandContext(t.Context(),
-		"redis-server", "--bind", "127.0.0.1", "--port", port, "--save", "", "--dir", t.TempDir()))
 }
 
 func queryColumn[T any](c *cluster, query string, args ...any) []T {

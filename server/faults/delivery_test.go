@@ -46,7 +46,7 @@ func (d deployment) startServer() *testserver.Server {
 
 func TestAlertIsPushedAndEmailedThroughRedis(t *testing.T) {
 	d := createDeployment(t)
-	startRedis(t, d.redisPort)
+	testserver.StartRedis(t, d.redisPort)
 	server := d.startServer()
 	socket := d.customer.WithServer(server).ConnectSocket()
 
@@ -71,7 +71,7 @@ func TestEmailIsSentOnceRedisIsBack(t *testing.T) {
 	d := createDeployment(t)
 	d.startServer().IngestEvents(d.strike)
 
-	startRedis(t, d.redisPort)
+	testserver.StartRedis(t, d.redisPort)
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
 }
@@ -82,7 +82,7 @@ func TestEmailIsSentAfterSIGKILLBetweenCommitAndSend(t *testing.T) {
 	server.IngestEvents(d.strike)
 
 	server.Stop()
-	startRedis(t, d.redisPort)
+	testserver.StartRedis(t, d.redisPort)
 	d.startServer()
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
@@ -90,14 +90,14 @@ func TestEmailIsSentAfterSIGKILLBetweenCommitAndSend(t *testing.T) {
 
 func TestEmailIsSentAfterRedisLosesItsTask(t *testing.T) {
 	d := createDeployment(t)
-	killRedis := startRedis(t, d.redisPort)
+	killRedis := testserver.StartRedis(t, d.redisPort)
 	d.smtpServer.SetReplyCode(451)
 	d.startServer().IngestEvents(d.strike)
 	d.smtpServer.WaitForAttempts(t, 1)
 
 	killRedis()
 	d.smtpServer.SetReplyCode(0)
-	startRedis(t, d.redisPort)
+	testserver.StartRedis(t, d.redisPort)
 
 	assert.Equal(t, expectedSubject, d.smtpServer.WaitForMessages(t, 1)[0].Subject)
 }

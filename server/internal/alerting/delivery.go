@@ -9,10 +9,12 @@ import (
 	"gorm.io/gorm"
 
 	"fulmara/internal/clock"
+	"fulmara/internal/database"
 	"fulmara/internal/email"
 	"fulmara/internal/model"
 	"fulmara/internal/outbox"
 	"fulmara/internal/push"
+	"fulmara/internal/strikestore"
 )
 
 const maxDetailedAlerts = 20
@@ -60,6 +62,10 @@ func (d Deliverer) sendEmail(ctx context.Context, group alertGroup) error {
 func (d Deliverer) buildHandler(channel channel, send func(context.Context, alertGroup) error) outbox.Handler {
 	return func(ctx context.Context, attempt outbox.Attempt) error {
 		db := d.DB.WithContext(ctx)
+		// An ingest in progress goes first. Its live alerts get the processor, and join this group.
+		if err := database.LockShared(db, strikestore.LockKey); err != nil {
+			return err
+		}
 		group, err := loadAlertGroup(db, channel, attempt)
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return nil // The account is deleted, or an earlier attempt finished this delivery.
@@ -115,10 +121,14 @@ func loadAlertGroup(db *gorm.DB, channel channel, attempt outbox.Attempt) (alert
 	if group.lastSequence, err = LoadLastSequence(db, userID); err != nil {
 		return alertGroup{}, err
 	}
+	group.alerts, err = LoadDetailedAlerts(group.buildQuery(db, channel).
+		Order("details -> 'strike' -> 'nearestDistanceM', sequence").Limit(maxDetailedAlerts))
+	group.alertCount = len(group.alerts)
+	if err != nil || group.alertCount < maxDetailedAlerts {
+		return group, err
+	}
 	if err := group.buildQuery(db, channel).Select("count(*)").Scan(&group.alertCount).Error; err != nil {
 		return alertGroup{}, fmt.Errorf("count undelivered alerts of user %s: %w", userID, err)
 	}
-	group.alerts, err = LoadDetailedAlerts(group.buildQuery(db, channel).
-		Order("details -> 'strike' -> 'nearestDistanceM', sequence").Limit(maxDetailedAlerts))
-	return group, err
+	return group, nil
 }

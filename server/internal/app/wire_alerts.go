@@ -22,7 +22,7 @@ func (a *App) wireAlerts() error {
 
 	alerts := &alert.Service{DB: a.DB, Clock: a.Clock, Limiter: a.limiter}
 	summarizer := strike.Summarizer{DB: a.DB, Clock: a.Clock}
-	a.Jobs.Add("summarize_strikes", 2*time.Second, summarizer.SummarizeNewEvents)
+	a.Jobs.Add("summarize_strikes", 4*time.Second, summarizer.SummarizeNewEvents)
 	a.Jobs.Add("delete_expired_strikes", time.Hour, summarizer.DeleteExpiredEvents)
 	a.Jobs.Add("create_due_alerts", 15*time.Minute, alerts.CreateDueAlerts)
 

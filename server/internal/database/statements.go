@@ -17,6 +17,14 @@ func Lock(tx *gorm.DB, key string) error {
 	return nil
 }
 
+// LockShared is Lock for callers that do not wait for each other. Outside a transaction it only waits.
+func LockShared(tx *gorm.DB, key string) error {
+	if err := tx.Exec("SELECT pg_advisory_xact_lock_shared(hashtextextended(?, 0))", key).Error; err != nil {
+		return fmt.Errorf("take shared advisory lock %q: %w", key, err)
+	}
+	return nil
+}
+
 // Array binds values as one PostgreSQL array, as in "id = ANY(?)" or "unnest(?::uuid[])".
 // GORM expands a plain slice to one parameter per element, of which a statement allows 65,535.
 func Array[T any](values []T) clause.Expression {

@@ -18,6 +18,7 @@ const (
 	// After this long without a notification, a ping detects a connection that died silently.
 	listenerIdleTimeout = 15 * time.Second
 	queueCapacity       = 4096
+	maxMergedTargets    = 1000
 )
 
 // Listener receives the published events on a connection of its own and passes them to the hub.
@@ -115,6 +116,10 @@ func (l *Listener) consumeQueue(ctx context.Context, name string, queue <-chan [
 	for {
 		select {
 		case targets := <-queue:
+			// The notifications that are already waiting share one query for their payloads.
+			for len(queue) > 0 && len(targets) < maxMergedTargets {
+				targets = append(targets, <-queue...)
+			}
 			l.hub.deliverEvent(ctx, name, targets)
 		case <-ctx.Done():
 			return

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"fulmara/internal/database"
 	"fulmara/internal/model"
 	"fulmara/internal/strikestore"
 )
@@ -17,10 +18,7 @@ import (
 // clear a deadline without seeing a concurrent strike. Callers do not wait for each other.
 // It must precede the transaction's row locks.
 func LockStrikeDeadlines(tx *gorm.DB) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock_shared(hashtextextended(?, 0))", strikestore.LockKey).Error; err != nil {
-		return fmt.Errorf("take shared advisory lock %q: %w", strikestore.LockKey, err)
-	}
-	return nil
+	return database.LockShared(tx, strikestore.LockKey)
 }
 
 // ClearStrikeDeadline applies an inspection: the deadline then counts from the first strike or

@@ -36,6 +36,13 @@ func StartCommand(t testing.TB, command *exec.Cmd) (kill func()) {
 	return kill
 }
 
+// StartRedis runs a real Redis that persists nothing, so a restart wipes it.
+func StartRedis(t testing.TB, port string) (kill func()) {
+	t.Helper()
+	return StartCommand(t, exec.CommandContext(t.Context(),
+		"redis-server", "--bind", "127.0.0.1", "--port", port, "--save", "", "--dir", t.TempDir()))
+}
+
 // BuildProductionBinary compiles cmd/fulmara and returns its path.
 func BuildProductionBinary(t testing.TB) string {
 	t.Helper()
