@@ -38,8 +38,11 @@ func ClearStrikeDeadline(tx *gorm.DB, site model.Site, installation model.Instal
 	case deadline.UninspectedStrikeAt != nil && finishedAt.After(*deadline.UninspectedStrikeAt):
 		deadline.UninspectedStrikeAt = nil
 	case finishedAt.Before(installation.CreatedAt):
-		// The strikes on the site before the installation was stored did not start its deadline.
-		startTime = slices.MaxFunc([]time.Time{startTime, site.CreatedAt}, time.Time.Compare)
+		// Work done offline: the strikes before the installation was stored did not start its deadline.
+		// For an inspection much older than the site's record, strikes count from that record.
+		if site.CreatedAt.Sub(startTime) > strikestore.Retention {
+			startTime = site.CreatedAt
+		}
 	default:
 		return nil
 	}

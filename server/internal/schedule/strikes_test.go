@@ -140,6 +140,17 @@ func TestDeadlineStartsWhenAnInstallationAndItsEarlierInspectionSyncAfterTheStri
 	assert.Equal(t, "2027-07-15", f.admin.GetInstallation(f.installation.ID).NextInspectionOn.String())
 }
 
+func TestDeadlineStartsWhenASiteAndItsEarlierInspectionSyncAfterTheStrike(t *testing.T) {
+	f := createDeadlineFixture(t)
+	f.ingestStrike(time.Hour)
+	f.site = f.admin.CreateSite()
+	f.installation = f.admin.CreateInstallation(f.site.ID)
+
+	f.finishInspection(2 * time.Hour)
+
+	assert.Equal(t, "2027-07-15", f.fetchDueDate())
+}
+
 func TestOlderInspectionThatSyncsLastRestartsNoDeadline(t *testing.T) {
 	f := createDeadlineFixture(t)
 	f.server.Clock.Advance(3 * time.Hour)
