@@ -10,7 +10,7 @@ import type { PhotoResult } from '../../services/photos';
 
 /**
  * Returns a function that offers the camera and the library, and explains a refusal or a failure.
- * `onPicked` receives resized files in durable storage, which it must eventually delete.
+ * `onPicked` receives resized files in durable storage, which it must delete after use.
  */
 export function usePhotoPicker(
   onPicked: (files: LocalFile[]) => void,
