@@ -25,10 +25,11 @@ function resolveRequest(context, moduleName, platform) {
 
 function addPreviewPages(metroMiddleware) {
   return (request, response, next) => {
-    if (!request.headers.accept?.includes('text/html')) {
+    const isFrame = request.url === '/preview';
+    if (!isFrame && !request.headers.accept?.includes('text/html')) {
       return metroMiddleware(request, response, next);
     }
-    const fileName = request.url === '/preview' ? 'frame.html' : 'app.html';
+    const fileName = isFrame ? 'frame.html' : 'app.html';
     const page = readFileSync(join(__dirname, 'browser', fileName), 'utf8');
     response.setHeader('Content-Type', 'text/html');
     response.end(page.replace('{{serverUrl}}', `http://127.0.0.1:${process.env.PORT ?? 8080}`));
