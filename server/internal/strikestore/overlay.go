@@ -14,11 +14,11 @@ import (
 // RecentPeriod is how far back the map and a site's summary look.
 const RecentPeriod = 24 * time.Hour
 
-// A grid cell of level n measures 2^n degrees. Every second level is stored, from 1/64 to 4
+// A grid cell of level n measures 2^n degrees. Every second level is stored, from 1/64 to 16
 // degrees, so the rows that an overlay reads are bounded whatever the number of strikes.
 const (
 	minStoredLevel   = -6
-	maxStoredLevel   = 2
+	maxStoredLevel   = 4
 	storedLevelStep  = 2
 	minLevel         = -14
 	maxCellsPerSide  = 21
